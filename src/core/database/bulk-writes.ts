@@ -1,0 +1,42 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Database, NewTableRow, TableName } from './schema';
+
+/**
+ * Inserts `rows` with one statement and one JSON parameter, because each statement and each bound
+ * value is a native call on a phone. Every row must have the keys of the first, and no BLOB.
+ */
+export async function insertRows<Name extends TableName>(
+  transaction: Database,
+  table: Name,
+  rows: readonly NewTableRow<Name>[],
+): Promise<void> {
+  if (rows[0]) await buildInsert(table, Object.keys(rows[0]), rows).execute(transaction);
+}
+
+/** Like `insertRows`, except that a row whose `id` exists updates the columns that it names. */
+export async function upsertRows<Name extends TableName>(
+  transaction: Database,
+  table: Name,
+  rows: readonly (NewTableRow<Name> & { id: string })[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const assignments = columns
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+  // Without a WHERE clause, SQLite parses ON as a join constraint.
+  await sql`${buildInsert(table, columns, rows)} where true on conflict (id) do update set ${sql.join(assignments)}`.execute(
+    transaction,
+  );
+}
+
+function buildInsert(
+  table: TableName,
+  columns: string[],
+  rows: readonly Record<string, unknown>[],
+): RawBuilder<unknown> {
+  const rowsJson = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  const selections = sql.raw(columns.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
+  const columnNames = sql.join(columns.map((column) => sql.id(column)));
+  return sql`insert into ${sql.table(table)} (${columnNames}) select ${selections} from jsonb_each(${rowsJson})`;
+}

@@ -1,0 +1,43 @@
+import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+
+const DEFAULT_PAGE_SIZE = 40;
+
+/** The sort key of the last row of the previous page. */
+export type Cursor = readonly unknown[];
+
+export interface PageRequest {
+  cursor?: Cursor | null;
+  pageSize?: number;
+}
+
+export interface Page<Row> {
+  rows: Row[];
+  nextCursor: Cursor | null;
+}
+
+interface PageOrder<Row> {
+  table: string;
+  /** Selected columns of `table` that are unique together. */
+  columns: readonly (keyof Row & string)[];
+  direction: 'asc' | 'desc';
+}
+
+/** Reads one page by keyset, so that the last page costs as little as the first. */
+export async function selectPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { table, columns, direction }: PageOrder<Row>,
+  { cursor, pageSize = DEFAULT_PAGE_SIZE }: PageRequest = {},
+): Promise<Page<Row>> {
+  const references = columns.map((column) => sql.ref(`${table}.${column}`));
+  let pageQuery = references.reduce((ordered, reference) => ordered.orderBy(reference, direction), query);
+  if (cursor) {
+    const operator = sql.raw(direction === 'asc' ? '>' : '<');
+    pageQuery = pageQuery.where(sql<SqlBool>`(${sql.join(references)}) ${operator} (${sql.join(cursor)})`);
+  }
+  const rows = (await pageQuery.limit(sql.lit(pageSize + 1)).execute()) as Row[];
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return {
+    rows: rows.slice(0, pageSize),
+    nextCursor: lastRow ? columns.map((column) => lastRow[column]) : null,
+  };
+}

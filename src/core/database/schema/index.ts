@@ -1,0 +1,28 @@
+import type { Insertable, Kysely, Selectable } from 'kysely';
+import { ATTACHMENT_TABLES_SQL, type AttachmentTables } from './attachments';
+import { ORDER_TABLES_SQL, type OrderTables } from './orders';
+import { PARTY_TABLES_SQL, type PartyTables } from './parties';
+import { PRODUCT_TABLES_SQL, type ProductTables } from './products';
+import { SETTINGS_TABLES_SQL, type SettingsTables } from './settings';
+import { STOCK_TABLES_SQL, type StockTables } from './stock';
+
+export type Tables = AttachmentTables &
+  SettingsTables &
+  PartyTables &
+  ProductTables &
+  StockTables &
+  OrderTables;
+
+export type Database = Kysely<Tables>;
+export type TableName = keyof Tables;
+export type TableRow<Name extends TableName> = Selectable<Tables[Name]>;
+export type NewTableRow<Name extends TableName> = Insertable<Tables[Name]>;
+
+export const INITIAL_SCHEMA_SQL = [
+  ATTACHMENT_TABLES_SQL,
+  SETTINGS_TABLES_SQL,
+  PARTY_TABLES_SQL,
+  PRODUCT_TABLES_SQL,
+  STOCK_TABLES_SQL,
+  ORDER_TABLES_SQL,
+].join('');

@@ -1,0 +1,37 @@
+import type { Generated } from 'kysely';
+import type { Instant } from '../../lib';
+
+export interface PartyTables {
+  parties: {
+    id: string;
+    kind: 'customer' | 'supplier' | 'both';
+    name: string;
+    company: string | null;
+    email: string | null;
+    phone: string | null;
+    address: string | null;
+    taxId: string | null;
+    notes: string | null;
+    isArchived: Generated<boolean>;
+    searchKey: string;
+    updatedAt: Instant;
+  };
+}
+
+export const PARTY_TABLES_SQL = `
+  CREATE TABLE parties (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL CHECK (kind IN ('customer', 'supplier', 'both')),
+    name TEXT NOT NULL CHECK (name <> ''),
+    company TEXT,
+    email TEXT,
+    phone TEXT,
+    address TEXT,
+    taxId TEXT,
+    notes TEXT,
+    isArchived INTEGER NOT NULL DEFAULT 0 CHECK (isArchived IN (0, 1)),
+    searchKey TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL
+  ) STRICT;
+  CREATE INDEX partiesByName ON parties (isArchived, searchKey, id, kind);
+`;

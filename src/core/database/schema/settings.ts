@@ -1,0 +1,53 @@
+import type { Generated } from 'kysely';
+import type { Percent } from '../../lib';
+
+export interface SettingsTables {
+  settings: {
+    id: Generated<1>;
+    /** Made at first launch; identifies the backups of this database. */
+    databaseId: string;
+    companyName: Generated<string>;
+    address: string | null;
+    taxId: string | null;
+    email: string | null;
+    phone: string | null;
+    logoId: string | null;
+    stampId: string | null;
+    currency: string;
+    defaultTaxPct: Generated<Percent>;
+    paperSize: 'a4' | 'letter';
+    hasStockAlerts: Generated<boolean>;
+  };
+  numberSeries: {
+    name: 'sale' | 'purchase';
+    prefix: string;
+    nextNumber: Generated<number>;
+    lastIssuedNumber: Generated<number>;
+  };
+}
+
+export const SETTINGS_TABLES_SQL = `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    databaseId TEXT NOT NULL,
+    companyName TEXT NOT NULL DEFAULT '',
+    address TEXT,
+    taxId TEXT,
+    email TEXT,
+    phone TEXT,
+    logoId TEXT REFERENCES attachments,
+    stampId TEXT REFERENCES attachments,
+    currency TEXT NOT NULL,
+    defaultTaxPct INTEGER NOT NULL DEFAULT 0 CHECK (defaultTaxPct BETWEEN 0 AND 100000),
+    paperSize TEXT NOT NULL CHECK (paperSize IN ('a4', 'letter')),
+    hasStockAlerts INTEGER NOT NULL DEFAULT 1 CHECK (hasStockAlerts IN (0, 1))
+  ) STRICT;
+
+  CREATE TABLE numberSeries (
+    name TEXT PRIMARY KEY,
+    prefix TEXT NOT NULL,
+    nextNumber INTEGER NOT NULL DEFAULT 1,
+    lastIssuedNumber INTEGER NOT NULL DEFAULT 0,
+    CHECK (nextNumber > lastIssuedNumber)
+  ) STRICT;
+`;

@@ -1,0 +1,80 @@
+import { type Amount, getCurrencyScale } from './currency';
+import type { CalendarDate, Instant } from './dates';
+import {
+  PERCENT_SCALE,
+  PRICE_SCALE,
+  type Percent,
+  type Price,
+  QUANTITY_SCALE,
+  type Quantity,
+} from './decimal';
+import type { DecimalSeparator } from './typed-number';
+
+/** Formats stored values for one locale. No function rounds, because the platforms round differently. */
+export interface Formatters {
+  locale: string;
+  decimalSeparator: DecimalSeparator;
+  formatCount: (count: number) => string;
+  formatAmount: (amount: Amount, currency: string) => string;
+  formatPrice: (price: Price, currency: string) => string;
+  formatQuantity: (quantity: Quantity, unit?: string) => string;
+  formatPercent: (percent: Percent) => string;
+  formatDate: (date: CalendarDate, options?: Intl.DateTimeFormatOptions) => string;
+  formatDateTime: (instant: Instant) => string;
+}
+
+const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
+const MINUS_SIGN = '\u2212';
+const NO_BREAK_SPACE = '\u00A0';
+
+export function createFormatters(locale: string): Formatters {
+  const getNumberFormat = memoizeByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  );
+  const getDateFormat = memoizeByOptions(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+  );
+
+  function formatScaled(value: number, scale: number, options?: Intl.NumberFormatOptions): string {
+    // Adding 0 turns -0 into 0.
+    return getNumberFormat({ ...options, maximumFractionDigits: scale })
+      .format(value / 10 ** scale + 0)
+      .replace('-', MINUS_SIGN);
+  }
+
+  function formatMoney(value: number, scale: number, currency: string): string {
+    return formatScaled(value, scale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: getCurrencyScale(currency),
+    });
+  }
+
+  return {
+    locale,
+    decimalSeparator: formatScaled(15, 1).includes(',') ? ',' : '.',
+    formatCount: (count) => formatScaled(count, 0),
+    formatAmount: (amount, currency) => formatMoney(amount, getCurrencyScale(currency), currency),
+    formatPrice: (price, currency) => formatMoney(price, PRICE_SCALE, currency),
+    formatQuantity: (quantity, unit) =>
+      formatScaled(quantity, QUANTITY_SCALE) + (unit ? NO_BREAK_SPACE + unit : ''),
+    formatPercent: (percent) => formatScaled(percent, PERCENT_SCALE + 2, { style: 'percent' }),
+    formatDate: (date, options = DATE_OPTIONS) =>
+      getDateFormat({ ...options, timeZone: 'UTC' }).format(Date.parse(date)),
+    formatDateTime: (instant) =>
+      getDateFormat({ ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' }).format(instant),
+  };
+}
+
+/** Constructing an `Intl` formatter costs far more than using one. */
+function memoizeByOptions<Options, Format>(
+  createFormat: (options: Options) => Format,
+): (options: Options) => Format {
+  const formats = new Map<string, Format>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const format = formats.get(key) ?? createFormat(options);
+    formats.set(key, format);
+    return format;
+  };
+}

@@ -1,0 +1,11 @@
+export * from './collections';
+export * from './currency';
+export * from './dates';
+export * from './decimal';
+export * from './errors';
+export * from './fields';
+export * from './formatters';
+export type * from './progress';
+export * from './text';
+export * from './typed-number';
+export * from './validation';

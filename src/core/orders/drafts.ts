@@ -1,0 +1,92 @@
+import { type CommandContext, type Database, insertRows, upsertRows } from '../database';
+import { AppError, createSearchKey, indexBy, parseInput, requireRow } from '../lib';
+import { getParty, hasRole } from '../parties';
+import { getProducts } from '../products';
+import { getSettings } from '../settings';
+import {
+  MAX_ORDER_LINE_COUNT,
+  type Order,
+  type OrderInput,
+  PARTY_ROLES,
+  assertActionAllowed,
+  orderSchema,
+} from './model';
+import { getOrderSummary } from './queries';
+import { calculateOrderTotals, toDecimalLine } from './totals';
+
+/** Creates a draft, or replaces the contents of the draft `input.id`. Returns its ID. */
+export async function saveDraft(context: CommandContext, input: OrderInput): Promise<string> {
+  const { transaction, clock, generateId } = context;
+  if (input.lines.length > MAX_ORDER_LINE_COUNT)
+    throw new AppError('tooManyOrderLines', { maxLineCount: MAX_ORDER_LINE_COUNT });
+  const { id = generateId(), lines, ...header } = parseInput(orderSchema, input);
+  const previous = input.id ? await getOrderSummary(transaction, input.id) : undefined;
+  if (previous) assertActionAllowed(previous, 'edit');
+  if (header.partyId) await assertPartyRole(transaction, header);
+
+  const { currency } = previous ?? (await getSettings(transaction));
+  const {
+    subtotal,
+    taxTotal,
+    total,
+    lines: lineTotals,
+  } = calculateOrderTotals(lines.map(toDecimalLine), currency);
+  const products = indexBy(
+    await getProducts(
+      transaction,
+      lines.map((line) => line.productId),
+    ),
+    (product) => product.id,
+  );
+  const lineRows = lines.map((line, lineIndex) => {
+    const { name, sku, unit } = requireRow(products.get(line.productId));
+    const { netShare, taxShare } = requireRow(lineTotals[lineIndex]);
+    return {
+      ...line,
+      id: generateId(),
+      orderId: id,
+      lineIndex,
+      productName: name,
+      productSku: sku,
+      unit,
+      netShare,
+      taxShare,
+    };
+  });
+
+  const searchKey = createSearchKey(header.notes);
+  await upsertRows(transaction, 'orders', [
+    {
+      ...header,
+      id,
+      status: 'draft',
+      currency,
+      subtotal,
+      taxTotal,
+      total,
+      searchKey,
+      updatedAt: clock.getTime(),
+    },
+  ]);
+  if (previous) {
+    await transaction.deleteFrom('orderLines').where('orderId', '=', id).execute();
+    await transaction.deleteFrom('orderSignatures').where('orderId', '=', id).execute();
+  }
+  await insertRows(transaction, 'orderLines', lineRows);
+  return id;
+}
+
+export async function deleteDraft({ transaction }: CommandContext, id: string): Promise<void> {
+  assertActionAllowed(await getOrderSummary(transaction, id), 'delete');
+  await transaction.deleteFrom('orders').where('id', '=', id).execute();
+}
+
+/** Throws unless the order has a party in the role that its kind needs. */
+export async function assertPartyRole(
+  database: Database,
+  { kind, partyId }: Pick<Order, 'kind' | 'partyId'>,
+): Promise<void> {
+  const role = PARTY_ROLES[kind];
+  const party = partyId ? await getParty(database, partyId) : undefined;
+  if (!party || !hasRole(party.kind, role)) throw new AppError(`${role}Required`, {}, 'partyId');
+}

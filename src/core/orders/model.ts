@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import type { TableRow } from '../database';
+import {
+  AppError,
+  type NoParameters,
+  PERCENT_SCALE,
+  PRICE_SCALE,
+  QUANTITY_SCALE,
+  createOptionalField,
+  createRequiredField,
+  parseCalendarDate,
+  parseLongText,
+  parsePercent,
+  parsePositiveQuantity,
+  parsePrice,
+  toDecimalText,
+} from '../lib';
+import type { Party, PartyRole } from '../parties';
+import type { Product } from '../products';
+import type { Settings } from '../settings';
+import type { LineFigures } from './totals';
+
+declare module '../lib/errors' {
+  interface ErrorParameters {
+    orderActionNotAllowed: { action: OrderAction; status: OrderStatus };
+    orderHasNoLines: NoParameters;
+    tooManyOrderLines: { maxLineCount: number };
+    customerRequired: NoParameters;
+    supplierRequired: NoParameters;
+  }
+}
+
+export const MAX_ORDER_LINE_COUNT = 2_000;
+
+export type OrderKind = TableRow<'orders'>['kind'];
+export type OrderStatus = TableRow<'orders'>['status'];
+export type OrderLine = TableRow<'orderLines'>;
+
+export interface OrderSummary extends TableRow<'orders'> {
+  partyName: string | null;
+}
+
+export interface Order extends OrderSummary {
+  lines: OrderLine[];
+}
+
+/** The details that an order's documents print. */
+export interface OrderSnapshot extends Pick<Settings, 'logoId' | 'stampId'> {
+  party: Pick<Party, 'name' | 'company' | 'email' | 'phone' | 'address' | 'taxId'> | null;
+  company: Pick<Settings, 'companyName' | 'email' | 'phone' | 'address' | 'taxId'>;
+}
+
+export const OPEN_STATUSES: readonly OrderStatus[] = ['draft', 'confirmed'];
+export const PARTY_ROLES: Record<OrderKind, PartyRole> = { sale: 'customer', purchase: 'supplier' };
+
+export type OrderAction = 'edit' | 'delete' | 'confirm' | 'complete' | 'cancel' | 'sign';
+
+const STATUSES_BY_ACTION: Record<OrderAction, readonly OrderStatus[]> = {
+  edit: ['draft'],
+  delete: ['draft'],
+  confirm: ['draft'],
+  complete: ['confirmed'],
+  cancel: OPEN_STATUSES,
+  sign: ['confirmed', 'completed'],
+};
+
+export function canApplyAction({ status }: Pick<Order, 'status'>, action: OrderAction): boolean {
+  return STATUSES_BY_ACTION[action].includes(status);
+}
+
+export function assertActionAllowed(order: Pick<Order, 'status'>, action: OrderAction): void {
+  if (!canApplyAction(order, action))
+    throw new AppError('orderActionNotAllowed', { action, status: order.status });
+}
+
+const optionalPercentField = createOptionalField(parsePercent).transform((percent) => percent ?? 0);
+
+export const orderLineSchema = z.object({
+  productId: z.string(),
+  qty: createRequiredField(parsePositiveQuantity),
+  unitPrice: createRequiredField(parsePrice),
+  discountPct: optionalPercentField,
+  taxPct: optionalPercentField,
+});
+
+export const orderSchema = z.object({
+  id: z.string().optional(),
+  kind: z.enum(['sale', 'purchase']),
+  partyId: z.string().nullable(),
+  date: createRequiredField(parseCalendarDate),
+  notes: createOptionalField(parseLongText),
+  lines: z.array(orderLineSchema),
+});
+
+export type OrderLineInput = z.input<typeof orderLineSchema>;
+export type OrderInput = z.input<typeof orderSchema>;
+
+export function toOrderLineInput(line: LineFigures & Pick<OrderLine, 'productId'>): OrderLineInput {
+  return {
+    productId: line.productId,
+    qty: toDecimalText(line.qty, QUANTITY_SCALE),
+    unitPrice: toDecimalText(line.unitPrice, PRICE_SCALE),
+    discountPct: toDecimalText(line.discountPct, PERCENT_SCALE),
+    taxPct: toDecimalText(line.taxPct, PERCENT_SCALE),
+  };
+}
+
+/** Returns a line for one unit of `product` at its list price and tax rate. */
+export function createOrderLineInput(product: Product, kind: OrderKind): OrderLineInput {
+  return toOrderLineInput({
+    productId: product.id,
+    qty: 10 ** QUANTITY_SCALE,
+    unitPrice: kind === 'sale' ? product.salePrice : product.purchasePrice,
+    discountPct: 0,
+    taxPct: product.taxPct,
+  });
+}

@@ -1,0 +1,126 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Tables,
+  containsTerm,
+  countRows,
+  selectPage,
+} from '../database';
+import { type Amount, type DateRange, requireRow, splitSearchTerms } from '../lib';
+import type { Order, OrderKind, OrderStatus, OrderSummary } from './model';
+
+export interface OrderFilter {
+  kind?: OrderKind;
+  statuses?: readonly OrderStatus[];
+  dateRange?: DateRange;
+  partyId?: string;
+  currency?: string;
+  /** Orders with a line of this product. */
+  productId?: string;
+  /** Orders with a line in this category; null selects products without a category. */
+  categoryId?: string | null;
+  /** Matches the number, the notes and the party. */
+  searchText?: string;
+}
+
+export interface CurrencyTotal {
+  currency: string;
+  orderCount: number;
+  total: Amount;
+}
+
+type OrderQuery<Row = object> = SelectQueryBuilder<Tables, 'orders', Row>;
+
+/** Lists orders by date, newest first. */
+export function listOrders(
+  database: Database,
+  filter: OrderFilter,
+  page?: PageRequest,
+): Promise<Page<OrderSummary>> {
+  const query = selectSummaryColumns(filterOrders(database, filter));
+  return selectPage(query, { table: 'orders', columns: ['date', 'id'], direction: 'desc' }, page);
+}
+
+/** Lists the orders that changed last. */
+export function listRecentOrders(database: Database, rowCount: number): Promise<OrderSummary[]> {
+  return selectSummaryColumns(database.selectFrom('orders'))
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(rowCount))
+    .execute();
+}
+
+export function countOrders(database: Database, filter: OrderFilter): Promise<number> {
+  return countRows(filterOrders(database, filter));
+}
+
+/** Sums the matching orders, tax included, separately for each currency. */
+export function sumOrders(database: Database, filter: OrderFilter): Promise<CurrencyTotal[]> {
+  return filterOrders(database, filter)
+    .select(({ fn }) => [
+      'currency',
+      fn.countAll<number>().as('orderCount'),
+      fn.sum<Amount>('total').as('total'),
+    ])
+    .groupBy('currency')
+    .execute();
+}
+
+export async function getOrderSummary(database: Database, id: string): Promise<OrderSummary> {
+  return requireRow(
+    await selectSummaryColumns(database.selectFrom('orders')).where('id', '=', id).executeTakeFirst(),
+  );
+}
+
+export async function getOrder(database: Database, id: string): Promise<Order> {
+  const summary = await getOrderSummary(database, id);
+  const lines = await database
+    .selectFrom('orderLines')
+    .selectAll()
+    .where('orderId', '=', id)
+    .orderBy('lineIndex')
+    .execute();
+  return { ...summary, lines };
+}
+
+/** Starts a query on the orders that match `filter`. Lists, statistics and exports all build on it. */
+export function filterOrders(database: Database, filter: OrderFilter): OrderQuery {
+  const { kind, statuses, dateRange, partyId, currency, productId, categoryId, searchText = '' } = filter;
+  const lineOrderIds = database.selectFrom('orderLines').select('orderId');
+  let query = database.selectFrom('orders');
+  if (kind) query = query.where('orders.kind', '=', kind);
+  if (statuses) query = query.where('orders.status', 'in', statuses);
+  if (dateRange)
+    query = query.where('orders.date', '>=', dateRange.from).where('orders.date', '<=', dateRange.to);
+  if (partyId) query = query.where('orders.partyId', '=', partyId);
+  if (currency) query = query.where('orders.currency', '=', currency);
+  if (productId) query = query.where('orders.id', 'in', lineOrderIds.where('productId', '=', productId));
+  if (categoryId !== undefined) {
+    const productIds = database.selectFrom('products').select('id').where('categoryId', 'is', categoryId);
+    query = query.where('orders.id', 'in', lineOrderIds.where('productId', 'in', productIds));
+  }
+  for (const term of splitSearchTerms(searchText)) {
+    const partyIds = database
+      .selectFrom('parties')
+      .select('id')
+      .where(containsTerm('parties.searchKey', term));
+    query = query.where((builder) =>
+      builder.or([containsTerm('orders.searchKey', term), builder('orders.partyId', 'in', partyIds)]),
+    );
+  }
+  return query;
+}
+
+function selectSummaryColumns(query: OrderQuery): OrderQuery<OrderSummary> {
+  return query
+    .selectAll()
+    .select((builder) =>
+      builder
+        .selectFrom('parties')
+        .select('name')
+        .whereRef('parties.id', '=', 'orders.partyId')
+        .as('partyName'),
+    );
+}

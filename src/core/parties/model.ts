@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import type { TableRow } from '../database';
+import { createOptionalField, createRequiredField, parseEmail, parseLongText, parseText } from '../lib';
+
+declare module '../lib/errors' {
+  interface ErrorParameters {
+    partyHasOrders: { name: string };
+    customerRoleInUse: { name: string };
+    supplierRoleInUse: { name: string };
+  }
+}
+
+export type Party = TableRow<'parties'>;
+export type PartyKind = Party['kind'];
+export type PartyRole = Exclude<PartyKind, 'both'>;
+
+export const partySchema = z.object({
+  id: z.string().optional(),
+  kind: z.enum(['customer', 'supplier', 'both']),
+  name: createRequiredField(parseText),
+  company: createOptionalField(parseText),
+  email: createOptionalField(parseEmail),
+  phone: createOptionalField(parseText),
+  address: createOptionalField(parseLongText),
+  taxId: createOptionalField(parseText),
+  notes: createOptionalField(parseLongText),
+});
+
+export type PartyInput = z.input<typeof partySchema>;
+export type PartyValues = z.output<typeof partySchema>;
+
+/** Returns the form values of a stored party, or of a new one where only some fields are known. */
+export function toPartyInput(party: Partial<Party> & Pick<Party, 'kind'>): PartyInput {
+  return {
+    id: party.id,
+    kind: party.kind,
+    name: party.name ?? '',
+    company: party.company ?? '',
+    email: party.email ?? '',
+    phone: party.phone ?? '',
+    address: party.address ?? '',
+    taxId: party.taxId ?? '',
+    notes: party.notes ?? '',
+  };
+}
+
+export function hasRole(kind: PartyKind, role: PartyRole): boolean {
+  return kind === role || kind === 'both';
+}

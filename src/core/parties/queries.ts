@@ -1,0 +1,53 @@
+import type { SelectQueryBuilder } from 'kysely';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Tables,
+  countRows,
+  matchesSearch,
+  selectPage,
+} from '../database';
+import { requireRow } from '../lib';
+import type { Party, PartyRole } from './model';
+
+export interface PartyFilter {
+  role?: PartyRole;
+  searchText?: string;
+  isArchived?: boolean;
+}
+
+export function listParties(
+  database: Database,
+  filter: PartyFilter,
+  page?: PageRequest,
+): Promise<Page<Party>> {
+  return selectPage(
+    filterParties(database, filter).selectAll(),
+    { table: 'parties', columns: ['searchKey', 'id'], direction: 'asc' },
+    page,
+  );
+}
+
+export function countParties(database: Database, filter: PartyFilter): Promise<number> {
+  return countRows(filterParties(database, filter));
+}
+
+export async function getParty(database: Database, id: string): Promise<Party> {
+  return requireRow(await database.selectFrom('parties').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+export function countPartyOrders(database: Database, partyId: string): Promise<number> {
+  return countRows(database.selectFrom('orders').where('partyId', '=', partyId));
+}
+
+function filterParties(
+  database: Database,
+  { role, searchText, isArchived = false }: PartyFilter,
+): SelectQueryBuilder<Tables, 'parties', object> {
+  const query = database
+    .selectFrom('parties')
+    .where('isArchived', '=', isArchived)
+    .where(matchesSearch('searchKey', searchText));
+  return role ? query.where('kind', 'in', [role, 'both']) : query;
+}

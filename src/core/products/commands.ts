@@ -1,0 +1,118 @@
+import { type SqlBool, sql } from 'kysely';
+import { deleteUnusedAttachments, storeAttachment } from '../attachments';
+import { type CommandContext, type Database, upsertRows } from '../database';
+import { AppError, createCaseKey, createSearchKey, parseInput } from '../lib';
+import { getSettings } from '../settings';
+import {
+  type Product,
+  type ProductInput,
+  type ProductValues,
+  createBarcodeKey,
+  productSchema,
+} from './model';
+import { getProduct, getProductUsage } from './queries';
+
+export type ProductWrite = Omit<ProductValues, 'photo' | 'datasheet'> &
+  Pick<Product, 'id' | 'photoId' | 'datasheetId'>;
+
+const GENERATED_SKU_PREFIX = 'P-';
+const GENERATED_SKU_DIGIT_COUNT = 4;
+
+/** Creates the product, or updates it where `input.id` is set. Returns its ID. */
+export async function saveProduct(context: CommandContext, input: ProductInput): Promise<string> {
+  const { photo, datasheet, ...values } = parseInput(productSchema, input);
+  const previous = values.id ? await getProduct(context.transaction, values.id) : undefined;
+  const product: ProductWrite = {
+    ...values,
+    id: previous?.id ?? context.generateId(),
+    photoId: await storeAttachment(context, photo),
+    datasheetId: await storeAttachment(context, datasheet),
+  };
+  await assertUniqueCodes(context.transaction, product);
+  await writeProducts(context, [product]);
+  await deleteUnusedAttachments(context, [previous?.photoId, previous?.datasheetId]);
+  return product.id;
+}
+
+/**
+ * Creates or updates any number of products with a constant number of statements.
+ * The caller has validated them and found their SKUs and barcodes unused.
+ */
+export async function writeProducts(
+  { transaction, clock }: CommandContext,
+  products: readonly ProductWrite[],
+): Promise<void> {
+  const { defaultTaxPct } = await getSettings(transaction);
+  const generateSku = await createSkuGenerator(transaction, products);
+  const updatedAt = clock.getTime();
+  const rows = products.map((product) => {
+    const sku = product.sku ?? generateSku();
+    const barcodeKey = product.barcode === null ? null : createBarcodeKey(product.barcode);
+    return {
+      ...product,
+      sku,
+      skuKey: createCaseKey(sku),
+      barcodeKey,
+      taxPct: product.taxPct ?? defaultTaxPct,
+      searchKey: createSearchKey(product.name, sku, barcodeKey),
+      updatedAt,
+    };
+  });
+  await upsertRows(transaction, 'products', rows);
+}
+
+export async function setProductArchived(
+  { transaction, clock }: CommandContext,
+  id: string,
+  isArchived: boolean,
+): Promise<void> {
+  await transaction
+    .updateTable('products')
+    .set({ isArchived, updatedAt: clock.getTime() })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Deletes the product together with its movements and attachments. */
+export async function deleteProduct(context: CommandContext, id: string): Promise<void> {
+  const { transaction } = context;
+  const { name, photoId, datasheetId } = await getProduct(transaction, id);
+  const { orderLineCount } = await getProductUsage(transaction, id);
+  if (orderLineCount > 0) throw new AppError('productHasOrders', { name });
+  await transaction.deleteFrom('products').where('id', '=', id).execute();
+  await deleteUnusedAttachments(context, [photoId, datasheetId]);
+}
+
+async function assertUniqueCodes(database: Database, { id, sku, barcode }: ProductWrite): Promise<void> {
+  const otherProducts = database.selectFrom('products').select('name').where('id', '<>', id);
+  const skuOwner = sku && (await otherProducts.where('skuKey', '=', createCaseKey(sku)).executeTakeFirst());
+  if (skuOwner) throw new AppError('skuTaken', skuOwner, 'sku');
+  const barcodeOwner =
+    barcode && (await otherProducts.where('barcodeKey', '=', createBarcodeKey(barcode)).executeTakeFirst());
+  if (barcodeOwner) throw new AppError('barcodeTaken', barcodeOwner, 'barcode');
+}
+
+/** Returns a generator of SKUs that neither the database nor `products` uses. */
+async function createSkuGenerator(
+  database: Database,
+  products: readonly ProductWrite[],
+): Promise<() => string> {
+  const usedKeys = new Set(products.map(({ sku }) => sku && createCaseKey(sku)));
+  let counter = 0;
+  if (usedKeys.has(null)) {
+    const prefixPattern = sql.lit(`${createCaseKey(GENERATED_SKU_PREFIX)}*`);
+    const rows = await database
+      .selectFrom('products')
+      .select('skuKey')
+      .where(sql<SqlBool>`skuKey glob ${prefixPattern}`)
+      .execute();
+    for (const { skuKey } of rows) usedKeys.add(skuKey);
+    counter = rows.length;
+  }
+  return () => {
+    let sku: string;
+    do sku = GENERATED_SKU_PREFIX + String(++counter).padStart(GENERATED_SKU_DIGIT_COUNT, '0');
+    while (usedKeys.has(createCaseKey(sku)));
+    return sku;
+  };
+}

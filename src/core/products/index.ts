@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './commands';
+export * from './model';
+export * from './queries';

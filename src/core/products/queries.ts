@@ -1,0 +1,90 @@
+import type { SelectQueryBuilder } from 'kysely';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Tables,
+  countRows,
+  matchesSearch,
+  selectPage,
+  selectValues,
+} from '../database';
+import { requireRow } from '../lib';
+import { type Product, createBarcodeKey } from './model';
+
+export interface ProductFilter {
+  searchText?: string;
+  categoryId?: string;
+  hasAlert?: boolean;
+  isArchived?: boolean;
+}
+
+export interface ProductUsage {
+  orderLineCount: number;
+  movementCount: number;
+}
+
+type ProductQuery<Row = object> = SelectQueryBuilder<Tables, 'products', Row>;
+
+export function listProducts(
+  database: Database,
+  filter: ProductFilter,
+  page?: PageRequest,
+): Promise<Page<Product>> {
+  const query = selectProductColumns(filterProducts(database, filter));
+  return selectPage(query, { table: 'products', columns: ['searchKey', 'id'], direction: 'asc' }, page);
+}
+
+export function countProducts(database: Database, filter: ProductFilter): Promise<number> {
+  return countRows(filterProducts(database, filter));
+}
+
+export async function getProduct(database: Database, id: string): Promise<Product> {
+  return requireRow(
+    await selectProductColumns(database.selectFrom('products')).where('id', '=', id).executeTakeFirst(),
+  );
+}
+
+export function getProducts(database: Database, ids: Iterable<string>): Promise<Product[]> {
+  return selectProductColumns(database.selectFrom('products')).where('id', 'in', selectValues(ids)).execute();
+}
+
+/** Also finds an archived product, which keeps its barcode. */
+export async function findProductByBarcode(database: Database, barcode: string): Promise<Product | null> {
+  const product = await selectProductColumns(database.selectFrom('products'))
+    .where('barcodeKey', '=', createBarcodeKey(barcode))
+    .executeTakeFirst();
+  return product ?? null;
+}
+
+export async function getProductUsage(database: Database, id: string): Promise<ProductUsage> {
+  return {
+    orderLineCount: await countRows(database.selectFrom('orderLines').where('productId', '=', id)),
+    movementCount: await countRows(database.selectFrom('movements').where('productId', '=', id)),
+  };
+}
+
+function filterProducts(
+  database: Database,
+  { searchText, categoryId, hasAlert, isArchived = false }: ProductFilter,
+): ProductQuery {
+  let query = database
+    .selectFrom('products')
+    .where('isArchived', '=', isArchived)
+    .where(matchesSearch('searchKey', searchText));
+  if (categoryId) query = query.where('categoryId', '=', categoryId);
+  if (hasAlert) query = query.where('alert', 'is not', null);
+  return query;
+}
+
+function selectProductColumns(query: ProductQuery): ProductQuery<Product> {
+  return query
+    .selectAll()
+    .select((builder) =>
+      builder
+        .selectFrom('categories')
+        .select('categories.name')
+        .whereRef('categories.id', '=', 'products.categoryId')
+        .as('categoryName'),
+    );
+}

@@ -1,0 +1,10 @@
+export * from './commands';
+export * from './model';
+export {
+  type NumberSeries,
+  type SeriesName,
+  formatDocumentNumber,
+  issueDocumentNumber,
+  listNumberSeries,
+} from './number-series';
+export * from './queries';

@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { CommandContext, Database, TableRow } from '../database';
+import {
+  AppError,
+  type NoParameters,
+  addErrorIssue,
+  createCaseKey,
+  createOptionalField,
+  createRequiredField,
+  parseNonNegativeDecimal,
+  parseText,
+} from '../lib';
+
+declare module '../lib/errors' {
+  interface ErrorParameters {
+    numberAlreadyIssued: { minNumber: number };
+    prefixTaken: NoParameters;
+  }
+}
+
+export type NumberSeries = TableRow<'numberSeries'>;
+export type SeriesName = NumberSeries['name'];
+
+const MIN_DIGIT_COUNT = 5;
+const DEFAULT_SERIES: Pick<NumberSeries, 'name' | 'prefix'>[] = [
+  { name: 'sale', prefix: 'SO-' },
+  { name: 'purchase', prefix: 'PO-' },
+];
+
+const numberSeriesSchema = z.object({
+  name: z.custom<SeriesName>(),
+  prefix: createOptionalField(parseText).transform((prefix) => prefix ?? ''),
+  nextNumber: createRequiredField((text) => parseNonNegativeDecimal(text, 0)),
+});
+
+export const numberSeriesListSchema = z.array(numberSeriesSchema).superRefine((seriesList, context) => {
+  const prefixKeys = seriesList.map((series) => createCaseKey(series.prefix));
+  const duplicateIndex = prefixKeys.findIndex((key, index) => prefixKeys.indexOf(key) < index);
+  if (duplicateIndex >= 0)
+    addErrorIssue(context, new AppError('prefixTaken', {}, `${duplicateIndex}.prefix`));
+});
+
+export function toNumberSeriesInput({
+  name,
+  prefix,
+  nextNumber,
+}: NumberSeries): z.input<typeof numberSeriesSchema> {
+  return { name, prefix, nextNumber: String(nextNumber) };
+}
+
+export function formatDocumentNumber(prefix: string, counter: number): string {
+  return prefix + String(counter).padStart(MIN_DIGIT_COUNT, '0');
+}
+
+export function listNumberSeries(database: Database): Promise<NumberSeries[]> {
+  return database
+    .selectFrom('numberSeries')
+    .selectAll()
+    .orderBy(sql`rowid`)
+    .execute();
+}
+
+export async function createNumberSeries({ transaction }: CommandContext): Promise<void> {
+  await transaction.insertInto('numberSeries').values(DEFAULT_SERIES).execute();
+}
+
+export async function updateNumberSeries(
+  { transaction }: CommandContext,
+  seriesList: z.output<typeof numberSeriesListSchema>,
+): Promise<void> {
+  const storedSeriesList = await listNumberSeries(transaction);
+  for (const [index, { name, prefix, nextNumber }] of seriesList.entries()) {
+    const minNumber = (storedSeriesList.find((series) => series.name === name)?.lastIssuedNumber ?? 0) + 1;
+    if (nextNumber < minNumber)
+      throw new AppError('numberAlreadyIssued', { minNumber }, `numberSeries.${index}.nextNumber`);
+    await transaction
+      .updateTable('numberSeries')
+      .set({ prefix, nextNumber })
+      .where('name', '=', name)
+      .execute();
+  }
+}
+
+/** Advances the counter of the series `name` and returns the formatted number. */
+export async function issueDocumentNumber(
+  { transaction }: CommandContext,
+  name: SeriesName,
+): Promise<string> {
+  const { prefix, lastIssuedNumber } = await transaction
+    .updateTable('numberSeries')
+    .set({ lastIssuedNumber: sql`nextNumber`, nextNumber: sql`nextNumber + 1` })
+    .where('name', '=', name)
+    .returning(['prefix', 'lastIssuedNumber'])
+    .executeTakeFirstOrThrow();
+  return formatDocumentNumber(prefix, lastIssuedNumber);
+}

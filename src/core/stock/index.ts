@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './ledger';
+export * from './model';
+export * from './queries';

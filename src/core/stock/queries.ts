@@ -1,0 +1,45 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Database, type Page, type PageRequest, type Tables, selectPage } from '../database';
+import { type DateRange, getEndOfDay, getStartOfDay, requireRow } from '../lib';
+import type { Movement, MovementType } from './model';
+
+export interface MovementFilter {
+  productId?: string;
+  type?: MovementType;
+  dateRange?: DateRange;
+}
+
+/** Lists movements, newest first. */
+export function listMovements(
+  database: Database,
+  { productId, type, dateRange }: MovementFilter,
+  page?: PageRequest,
+): Promise<Page<Movement>> {
+  let query = selectMovements(database);
+  if (productId) query = query.where('movements.productId', '=', productId);
+  if (type) query = query.where('movements.type', '=', type);
+  if (dateRange) query = query.where('movements.date', '>=', getStartOfDay(dateRange.from));
+  // A cursor is the tighter upper bound, and SQLite seeks by only one.
+  if (dateRange && !page?.cursor) query = query.where('movements.date', '<=', getEndOfDay(dateRange.to));
+  return selectPage(query, { table: 'movements', columns: ['date', 'id'], direction: 'desc' }, page);
+}
+
+export async function getMovement(database: Database, id: string): Promise<Movement> {
+  return requireRow(await selectMovements(database).where('movements.id', '=', id).executeTakeFirst());
+}
+
+function selectMovements(database: Database): SelectQueryBuilder<Tables, 'movements' | 'products', Movement> {
+  return database
+    .selectFrom('movements')
+    .innerJoin('products', 'products.id', 'movements.productId')
+    .selectAll('movements')
+    .select([
+      'products.name as productName',
+      'products.sku as productSku',
+      'products.unit',
+      sql<string | null>`(select number from orders where id = movements.orderId)`.as('orderNumber'),
+      sql<boolean>`exists (select 1 from movements as reversal where reversal.reversedMovementId = movements.id)`.as(
+        'isReversed',
+      ),
+    ]);
+}
