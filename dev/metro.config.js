@@ -1,0 +1,16 @@
+const { dirname } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { register } = require('tsx/cjs/api');
+
+const unregisterTypeScript = register();
+const { buildSqliteWorker } = require('./server/build-sqlite-worker.ts');
+unregisterTypeScript();
+
+buildSqliteWorker();
+
+const config = getDefaultConfig(__dirname);
+// The default omits src/, so Fast Refresh would ignore it.
+config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,15 @@
+import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import type { Platform } from '..';
+import { createIdGenerator } from '../../core/ports';
+import { createExpoDatabaseFiles } from './database-files';
+
+export function createExpoPlatform(): Platform {
+  return {
+    databaseFiles: createExpoDatabaseFiles(),
+    clock: { getTime: Date.now },
+    generateId: createIdGenerator((byteCount) => getRandomValues(new Uint8Array(byteCount))),
+    calculateSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+    locale: getLocales()[0],
+  };
+}

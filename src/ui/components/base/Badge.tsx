@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, type Tone, useColors } from '../../theme';
+import { Text } from './Text';
+
+export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Container`] }]}>
+      <Text variant="small" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: RADIUS.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs },
+});

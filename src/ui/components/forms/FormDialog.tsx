@@ -1,0 +1,44 @@
+import { FormikProvider, type FormikValues } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../base';
+import { Dialog } from '../dialogs';
+import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
+
+interface FormDialogProps<Values> extends SchemaFormOptions<Values> {
+  title: string;
+  submitLabel?: string;
+  /** Called on Cancel and after a successful submission. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form of a few fields. Once edited, a tap outside no longer closes it. */
+export function FormDialog<Values extends FormikValues>({
+  title,
+  submitLabel,
+  onSubmit,
+  onClose,
+  children,
+  ...options
+}: FormDialogProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const { formik, submitForm } = useSchemaForm({
+    ...options,
+    async onSubmit(values) {
+      await onSubmit(values);
+      onClose();
+    },
+  });
+  const buttons = (
+    <>
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+      <Button label={submitLabel ?? t('common.save')} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Dialog title={title} onDismiss={formik.dirty ? undefined : onClose} buttons={buttons}>
+      <FormikProvider value={formik}>{children}</FormikProvider>
+    </Dialog>
+  );
+}

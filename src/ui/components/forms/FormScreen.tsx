@@ -1,0 +1,68 @@
+import { FormikProvider, type FormikValues } from 'formik';
+import { type ComponentRef, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, View } from 'react-native';
+import { useDiscardGuard } from '../../hooks';
+import { SPACING } from '../../theme';
+import { Button } from '../base';
+import { Screen, type ScreenLayoutProps, ScrollContent } from '../screen';
+import { type FieldView, FieldViewsContext } from './useFormField';
+import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
+
+interface FormScreenProps<Values, Result>
+  extends SchemaFormOptions<Values>, Omit<ScreenLayoutProps, 'footer'> {
+  onSubmit: (values: Values) => Promise<Result>;
+  /** Called once the form has rendered as saved, when leaving no longer asks. */
+  onSaved: (result: Result) => void;
+}
+
+/** A full-screen form with a Save button, which scrolls to the first error and guards unsaved changes. */
+export function FormScreen<Values extends FormikValues, Result>({
+  schema,
+  initialValues,
+  onSubmit,
+  onSaved,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Result>): ReactNode {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<FieldView>(null);
+  const [fieldViews] = useState(() => new Map<string, FieldView | null>());
+  const [outcome, setOutcome] = useState<{ result: Result }>();
+  const { formik, submitForm } = useSchemaForm({
+    schema,
+    initialValues,
+    onSubmit: async (values) => setOutcome({ result: await onSubmit(values) }),
+  });
+
+  useDiscardGuard(formik.dirty && !outcome);
+  const reportSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (outcome) reportSaved(outcome.result);
+  }, [outcome]);
+
+  async function saveForm(): Promise<void> {
+    const invalidNames = await submitForm();
+    const [, fieldView] = [...fieldViews].find(([name]) => invalidNames.includes(name)) ?? [];
+    if (contentRef.current)
+      fieldView?.measureLayout(contentRef.current, (_, y) =>
+        scrollRef.current?.scrollTo({ y: y - SPACING.xxl }),
+      );
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={<Button label={t('common.save')} isDisabled={Boolean(outcome)} onPress={saveForm} />}
+    >
+      <ScrollContent ref={scrollRef}>
+        <View ref={contentRef} collapsable={false} style={{ gap: SPACING.md }}>
+          <FormikProvider value={formik}>
+            <FieldViewsContext value={fieldViews}>{children}</FieldViewsContext>
+          </FormikProvider>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+export * from './DateField';
+export * from './FieldFrame';
+export * from './FormDialog';
+export * from './FormScreen';
+export * from './LabelledInput';
+export * from './NumberField';
+export * from './PickerField';
+export * from './QuantityStepper';
+export * from './SegmentedField';
+export * from './SwitchField';
+export * from './TextField';
+export { useFormField } from './useFormField';

@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
+import { Column } from '../base';
+
+export interface CardListProps<Row> {
+  rows: readonly Row[];
+  renderRow: (row: Row) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  placeholder?: ReactElement;
+  onEndReached?: () => void;
+  ref?: Ref<FlashListRef<Row>>;
+}
+
+/** A virtualized list whose rows look like one card. Row components are recycled between rows. */
+export function CardList<Row extends { id: string }>({
+  rows,
+  renderRow,
+  header,
+  footer,
+  placeholder,
+  onEndReached,
+  ref,
+}: CardListProps<Row>): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}
+        >
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListFooterComponent={footer ? <Column style={rows.length > 0 && styles.footer}>{footer}</Column> : null}
+      ListEmptyComponent={placeholder}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // By default, a row added at the top would be scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZES.floatingButton + SPACING.xxl },
+  header: { paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.md },
+  row: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  firstRow: { borderTopWidth: 1, borderTopStartRadius: RADIUS.lg, borderTopEndRadius: RADIUS.lg },
+  lastRow: { borderBottomStartRadius: RADIUS.lg, borderBottomEndRadius: RADIUS.lg },
+}));

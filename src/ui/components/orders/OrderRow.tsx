@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addToDate } from '../../../core/lib';
+import { type OrderSummary, canApplyAction } from '../../../core/orders';
+import { useAppNavigation, useFormatters, useToday } from '../../hooks';
+import { ListRow, Text, joinDetails } from '../base';
+import { OrderStatusBadge } from './OrderStatusBadge';
+
+/** Opens a draft in the editor, and any other order in its detail screen. */
+export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const relativeDates = {
+    [today]: t('common.period.today'),
+    [addToDate(today, -1, 'day')]: t('common.period.yesterday'),
+  };
+  return (
+    <ListRow
+      title={order.partyName ?? t(`orders.noParty.${order.kind}`)}
+      subtitle={joinDetails(
+        order.number ?? t(`orders.kind.${order.kind}`),
+        relativeDates[order.date] ?? formatDate(order.date),
+      )}
+      trailing={
+        <>
+          <Text variant="strong">{formatAmount(order.total, order.currency)}</Text>
+          <OrderStatusBadge status={order.status} />
+        </>
+      }
+      onPress={() =>
+        navigation.navigate(canApplyAction(order, 'edit') ? 'OrderEdit' : 'OrderDetail', {
+          orderId: order.id,
+        })
+      }
+    />
+  );
+}

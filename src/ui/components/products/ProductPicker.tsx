@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
+import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
+import { CreateRow, ListToolbar, PagedList, SearchField } from '../lists';
+import { ProductRow, type ProductRowProps } from './ProductRow';
+
+interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
+  renderLeading?: (product: Product) => ReactNode;
+  onPick: (product: Product) => unknown;
+}
+
+/** A searchable product list that can create the missing product and pick it. */
+export function ProductPicker({ priceField, renderLeading, onPick }: ProductPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const openForResult = useOpenForResult();
+  const { filter, updateFilter, clearFilter } = useFilter<ProductFilter>();
+  const products = useInfiniteDatabaseQuery(listProducts, filter);
+
+  function createProduct(name: string): void {
+    openForResult('ProductEdit', { initialValues: { name } }, async (productId) =>
+      onPick(await store.runQuery(getProduct, productId)),
+    );
+  }
+
+  return (
+    <>
+      <ListToolbar
+        searchField={
+          <SearchField
+            label={t('products.search')}
+            value={filter.searchText}
+            onChange={(searchText) => updateFilter({ searchText })}
+          />
+        }
+      />
+      <PagedList
+        query={products}
+        header={
+          <CreateRow
+            label={t('products.newProduct')}
+            searchText={filter.searchText}
+            onCreate={createProduct}
+          />
+        }
+        renderRow={(product) => (
+          <ProductRow
+            product={product}
+            priceField={priceField}
+            leading={renderLeading?.(product)}
+            onPress={() => onPick(product)}
+          />
+        )}
+        emptyState={{ icon: 'package-variant-closed', title: t('products.empty') }}
+        onClearFilter={clearFilter}
+      />
+    </>
+  );
+}

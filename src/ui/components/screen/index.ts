@@ -1,0 +1,3 @@
+export * from './QueryScreen';
+export * from './Screen';
+export * from './ScrollContent';

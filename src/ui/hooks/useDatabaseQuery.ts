@@ -1,0 +1,74 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import {
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import type { Cursor, Page, PageRequest, Query } from '../../core/database';
+import { useStore } from './contexts';
+
+export type PagedQueryResult<Row> = UseInfiniteQueryResult<Row[]>;
+
+/** Identifies query functions, whose names do not survive minification. */
+const queryIds = new Map<unknown, number>();
+
+/** Runs a core query, and runs it again after each commit. The previous result stays until a new one arrives. */
+export function useDatabaseQuery<Arguments extends unknown[], Result>(
+  query: Query<Arguments, Result>,
+  ...args: Arguments
+): UseQueryResult<Result> {
+  const store = useStore();
+  return useQuery({
+    ...useScreenScope(query, args),
+    queryFn: () => store.runQuery(query, ...args),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Runs a core query once and ignores later commits, for a screen that owns the result from then on. */
+export function useInitialDatabaseQuery<Arguments extends unknown[], Result>(
+  query: Query<Arguments, Result>,
+  ...args: Arguments
+): UseQueryResult<Result> {
+  const store = useStore();
+  return useQuery({
+    ...useScreenScope(query, ['initial', ...args]),
+    queryFn: () => store.runQuery(query, ...args),
+    staleTime: 'static',
+  });
+}
+
+/** Like `useDatabaseQuery` for a paged core query; `data` holds the rows of all loaded pages. */
+export function useInfiniteDatabaseQuery<Filter, Row>(
+  query: Query<[filter: Filter, page: PageRequest], Page<Row>>,
+  filter: NoInfer<Filter>,
+): PagedQueryResult<Row> {
+  const store = useStore();
+  return useInfiniteQuery({
+    ...useScreenScope(query, ['pages', filter]),
+    queryFn: ({ pageParam }) => store.runQuery(query, filter, { cursor: pageParam }),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Row>,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Gives each screen its own cache entry, so a form never starts from another screen's stale result. */
+function useScreenScope(query: unknown, args: unknown[]): { queryKey: QueryKey; enabled: boolean } {
+  return { queryKey: [useRoute().key, getQueryId(query), ...args], enabled: useIsFocused() };
+}
+
+function getQueryId(query: unknown): number {
+  const queryId = queryIds.get(query) ?? queryIds.size;
+  queryIds.set(query, queryId);
+  return queryId;
+}
+
+function flattenPages<Row>({ pages }: InfiniteData<Page<Row>>): Row[] {
+  return pages.flatMap((page) => page.rows);
+}

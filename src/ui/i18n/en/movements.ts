@@ -1,0 +1,30 @@
+export const movements = {
+  title: 'Movements',
+  newMovement: 'New movement',
+  typeLabel: 'Type',
+  allTypes: 'In and out',
+  type: { input: 'Input', output: 'Output' },
+  add: { input: 'Add input', output: 'Add output' },
+  recorded: { input: 'Input recorded', output: 'Output recorded' },
+  source: { manual: 'Manual', order: 'Order', import: 'Import' },
+  quantity: 'Quantity',
+  note: 'Note',
+  inStock: '{{quantity}}\u00A0in\u00A0stock',
+  empty: 'No movements yet',
+  emptyHint: 'Goods coming in and going out are listed here.',
+  reverse: 'Reverse',
+  reversal: 'Reversal',
+  reversed: 'Reversed',
+  reversedMessage: 'Movement reversed',
+  openProduct: 'Open product',
+  openOrder: 'Open order',
+  shortageTitle: 'Not enough stock',
+  shortageLine: '{{name}}: {{available}} in stock, {{missing}} short.',
+  shortageQuestion: 'If you continue, stock becomes negative.',
+  shortageAction: 'Continue anyway',
+} as const;
+
+export const movementErrors = {
+  stockShortage: 'There is not enough stock.',
+  movementNotReversible: 'Only a manual movement can be reversed, and only once.',
+} as const;

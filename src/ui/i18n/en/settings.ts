@@ -1,0 +1,24 @@
+export const settings = {
+  title: 'Settings',
+  saved: 'Settings saved',
+  company: 'Details on your documents',
+  companyName: 'Company name',
+  pricing: 'Prices and stock',
+  currency: 'Currency',
+  currencySearch: 'Code or name',
+  currencyChangeTitle: 'Change the currency to {{currency}}?',
+  currencyChangeMessage:
+    'Nothing is converted. Product prices keep their numbers, and existing orders stay in their own currency.',
+  currencyChangeAction: 'Change currency',
+  defaultTaxPct: 'Default tax %',
+  stockAlerts: 'Stock alerts',
+  stockAlertsHint: 'Flag products at their minimum or maximum stock',
+  numbering: 'Numbering',
+  prefix: { sale: 'Sales prefix', purchase: 'Purchase prefix' },
+  nextNumber: { sale: 'Next sales number', purchase: 'Next purchase number' },
+} as const;
+
+export const settingsErrors = {
+  numberAlreadyIssued: 'Numbers are never reused. Enter {{minNumber}} or more.',
+  prefixTaken: 'Give each series its own prefix.',
+} as const;

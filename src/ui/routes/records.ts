@@ -1,0 +1,36 @@
+import type { OrderFilter, OrderKind } from '../../core/orders';
+import type { Party, PartyRole } from '../../core/parties';
+import type { Product, ProductFilter } from '../../core/products';
+import type { MovementType } from '../../core/stock';
+
+export type RecordRoutes = {
+  Home: undefined;
+  Settings: undefined;
+  CurrencyPicker: object;
+  CategoryList: undefined;
+  CategoryPicker: object;
+  ProductList: { filter?: ProductFilter };
+  ProductDetail: { productId: string };
+  ProductEdit: { productId?: string; initialValues?: Partial<Product> };
+  ProductPicker: object;
+  PartyList: { role: PartyRole };
+  PartyDetail: { partyId: string };
+  PartyEdit: { partyId: string } | { initialValues: Partial<Party> & Pick<Party, 'kind'> };
+  PartyPicker: { role?: PartyRole };
+  MovementList: undefined;
+  MovementEntry: { type: MovementType; productId?: string };
+  /** `subtitle` names the parts of `filter` that have no chip. */
+  OrderList: { filter: OrderFilter; subtitle?: string };
+  OrderEdit: { orderId: string } | { kind: OrderKind; partyId?: string };
+  OrderDetail: { orderId: string };
+};
+
+/** Each result is the ID of the record that was picked or saved. */
+export interface RecordRouteResults {
+  CurrencyPicker: string;
+  CategoryPicker: string;
+  ProductEdit: string;
+  ProductPicker: string;
+  PartyEdit: string;
+  PartyPicker: string;
+}

@@ -1,0 +1,2 @@
+export { CategoryListScreen as CategoryList } from './CategoryListScreen';
+export { CategoryPickerScreen as CategoryPicker } from './CategoryPickerScreen';

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isCompanySetUp } from '../../../core/settings';
+import { getDashboard } from '../../../core/statistics';
+import {
+  Button,
+  ButtonRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+} from '../../components';
+import { OrderRow } from '../../components/orders/OrderRow';
+import { useDatabaseQuery, useSettings, useToday } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { CountTiles } from './CountTiles';
+import { FeatureTiles } from './FeatureTiles';
+import { MonthCard } from './MonthCard';
+import { SetUpCard } from './SetUpCard';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const dashboardQuery = useDatabaseQuery(getDashboard, useToday());
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="tonal"
+        grow={1}
+        icon="tray-arrow-down"
+        label={t('home.stockIn')}
+        onPress={() => navigation.navigate('MovementEntry', { type: 'input' })}
+      />
+      <Button
+        variant="tonal"
+        grow={1}
+        icon="tray-arrow-up"
+        label={t('home.stockOut')}
+        onPress={() => navigation.navigate('MovementEntry', { type: 'output' })}
+      />
+      <Button
+        grow={6}
+        icon="plus"
+        label={t('orders.newOrder.sale')}
+        onPress={() => navigation.navigate('OrderEdit', { kind: 'sale' })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen title={settings.companyName || t('common.appName')} footer={footer}>
+      <QueryView query={dashboardQuery}>
+        {(dashboard) => (
+          <ScrollContent>
+            {!isCompanySetUp(settings) && <SetUpCard />}
+            <MonthCard dashboard={dashboard} />
+            <CountTiles dashboard={dashboard} />
+            <FeatureTiles />
+            {dashboard.recentOrders.length > 0 && <SectionTitle>{t('home.recentOrders')}</SectionTitle>}
+            <RowGroup>
+              {dashboard.recentOrders.map((order) => (
+                <OrderRow key={order.id} order={order} />
+              ))}
+            </RowGroup>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getPeriodRange } from '../../../core/lib';
+import type { CurrencyTotal, OrderKind } from '../../../core/orders';
+import type { Dashboard } from '../../../core/statistics';
+import { Text, Touchable, joinDetails } from '../../components';
+import { useAppNavigation, useFormatters, useSettings, useToday } from '../../hooks';
+import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
+
+export function MonthCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const settings = useSettings();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const styles = useStyles();
+
+  function formatTotals(totals: CurrencyTotal[]): string {
+    return (
+      totals.map(({ total, currency }) => formatAmount(total, currency)).join('\n') ||
+      formatAmount(0, settings.currency)
+    );
+  }
+
+  function openOrders(kind: OrderKind): void {
+    navigation.navigate('OrderList', {
+      filter: { kind, statuses: ['completed'], dateRange: getPeriodRange(today, 'month') },
+    });
+  }
+
+  return (
+    <View style={styles.card}>
+      <Touchable onPress={() => openOrders('sale')}>
+        <Text variant="caption" color="onHeroMuted">
+          {joinDetails(t('home.monthSales'), t('home.taxIncluded'))}
+        </Text>
+        <Text variant="display" color="onHero">
+          {formatTotals(dashboard.monthSales)}
+        </Text>
+      </Touchable>
+      <Touchable onPress={() => openOrders('purchase')} style={styles.purchases}>
+        <Text color="onHero">{t('home.monthPurchases')}</Text>
+        <Text variant="strong" color="onHero">
+          {formatTotals(dashboard.monthPurchases)}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.hero,
+  },
+  purchases: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+  },
+}));

@@ -1,0 +1,2 @@
+export { MovementEntryScreen as MovementEntry } from './MovementEntryScreen';
+export { MovementListScreen as MovementList } from './MovementListScreen';

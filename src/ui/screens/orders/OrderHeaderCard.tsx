@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Order, PARTY_ROLES } from '../../../core/orders';
+import { getParty } from '../../../core/parties';
+import { Avatar, Icon, ListRow, RowGroup } from '../../components';
+import { useFormatters, useRecord } from '../../hooks';
+
+interface OrderHeaderCardProps {
+  order: Pick<Order, 'kind' | 'partyId' | 'date'>;
+  onPressParty?: () => void;
+  onPressDate?: () => void;
+}
+
+export function OrderHeaderCard({ order, onPressParty, onPressDate }: OrderHeaderCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const party = useRecord(getParty, order.partyId);
+  const chevron = <Icon name="chevron-right" />;
+  return (
+    <RowGroup>
+      <ListRow
+        title={order.partyId ? (party?.name ?? '') : t(`orders.noParty.${order.kind}`)}
+        subtitle={t(`parties.kind.${PARTY_ROLES[order.kind]}`)}
+        leading={party ? <Avatar name={party.name} /> : <Avatar icon="account-outline" />}
+        trailing={onPressParty && chevron}
+        onPress={onPressParty}
+      />
+      <ListRow
+        title={formatDate(order.date)}
+        subtitle={t('orders.orderDate')}
+        leading={<Avatar icon="calendar-outline" />}
+        trailing={onPressDate && chevron}
+        onPress={onPressDate}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createSearchKey } from '../../../../core/lib';
+import {
+  type Order,
+  calculateOrderTotals,
+  canApplyAction,
+  cancelOrder,
+  getOrder,
+  toDecimalLine,
+} from '../../../../core/orders';
+import { Card, QueryScreen, Screen, Text } from '../../../components';
+import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { useAppNavigation, useDatabaseQuery, useStore } from '../../../hooks';
+import type { ScreenProps } from '../../../routes';
+import { OrderHeaderCard } from '../OrderHeaderCard';
+import { OrderLineList } from '../OrderLineList';
+import { OrderTotalsView } from '../OrderTotalsView';
+import { useCancelAction } from '../useCancelAction';
+import { CompleteButton } from './CompleteButton';
+import { OrderLineRow } from './OrderLineRow';
+
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const orderQuery = useDatabaseQuery(getOrder, route.params.orderId);
+  return (
+    <QueryScreen title={t('orders.order')} query={orderQuery}>
+      {(order) => <OrderDetail order={order} />}
+    </QueryScreen>
+  );
+}
+
+function OrderDetail({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const { partyId, lines, currency } = order;
+  const totals = useMemo(() => calculateOrderTotals(lines.map(toDecimalLine), currency), [lines, currency]);
+  const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
+
+  return (
+    <Screen
+      title={order.number ?? t(`orders.kind.${order.kind}`)}
+      badge={<OrderStatusBadge status={order.status} />}
+      menuActions={[canApplyAction(order, 'cancel') && cancelAction]}
+      footer={
+        <>
+          <OrderTotalsView totals={totals} currency={currency} />
+          {canApplyAction(order, 'complete') && <CompleteButton order={order} />}
+        </>
+      }
+    >
+      <OrderLineList
+        lines={lines}
+        getSearchKey={(line) => createSearchKey(line.productName, line.productSku)}
+        header={
+          <OrderHeaderCard
+            order={order}
+            onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
+          />
+        }
+        renderRow={(line) => (
+          <OrderLineRow line={line} amount={totals.lines[line.lineIndex]?.amount ?? 0} currency={currency} />
+        )}
+        footer={
+          order.notes !== null && (
+            <Card gap="xxs">
+              <Text variant="caption" color="neutral">
+                {t('common.notes')}
+              </Text>
+              <Text selectable>{order.notes}</Text>
+            </Card>
+          )
+        }
+      />
+    </Screen>
+  );
+}

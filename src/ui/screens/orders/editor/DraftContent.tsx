@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_LONG_TEXT_LENGTH } from '../../../../core/lib';
+import { type Draft, type DraftLine, PARTY_ROLES } from '../../../../core/orders';
+import { Button, DateCalendar, TextField } from '../../../components';
+import { useOpenForResult } from '../../../hooks';
+import { OrderHeaderCard } from '../OrderHeaderCard';
+import { OrderLineList } from '../OrderLineList';
+import { DraftLineDialog } from './DraftLineDialog';
+import { DraftLineRow } from './DraftLineRow';
+import type { DraftUpdater } from './useDraftForm';
+
+interface DraftContentProps {
+  draft: Draft;
+  updateDraft: DraftUpdater;
+  onAddLine: () => void;
+}
+
+export function DraftContent({ draft, updateDraft, onAddLine }: DraftContentProps): ReactNode {
+  const { t } = useTranslation();
+  const openForResult = useOpenForResult();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [editedLine, setEditedLine] = useState<DraftLine>();
+  const { currency } = draft;
+
+  function chooseParty(): void {
+    openForResult('PartyPicker', { role: PARTY_ROLES[draft.kind] }, (partyId) =>
+      updateDraft((current) => ({ ...current, partyId })),
+    );
+  }
+
+  return (
+    <>
+      <OrderLineList
+        lines={draft.lines}
+        getSearchKey={(line) => line.product.searchKey}
+        header={
+          <OrderHeaderCard
+            order={draft}
+            onPressParty={chooseParty}
+            onPressDate={() => setIsCalendarOpen(true)}
+          />
+        }
+        renderRow={(line) => (
+          <DraftLineRow line={line} currency={currency} updateDraft={updateDraft} onEdit={setEditedLine} />
+        )}
+        footer={
+          <>
+            <Button variant="tonal" icon="plus" label={t('orders.addLine')} onPress={onAddLine} />
+            <TextField name="notes" label={t('common.notes')} multiline maxLength={MAX_LONG_TEXT_LENGTH} />
+          </>
+        }
+      />
+      {isCalendarOpen && (
+        <DateCalendar
+          value={draft.date}
+          onChange={(date) => updateDraft((current) => ({ ...current, date }))}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+      {editedLine && (
+        <DraftLineDialog
+          line={editedLine}
+          currency={currency}
+          updateDraft={updateDraft}
+          onClose={() => setEditedLine(undefined)}
+        />
+      )}
+    </>
+  );
+}

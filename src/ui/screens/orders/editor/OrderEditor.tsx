@@ -1,0 +1,67 @@
+import { FormikProvider } from 'formik';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Draft, calculateDraftTotals } from '../../../../core/orders';
+import { Button, ButtonRow, Screen, Text } from '../../../components';
+import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { translateError } from '../../../i18n';
+import { OrderTotalsView } from '../OrderTotalsView';
+import { DraftContent } from './DraftContent';
+import { DraftProductPicker } from './DraftProductPicker';
+import { useDraftActions } from './useDraftActions';
+import { useDraftForm } from './useDraftForm';
+
+/** The product picker replaces only the body, so the total and the actions stay in reach while picking. */
+export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNode {
+  const { t } = useTranslation();
+  const { formik, updateDraft } = useDraftForm(initialDraft);
+  const draft = formik.values;
+  const { kind, lines, currency } = draft;
+  const { totals, error } = useMemo(() => calculateDraftTotals(lines, currency), [lines, currency]);
+  const { saveAction, confirmOrderAction, menuActions, isClosing } = useDraftActions(draft, !error);
+  const [isPicking, setIsPicking] = useState(false);
+  const isBlocked = isClosing || Boolean(error);
+
+  function closePicker(): void {
+    setIsPicking(false);
+  }
+
+  const footer = (
+    <>
+      {totals ? (
+        <OrderTotalsView totals={totals} currency={currency} />
+      ) : (
+        <Text color="danger">{error.field ? t('orders.fixLines') : translateError(t, error)}</Text>
+      )}
+      <ButtonRow>
+        <Button {...saveAction} variant="tonal" grow={1} isDisabled={isBlocked} />
+        <Button {...confirmOrderAction} grow={3} isDisabled={isBlocked} />
+      </ButtonRow>
+    </>
+  );
+
+  if (isPicking) {
+    return (
+      <Screen
+        title={t('orders.addProducts')}
+        actions={[{ label: t('common.done'), icon: 'check', color: 'primary', onPress: closePicker }]}
+        onBack={closePicker}
+        footer={footer}
+      >
+        <DraftProductPicker draft={draft} updateDraft={updateDraft} onClose={closePicker} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t(draft.id ? `orders.kind.${kind}` : `orders.newOrder.${kind}`)}
+      badge={<OrderStatusBadge status="draft" />}
+      menuActions={menuActions}
+      footer={footer}
+    >
+      <FormikProvider value={formik}>
+        <DraftContent draft={draft} updateDraft={updateDraft} onAddLine={() => setIsPicking(true)} />
+      </FormikProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { type Draft, saveDraft } from '../../../../core/orders';
+import { useFeedback, useStore } from '../../../hooks';
+
+const AUTOSAVE_DELAY_MS = 300;
+
+interface DraftAutosave {
+  /** Stores the draft now unless it is stored as it is. Resolves to its ID. */
+  flushDraft: () => Promise<string>;
+  /** Drops any unsaved change. Resolves to the draft's ID, if it was ever stored. */
+  discardChanges: () => Promise<string | undefined>;
+  hasSaveFailed: boolean;
+}
+
+/** Stores a valid `draft` shortly after each change, when the app leaves the foreground, and on unmount. */
+export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave {
+  const store = useStore();
+  const { showError } = useFeedback();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const savedDraftRef = useRef<Draft | null>(draft);
+  // Saves are chained, so that the second one updates the order that the first one created.
+  const orderIdRef = useRef(Promise.resolve(draft.id));
+
+  function flushDraft(): Promise<string> {
+    const previousId = orderIdRef.current;
+    const isSaved = savedDraftRef.current === draft;
+    savedDraftRef.current = draft;
+    const saving = previousId.then((id) =>
+      id && isSaved && savedDraftRef.current ? id : store.runCommand(saveDraft, { ...draft, id }),
+    );
+    orderIdRef.current = saving.then(
+      (id) => {
+        setHasSaveFailed(false);
+        return id;
+      },
+      () => {
+        savedDraftRef.current = null;
+        setHasSaveFailed(true);
+        return previousId;
+      },
+    );
+    return saving;
+  }
+
+  function discardChanges(): Promise<string | undefined> {
+    savedDraftRef.current = draft;
+    return orderIdRef.current;
+  }
+
+  const saveChanges = useEffectEvent(() => {
+    if (!isValid || savedDraftRef.current === draft) return;
+    flushDraft().catch((error: unknown) => hasSaveFailed || showError(error));
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => saveChanges(), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveChanges());
+    return () => {
+      subscription.remove();
+      saveChanges();
+    };
+  }, []);
+
+  return { flushDraft, discardChanges, hasSaveFailed };
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PartyFilter, listParties } from '../../../core/parties';
+import { Chip, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import { PartyRow } from '../../components/parties/PartyRow';
+import { useFilter, useInfiniteDatabaseQuery } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+
+export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>): ReactNode {
+  const { t } = useTranslation();
+  const { role } = route.params;
+  const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
+  const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+
+  function addParty(): void {
+    navigation.navigate('PartyEdit', { initialValues: { kind: role } });
+  }
+
+  return (
+    <Screen
+      title={t(`parties.title.${role}`)}
+      menuActions={[
+        {
+          label: t('common.showArchived'),
+          icon: 'archive-outline',
+          onPress: () => updateFilter({ isArchived: true }),
+        },
+      ]}
+      floatingAction={{ label: t('common.add'), onPress: addParty }}
+    >
+      <ListToolbar
+        searchField={
+          <SearchField
+            label={t('parties.search')}
+            value={filter.searchText}
+            onChange={(searchText) => updateFilter({ searchText })}
+          />
+        }
+      >
+        {filter.isArchived && (
+          <Chip isSelected label={t('common.archived')} onPress={() => updateFilter({ isArchived: false })} />
+        )}
+      </ListToolbar>
+      <PagedList
+        query={parties}
+        renderRow={(party) => (
+          <PartyRow party={party} onPress={() => navigation.navigate('PartyDetail', { partyId: party.id })} />
+        )}
+        emptyState={{
+          icon: 'account-group-outline',
+          title: t(`parties.empty.${role}`),
+          message: t('parties.emptyHint'),
+          action: { label: t(`parties.newParty.${role}`), onPress: addParty },
+        }}
+        onClearFilter={clearFilter}
+      />
+    </Screen>
+  );
+}

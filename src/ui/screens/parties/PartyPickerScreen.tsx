@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PartyFilter, listParties } from '../../../core/parties';
+import { CreateRow, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import { PartyRow } from '../../components/parties/PartyRow';
+import { useCloseWithResult, useFilter, useInfiniteDatabaseQuery, useOpenForResult } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+
+export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactNode {
+  const { t } = useTranslation();
+  const { role } = route.params;
+  const kind = role ?? 'both';
+  const openForResult = useOpenForResult();
+  const closeWithResult = useCloseWithResult<'PartyPicker'>();
+  const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
+  const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+
+  return (
+    <Screen title={t(`parties.title.${kind}`)}>
+      <ListToolbar
+        searchField={
+          <SearchField
+            label={t('parties.search')}
+            value={filter.searchText}
+            onChange={(searchText) => updateFilter({ searchText })}
+          />
+        }
+      />
+      <PagedList
+        query={parties}
+        header={
+          <CreateRow
+            label={t(`parties.newParty.${kind}`)}
+            searchText={filter.searchText}
+            onCreate={(name) =>
+              openForResult('PartyEdit', { initialValues: { kind, name } }, closeWithResult)
+            }
+          />
+        }
+        renderRow={(party) => <PartyRow party={party} onPress={() => closeWithResult(party.id)} />}
+        emptyState={{ icon: 'account-group-outline', title: t(`parties.empty.${kind}`) }}
+        onClearFilter={clearFilter}
+      />
+    </Screen>
+  );
+}

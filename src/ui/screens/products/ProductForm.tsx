@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ProductInput, productSchema, saveProduct } from '../../../core/products';
+import { FieldRow, FormScreen, NumberField, SectionTitle, TextField } from '../../components';
+import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } from '../../hooks';
+import { CategoryField } from './CategoryField';
+
+interface ProductFormProps {
+  title: string;
+  initialValues: ProductInput;
+  menuActions?: Action[];
+}
+
+export function ProductForm(props: ProductFormProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { currency } = useSettings();
+  const { showMessage } = useFeedback();
+  const closeWithResult = useCloseWithResult<'ProductEdit'>();
+
+  async function submitProduct(values: ProductInput): Promise<string> {
+    const productId = await store.runCommand(saveProduct, values);
+    showMessage(t('common.savedNamed', { name: values.name }));
+    return productId;
+  }
+
+  return (
+    <FormScreen {...props} schema={productSchema} onSubmit={submitProduct} onSaved={closeWithResult}>
+      <TextField name="name" label={t('common.name')} autoFocus={props.initialValues.name === ''} />
+      <FieldRow>
+        <TextField
+          name="sku"
+          label={t('products.sku')}
+          placeholder={t('products.skuPlaceholder')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField name="unit" label={t('products.unit')} autoCapitalize="none" />
+      </FieldRow>
+      <TextField name="barcode" label={t('products.barcode')} autoCapitalize="none" autoCorrect={false} />
+      <CategoryField />
+
+      <SectionTitle>{t('products.prices')}</SectionTitle>
+      <FieldRow>
+        <NumberField name="salePrice" label={t('products.salePrice')} suffix={currency} />
+        <NumberField name="purchasePrice" label={t('products.purchasePrice')} suffix={currency} />
+      </FieldRow>
+      <NumberField name="taxPct" label={t('products.taxPct')} />
+
+      <SectionTitle>{t('products.stock')}</SectionTitle>
+      <FieldRow>
+        <NumberField name="minStock" label={t('products.minStock')} />
+        <NumberField name="maxStock" label={t('products.maxStock')} />
+      </FieldRow>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ProductFilter, countProducts, getCategory, listProducts } from '../../../core/products';
+import { Chip, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import { ProductRow } from '../../components/products/ProductRow';
+import {
+  useDatabaseQuery,
+  useFilter,
+  useInfiniteDatabaseQuery,
+  useOpenForResult,
+  useRecord,
+  useSettings,
+} from '../../hooks';
+import type { ScreenProps } from '../../routes';
+
+export function ProductListScreen({ navigation, route }: ScreenProps<'ProductList'>): ReactNode {
+  const { t } = useTranslation();
+  const { hasStockAlerts } = useSettings();
+  const openForResult = useOpenForResult();
+  const { filter, updateFilter, clearFilter } = useFilter<ProductFilter>(route.params.filter);
+  const products = useInfiniteDatabaseQuery(listProducts, filter);
+  const { data: productCount = 0 } = useDatabaseQuery(countProducts, filter);
+  const category = useRecord(getCategory, filter.categoryId);
+
+  function addProduct(): void {
+    navigation.navigate('ProductEdit', {});
+  }
+
+  return (
+    <Screen
+      title={t('products.title')}
+      menuActions={[
+        {
+          label: t('common.showArchived'),
+          icon: 'archive-outline',
+          onPress: () => updateFilter({ isArchived: true, hasAlert: false }),
+        },
+      ]}
+      floatingAction={{ label: t('common.add'), onPress: addProduct }}
+    >
+      <ListToolbar
+        searchField={
+          <SearchField
+            label={t('products.search')}
+            value={filter.searchText}
+            onChange={(searchText) => updateFilter({ searchText })}
+          />
+        }
+        summary={productCount > 0 && t('products.count', { count: productCount })}
+      >
+        <Chip
+          label={category?.name ?? t('categories.all')}
+          isSelected={Boolean(category)}
+          onPress={() => openForResult('CategoryPicker', {}, (categoryId) => updateFilter({ categoryId }))}
+          onClear={() => updateFilter({ categoryId: undefined })}
+        />
+        {hasStockAlerts && !filter.isArchived && (
+          <Chip
+            label={t('products.alertsOnly')}
+            isSelected={Boolean(filter.hasAlert)}
+            onPress={() => updateFilter({ hasAlert: !filter.hasAlert })}
+          />
+        )}
+        {filter.isArchived && (
+          <Chip isSelected label={t('common.archived')} onPress={() => updateFilter({ isArchived: false })} />
+        )}
+      </ListToolbar>
+      <PagedList
+        query={products}
+        renderRow={(product) => (
+          <ProductRow
+            product={product}
+            onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+          />
+        )}
+        emptyState={{
+          icon: 'package-variant-closed',
+          title: t('products.empty'),
+          message: t('products.emptyHint'),
+          action: { label: t('products.newProduct'), onPress: addProduct },
+        }}
+        onClearFilter={clearFilter}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Product } from '../../../core/products';
+import { Avatar, Card, Divider, Row, Text, ValueRow } from '../../components';
+import { StockBadge } from '../../components/products/StockBadge';
+import { useFormatters, useSettings } from '../../hooks';
+
+export function ProductSummary({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent, formatPrice, formatQuantity } = useFormatters();
+  const { currency } = useSettings();
+  const { stockQty, minStock, maxStock, unit } = product;
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar icon="package-variant-closed" size={64} />
+        <View role="group" aria-label={t('products.inStock')} style={styles.stock}>
+          <Text variant="caption" color="neutral">
+            {t('products.inStock')}
+          </Text>
+          <Row style={styles.quantity}>
+            <Text variant="display" color={stockQty < 0 ? 'danger' : 'text'}>
+              {formatQuantity(stockQty, unit)}
+            </Text>
+            <StockBadge product={product} />
+          </Row>
+        </View>
+      </Row>
+      <Divider />
+      <ValueRow label={t('products.salePrice')} value={formatPrice(product.salePrice, currency)} />
+      <ValueRow label={t('products.purchasePrice')} value={formatPrice(product.purchasePrice, currency)} />
+      <ValueRow label={t('products.tax')} value={formatPercent(product.taxPct)} />
+      <ValueRow label={t('products.sku')} value={product.sku} />
+      <ValueRow label={t('products.barcode')} value={product.barcode} />
+      <ValueRow label={t('categories.category')} value={product.categoryName} />
+      <ValueRow label={t('products.minStock')} value={minStock !== null && formatQuantity(minStock, unit)} />
+      <ValueRow label={t('products.maxStock')} value={maxStock !== null && formatQuantity(maxStock, unit)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ stock: { flex: 1 }, quantity: { flexWrap: 'wrap' } });

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppError } from '../../../core/lib';
+import { countProducts } from '../../../core/products';
+import { type SettingsInput, getSettingsInput, settingsSchema, updateSettings } from '../../../core/settings';
+import {
+  FieldRow,
+  FormScreen,
+  NumberField,
+  QueryScreen,
+  SectionTitle,
+  SwitchField,
+  TextField,
+} from '../../components';
+import { ContactFields } from '../../components/parties/ContactFields';
+import { useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { CurrencyField } from './CurrencyField';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const settings = useSettings();
+  const { confirmAction, showMessage } = useFeedback();
+  const inputQuery = useDatabaseQuery(getSettingsInput);
+
+  async function confirmCurrencyChange(currency: string): Promise<void> {
+    if (currency === settings.currency || (await store.runQuery(countProducts, {})) === 0) return;
+    const isConfirmed = await confirmAction({
+      title: t('settings.currencyChangeTitle', { currency }),
+      message: t('settings.currencyChangeMessage'),
+      confirmLabel: t('settings.currencyChangeAction'),
+    });
+    if (!isConfirmed) throw new AppError('cancelled', {});
+  }
+
+  async function saveSettings(values: SettingsInput): Promise<void> {
+    await confirmCurrencyChange(values.currency);
+    await store.runCommand(updateSettings, values);
+    showMessage(t('settings.saved'));
+  }
+
+  return (
+    <QueryScreen title={t('settings.title')} query={inputQuery}>
+      {(initialValues) => (
+        <FormScreen
+          title={t('settings.title')}
+          schema={settingsSchema}
+          initialValues={initialValues}
+          onSubmit={saveSettings}
+          onSaved={() => navigation.goBack()}
+        >
+          <TextField name="companyName" label={t('settings.companyName')} autoCapitalize="words" />
+
+          <SectionTitle>{t('settings.pricing')}</SectionTitle>
+          <FieldRow>
+            <CurrencyField />
+            <NumberField name="defaultTaxPct" label={t('settings.defaultTaxPct')} />
+          </FieldRow>
+          <SwitchField
+            name="hasStockAlerts"
+            label={t('settings.stockAlerts')}
+            hint={t('settings.stockAlertsHint')}
+          />
+
+          <SectionTitle>{t('settings.company')}</SectionTitle>
+          <ContactFields />
+
+          <SectionTitle>{t('settings.numbering')}</SectionTitle>
+          {initialValues.numberSeries.map(({ name }, index) => (
+            <FieldRow key={name}>
+              <TextField
+                name={`numberSeries.${index}.prefix`}
+                label={t(`settings.prefix.${name}`)}
+                autoCapitalize="characters"
+                autoCorrect={false}
+              />
+              <NumberField
+                name={`numberSeries.${index}.nextNumber`}
+                label={t(`settings.nextNumber.${name}`)}
+                inputMode="numeric"
+              />
+            </FieldRow>
+          ))}
+        </FormScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { CurrencyPickerScreen as CurrencyPicker } from './CurrencyPickerScreen';
+export { SettingsScreen as Settings } from './SettingsScreen';

@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, use, useState } from 'react';
+import { ResultListenersContext } from '../hooks';
+import type { RouteName, Routes, ScreenProps } from '../routes';
+import * as categoryScreens from '../screens/categories';
+import * as homeScreens from '../screens/home';
+import * as movementScreens from '../screens/movements';
+import * as orderScreens from '../screens/orders';
+import * as partyScreens from '../screens/parties';
+import * as productScreens from '../screens/products';
+import * as settingsScreens from '../screens/settings';
+import { DarkModeContext } from '../theme';
+
+/** Each feature's index exports its screens under their route names. */
+const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
+  ...homeScreens,
+  ...settingsScreens,
+  ...categoryScreens,
+  ...productScreens,
+  ...partyScreens,
+  ...movementScreens,
+  ...orderScreens,
+};
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator(): ReactNode {
+  const [resultListeners] = useState(() => new Map<string, unknown>());
+  return (
+    <ResultListenersContext value={resultListeners}>
+      <NavigationContainer
+        theme={use(DarkModeContext) ? DarkTheme : DefaultTheme}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+          {Object.entries(SCREENS).map(([name, component]) => (
+            <Stack.Screen key={name} name={name as RouteName} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ResultListenersContext>
+  );
+}

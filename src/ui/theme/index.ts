@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './paper-theme';
+export * from './styles';
+export * from './tokens';
