@@ -10,6 +10,11 @@ import * as orderScreens from '../screens/orders';
 import * as partyScreens from '../screens/parties';
 import * as productScreens from '../screens/products';
 import * as settingsScreens from '../screens/settings';
+import * as backupScreens from '../screens/backup';
+import * as documentScreens from '../screens/documents';
+import * as scannerScreens from '../screens/scanner';
+import * as spreadsheetScreens from '../screens/spreadsheets';
+import * as statisticsScreens from '../screens/statistics';
 import { DarkModeContext } from '../theme';
 
 /** Each feature's index exports its screens under their route names. */
@@ -21,6 +26,11 @@ const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   ...partyScreens,
   ...movementScreens,
   ...orderScreens,
+  ...backupScreens,
+  ...documentScreens,
+  ...scannerScreens,
+  ...spreadsheetScreens,
+  ...statisticsScreens,
 };
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -5,13 +5,21 @@ import { PARTY_TABLES_SQL, type PartyTables } from './parties';
 import { PRODUCT_TABLES_SQL, type ProductTables } from './products';
 import { SETTINGS_TABLES_SQL, type SettingsTables } from './settings';
 import { STOCK_TABLES_SQL, type StockTables } from './stock';
+import { BACKUP_TABLES_SQL, type BackupTables } from './backup';
+import { EXPORT_TABLES_SQL, type ExportTables } from './exports';
+import { IMPORT_TABLES_SQL, type ImportTables } from './imports';
+import { SAMPLE_DATA_TABLES_SQL, type SampleDataTables } from './sample-data';
 
 export type Tables = AttachmentTables &
   SettingsTables &
   PartyTables &
   ProductTables &
   StockTables &
-  OrderTables;
+  OrderTables &
+  BackupTables &
+  ExportTables &
+  ImportTables &
+  SampleDataTables;
 
 export type Database = Kysely<Tables>;
 export type TableName = keyof Tables;
@@ -25,4 +33,8 @@ export const INITIAL_SCHEMA_SQL = [
   PRODUCT_TABLES_SQL,
   STOCK_TABLES_SQL,
   ORDER_TABLES_SQL,
+  BACKUP_TABLES_SQL,
+  EXPORT_TABLES_SQL,
+  IMPORT_TABLES_SQL,
+  SAMPLE_DATA_TABLES_SQL,
 ].join('');

@@ -1,0 +1,3 @@
+export type BackupTables = Record<never, 'backup'>;
+
+export const BACKUP_TABLES_SQL = '';

@@ -1,0 +1,3 @@
+export type ExportTables = Record<never, 'exports'>;
+
+export const EXPORT_TABLES_SQL = '';

@@ -1,0 +1,3 @@
+export type ImportTables = Record<never, 'imports'>;
+
+export const IMPORT_TABLES_SQL = '';

@@ -1,0 +1,3 @@
+export type SampleDataTables = Record<never, 'sample-data'>;
+
+export const SAMPLE_DATA_TABLES_SQL = '';

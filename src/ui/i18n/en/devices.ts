@@ -1,0 +1,3 @@
+export const devices = {} as const;
+
+export const deviceErrors = {} as const;

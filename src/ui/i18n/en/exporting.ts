@@ -1,0 +1,3 @@
+export const exporting = {} as const;
+
+export const exportErrors = {} as const;

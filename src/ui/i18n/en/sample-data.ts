@@ -1,0 +1,3 @@
+export const sampleData = {} as const;
+
+export const sampleDataErrors = {} as const;

@@ -1,0 +1,2 @@
+export type ScannerRoutes = Record<never, never>;
+export type ScannerRouteResults = Record<never, never>;

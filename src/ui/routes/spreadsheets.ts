@@ -1,0 +1,1 @@
+export type SpreadsheetRoutes = Record<never, never>;

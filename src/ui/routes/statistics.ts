@@ -1,0 +1,1 @@
+export type StatisticsRoutes = Record<never, never>;
