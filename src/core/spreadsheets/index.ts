@@ -1,0 +1,6 @@
+export * from './csv-writer';
+export * from './entities';
+export * from './remembered-exports';
+export * from './sheetjs';
+export * from './table';
+export * from './workbook-writer';

@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { WorkBook } from 'xlsx';
+import type { CommandContext, Database } from '../database';
+import type { Instant } from '../lib';
+import { ENTITY_COLUMNS, type EntityField, type SpreadsheetEntity } from './entities';
+import type { CellRow, CellValue } from './table';
+
+/** A custom document property, which spreadsheet programs keep when they save the workbook. */
+export const EXPORT_ID_PROPERTY = 'StockOrdersExportId';
+export const MAX_REMEMBERED_EXPORT_COUNT = 30;
+
+/** A product's or party's ID, and its stored values for the entity's columns: text, scaled integers or null. */
+export type ExportedRecord = { id: string } & Partial<Record<EntityField, CellValue>>;
+
+export interface RememberedExport {
+  entity: SpreadsheetEntity;
+  createdAt: Instant;
+  records: ExportedRecord[];
+}
+
+/** Stores `records`, deletes the oldest exports past the limit, and returns the new export's ID. */
+export async function rememberExport(
+  { transaction, clock, generateId }: CommandContext,
+  entity: SpreadsheetEntity,
+  records: readonly ExportedRecord[],
+): Promise<string> {
+  const id = generateId();
+  const fields = ['id' as const, ...ENTITY_COLUMNS[entity].map(({ field }) => field)];
+  const rowsJson = JSON.stringify(records.map((record) => fields.map((field) => record[field])));
+  await transaction
+    .insertInto('rememberedExports')
+    .values({ id, entity, createdAt: clock.getTime(), fieldsJson: JSON.stringify(fields), rowsJson })
+    .execute();
+  // Unlike `id` and `createdAt`, the rowid keeps rising when the device's clock is set back.
+  const recentIds = transaction
+    .selectFrom('rememberedExports')
+    .select('id')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(sql.lit(MAX_REMEMBERED_EXPORT_COUNT));
+  await transaction.deleteFrom('rememberedExports').where('id', 'not in', recentIds).execute();
+  return id;
+}
+
+export function readExportId(workbook: WorkBook): string | null {
+  const id = (workbook.Custprops as Record<string, unknown> | undefined)?.[EXPORT_ID_PROPERTY];
+  return typeof id === 'string' ? id : null;
+}
+
+/** Returns null for an export of another database, or one that is no longer among the most recent. */
+export async function findRememberedExport(database: Database, id: string): Promise<RememberedExport | null> {
+  const storedExport = await database
+    .selectFrom('rememberedExports')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!storedExport) return null;
+  const { entity, createdAt, fieldsJson, rowsJson } = storedExport;
+  const fields = JSON.parse(fieldsJson) as string[];
+  const records = (JSON.parse(rowsJson) as CellRow[]).map(
+    (row) =>
+      Object.fromEntries(fields.map((field, fieldIndex) => [field, row[fieldIndex]])) as ExportedRecord,
+  );
+  return { entity, createdAt, records };
+}

@@ -1,0 +1,8 @@
+import type * as SheetJsModule from 'xlsx';
+
+export type SheetJs = typeof SheetJsModule;
+
+/** SheetJS is too large to evaluate at launch, so every other file imports only its types. */
+export function loadSheetJs(): Promise<SheetJs> {
+  return import('xlsx');
+}

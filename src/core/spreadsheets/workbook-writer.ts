@@ -1,0 +1,127 @@
+import type { CellObject, WorkSheet } from 'xlsx';
+import { type SheetJs, loadSheetJs } from './sheetjs';
+import {
+  type CellRow,
+  type CellValue,
+  type Table,
+  type TableColumn,
+  removeScale,
+  shiftToLocalTime,
+} from './table';
+
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** SheetJS builds a workbook in memory. This bounds the data rows of all its sheets together. */
+export const MAX_WORKBOOK_ROW_COUNT = 50_000;
+
+export interface WorkbookOptions {
+  customProperties?: Record<string, string>;
+  /** Empty rows below the data whose `code` cells are formatted as text; SheetJS cannot format a whole column. */
+  blankRowCount?: number;
+}
+
+const TEXT_FORMAT = '@';
+const MONEY_FORMAT = '0.00##';
+const DATE_FORMAT = 'yyyy-mm-dd';
+const INSTANT_FORMAT = 'yyyy-mm-dd hh:mm';
+const MS_PER_DAY = 86_400_000;
+const UNIX_EPOCH_DATE_SERIAL = 25_569;
+const MAX_SHEET_NAME_LENGTH = 31;
+const MIN_CONTENT_WIDTH = 8;
+const MIN_CODE_WIDTH = 14;
+const MAX_CONTENT_WIDTH = 50;
+/** Leaves room for the autofilter's button. */
+const COLUMN_PADDING = 3;
+/** An underscore that a reader would take for the start of a character escape such as `_x000D_`. */
+const CHARACTER_ESCAPE_PATTERN = /_(?=x[\da-f]{1,4}_)/gi;
+
+/** Writes an .xlsx file with one sheet per table. */
+export async function writeWorkbook(
+  tables: readonly Table[],
+  { customProperties, blankRowCount = 0 }: WorkbookOptions = {},
+): Promise<Uint8Array<ArrayBuffer>> {
+  const sheetJs = await loadSheetJs();
+  const workbook = { ...sheetJs.utils.book_new(), Custprops: customProperties };
+  for (const table of tables) {
+    sheetJs.utils.book_append_sheet(
+      workbook,
+      createSheet(sheetJs, table, blankRowCount),
+      toSheetName(table.name),
+    );
+  }
+  // Without `bookSST`, text is stored as formula results, which SheetJS unescapes twice on reading.
+  const content = sheetJs.write(workbook, {
+    type: 'array',
+    bookType: 'xlsx',
+    bookSST: true,
+    compression: true,
+  }) as ArrayBuffer;
+  return new Uint8Array(content);
+}
+
+function createSheet({ utils }: SheetJs, { columns, rows }: Table, blankRowCount: number): WorkSheet {
+  function createCells(row: CellRow): (CellObject | undefined)[] {
+    return columns.map((column, columnIndex) => createCell(row[columnIndex] ?? null, column));
+  }
+
+  function encodeRange(lastRowIndex: number): string {
+    return utils.encode_range({ r: 0, c: 0 }, { r: lastRowIndex, c: columns.length - 1 });
+  }
+
+  return {
+    '!data': [
+      columns.map(({ header }) => createTextCell(header)),
+      ...rows.map(createCells),
+      ...Array.from({ length: blankRowCount }, () => createCells([])),
+    ] as CellObject[][],
+    '!ref': encodeRange(rows.length + blankRowCount),
+    '!autofilter': { ref: encodeRange(rows.length) },
+    '!cols': columns.map((column, columnIndex) => ({ wch: calculateColumnWidth(column, columnIndex, rows) })),
+  };
+}
+
+function createCell(value: CellValue, column: TableColumn): CellObject | undefined {
+  const { type, scale } = column;
+  if (value === null || value === '') return type === 'code' ? { t: 'z', z: TEXT_FORMAT } : undefined;
+  if (typeof value === 'string')
+    return type === 'date' ? createDateCell(Date.parse(value), DATE_FORMAT) : createTextCell(value);
+  if (type === 'instant') return createDateCell(shiftToLocalTime(value), INSTANT_FORMAT);
+  return {
+    t: 'n',
+    v: removeScale(value, column),
+    z: type === 'money' && scale !== 0 ? MONEY_FORMAT : undefined,
+  };
+}
+
+function createTextCell(text: string): CellObject {
+  return { t: 's', v: text.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_'), z: TEXT_FORMAT };
+}
+
+function createDateCell(utcTime: number, format: string): CellObject {
+  return { t: 'n', v: utcTime / MS_PER_DAY + UNIX_EPOCH_DATE_SERIAL, z: format };
+}
+
+/** Returns the width in characters. */
+function calculateColumnWidth(column: TableColumn, columnIndex: number, rows: readonly CellRow[]): number {
+  const minWidth = Math.max(
+    column.header.length,
+    column.type === 'code' ? MIN_CODE_WIDTH : MIN_CONTENT_WIDTH,
+  );
+  const contentWidth = rows.reduce(
+    (width, row) => Math.max(width, measureValue(row[columnIndex] ?? '', column)),
+    minWidth,
+  );
+  return Math.min(contentWidth, MAX_CONTENT_WIDTH) + COLUMN_PADDING;
+}
+
+function measureValue(value: string | number, { type }: TableColumn): number {
+  return (type === 'instant' ? INSTANT_FORMAT : String(value)).length;
+}
+
+/** Removes what Excel forbids in a sheet name. */
+function toSheetName(name: string): string {
+  return name
+    .slice(0, MAX_SHEET_NAME_LENGTH)
+    .replace(/[:\\/?*[\]]/g, ' ')
+    .replaceAll("'", '’');
+}
