@@ -1,7 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/ui/App';
+import { PanelSections } from './PanelSections';
 import { createBrowserPlatform } from './platform';
+import { DevShell } from './shell/DevShell';
 
 const platform = createBrowserPlatform();
 
-registerRootComponent(() => <App platform={platform} />);
+registerRootComponent(() => (
+  <DevShell sections={<PanelSections />}>
+    <App platform={platform} />
+  </DevShell>
+));

@@ -1,6 +1,8 @@
 import { createIdGenerator } from '../../src/core/ports';
 import type { Platform } from '../../src/platform';
+import { createBrowserFileCache, createBrowserFilePicker, createBrowserSharing } from './files';
 import { getBrowserLocale } from './locale';
+import { createBrowserMail } from './mail';
 import { createBrowserDatabaseFiles } from './sqlite/database-files';
 
 export function createBrowserPlatform(): Platform {
@@ -10,5 +12,9 @@ export function createBrowserPlatform(): Platform {
     generateId: createIdGenerator((byteCount) => crypto.getRandomValues(new Uint8Array(byteCount))),
     calculateSha256: (bytes) => crypto.subtle.digest('SHA-256', bytes),
     locale: getBrowserLocale(),
+    fileCache: createBrowserFileCache(),
+    filePicker: createBrowserFilePicker(),
+    sharing: createBrowserSharing(),
+    mail: createBrowserMail(),
   };
 }

@@ -1,5 +1,10 @@
 import type { CorePorts } from '../core/ports';
 import type { RegionDefaults } from '../core/settings';
+import type { Mail, Sharing } from './delivery';
+import type { FileCache, FilePicker } from './files';
+
+export type * from './delivery';
+export * from './files';
 
 export interface DeviceLocale extends RegionDefaults {
   /** BCP 47, as in `fr-CA`. */
@@ -9,4 +14,8 @@ export interface DeviceLocale extends RegionDefaults {
 /** Everything that the app needs from the device. An entry point chooses the adapters. */
 export interface Platform extends CorePorts {
   locale: DeviceLocale;
+  fileCache: FileCache;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  mail: Mail;
 }

@@ -2,6 +2,12 @@ import { z } from 'zod';
 import type { TableRow } from '../database';
 import type { CorePorts } from '../ports';
 
+declare module '../lib/errors' {
+  interface ErrorParameters {
+    fileMissing: NoParameters;
+  }
+}
+
 export type AttachmentFile = Omit<TableRow<'attachments'>, 'id' | 'checksum'>;
 
 /** A form's value: the ID of a stored attachment, a file to store with the form, or nothing. */

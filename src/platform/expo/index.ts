@@ -3,6 +3,10 @@ import { getLocales } from 'expo-localization';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
 import { createExpoDatabaseFiles } from './database-files';
+import { createExpoFileCache } from './file-cache';
+import { createExpoFilePicker } from './file-picker';
+import { createExpoMail } from './mail';
+import { createExpoSharing } from './sharing';
 
 export function createExpoPlatform(): Platform {
   return {
@@ -11,5 +15,9 @@ export function createExpoPlatform(): Platform {
     generateId: createIdGenerator((byteCount) => getRandomValues(new Uint8Array(byteCount))),
     calculateSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
     locale: getLocales()[0],
+    fileCache: createExpoFileCache(),
+    filePicker: createExpoFilePicker(),
+    sharing: createExpoSharing(),
+    mail: createExpoMail(),
   };
 }

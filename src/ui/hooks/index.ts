@@ -4,6 +4,7 @@ export * from './useAsyncHandler';
 export * from './useDatabaseQuery';
 export * from './useDiscardGuard';
 export * from './useFeedback';
+export * from './useFileDelivery';
 export * from './useFilter';
 export * from './useNumberText';
 export * from './useRecord';

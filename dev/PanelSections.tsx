@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { MailSection } from './platform/mail';
+
+/** One section for each stand-in that has something to show or control. */
+export function PanelSections(): ReactNode {
+  return (
+    <>
+      <MailSection />
+    </>
+  );
+}
