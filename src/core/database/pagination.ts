@@ -41,3 +41,16 @@ export async function selectPage<Schema, Table extends keyof Schema, Row>(
     nextCursor: lastRow ? columns.map((column) => lastRow[column]) : null,
   };
 }
+
+/** Yields the rows of every page, and reads a page only when it is requested. */
+export async function* iteratePages<Row>(
+  readPage: (page: PageRequest) => Promise<Page<Row>>,
+  pageSize: number,
+): AsyncGenerator<Row[]> {
+  let cursor: Cursor | null = null;
+  do {
+    const page: Page<Row> = await readPage({ cursor, pageSize });
+    yield page.rows;
+    cursor = page.nextCursor;
+  } while (cursor);
+}

@@ -1,5 +1,6 @@
 export * from './csv-writer';
 export * from './entities';
+export * from './export';
 export * from './remembered-exports';
 export * from './sheetjs';
 export * from './table';

@@ -1,3 +1,63 @@
-export const exporting = {} as const;
+export const exporting = {
+  title: 'Import/Export',
+  entityLabel: 'Choose a list',
+  entity: { products: 'Products', stock: 'Stock', customers: 'Customers', suppliers: 'Suppliers' },
+  hint: {
+    products:
+      'Import the Excel or CSV list you already keep. Or export your products, edit them and import the file back.',
+    stock: 'Export your stock, type what you counted in the Stock column and import the file back.',
+    customers:
+      'Import the Excel or CSV list you already keep. Or export your customers, edit them and import the file back.',
+    suppliers:
+      'Import the Excel or CSV list you already keep. Or export your suppliers, edit them and import the file back.',
+  },
+  columnsLabel: 'Columns',
+  import: 'Import',
+  export: 'Export',
+  downloadTemplate: 'Download template',
+  templateTitle: '{{name}} template',
+  preparing: 'Preparing your file',
+  partsTitle: 'An import takes up to {{maxRowCount, number}} rows, so this list comes in parts',
+  part: 'Part {{partNumber}}: {{firstRecordNumber, number}} to {{lastRecordNumber, number}}',
+  partTitle: '{{name}} part {{partNumber}} of {{partCount}}',
+  allInOneFile: 'All in one file, too long to import back',
+  exportToExcel: 'Export to Excel',
+  exportStockState: 'Export stock state',
+  orderFormatTitle: 'Export the orders in this list',
+  orderFormat: { workbook: 'Excel: orders and lines', orders: 'CSV: orders', orderLines: 'CSV: order lines' },
+  orderLinesTitle: { sale: 'Sales order lines', purchase: 'Purchase order lines', all: 'Order lines' },
+  csvOfferTitle: 'Export as CSV instead?',
+  csvOfferAction: '{{name}} as CSV',
+  sheetNames: { orders: 'Orders', orderLines: 'Order lines' },
+  headers: {
+    number: 'Number',
+    type: 'Type',
+    date: 'Date',
+    status: 'Status',
+    party: 'Customer or supplier',
+    company: 'Company',
+    taxId: 'Tax number',
+    currency: 'Currency',
+    subtotal: 'Subtotal',
+    tax: 'Tax',
+    total: 'Total',
+    notes: 'Notes',
+    orderId: 'Order ID',
+    sku: 'SKU',
+    product: 'Product',
+    quantity: 'Quantity',
+    unit: 'Unit',
+    unitPrice: 'Unit price',
+    discountPct: 'Discount %',
+    taxPct: 'Tax %',
+    stockChange: 'Stock change',
+    source: 'Source',
+    order: 'Order',
+    note: 'Note',
+  },
+} as const;
 
-export const exportErrors = {} as const;
+export const exportErrors = {
+  workbookTooLarge:
+    'This export has {{rowCount, number}} rows, and the app puts at most {{maxRowCount, number}} in an Excel file. A CSV file holds them all.',
+} as const;

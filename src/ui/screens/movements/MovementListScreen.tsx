@@ -6,6 +6,7 @@ import { Chip, DateRangeChip, ListToolbar, OptionChip, PagedList, Screen } from 
 import { MovementRow } from '../../components/movements/MovementRow';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useRecord } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { useMovementExportAction } from './useMovementExportAction';
 import { useMovementTypeOptions } from './useMovementTypeOptions';
 
 export function MovementListScreen({ navigation }: ScreenProps<'MovementList'>): ReactNode {
@@ -15,10 +16,12 @@ export function MovementListScreen({ navigation }: ScreenProps<'MovementList'>):
   const { filter, updateFilter, clearFilter } = useFilter<MovementFilter>();
   const movements = useInfiniteDatabaseQuery(listMovements, filter);
   const product = useRecord(getProduct, filter.productId);
+  const exportAction = useMovementExportAction(filter);
 
   return (
     <Screen
       title={t('movements.title')}
+      actions={[exportAction]}
       floatingAction={{
         label: t('common.add'),
         onPress: () => navigation.navigate('MovementEntry', { type: filter.type ?? 'input' }),

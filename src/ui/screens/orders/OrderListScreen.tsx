@@ -23,6 +23,7 @@ import {
 } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { StatusChip } from './StatusChip';
+import { useOrderExportAction } from './useOrderExportAction';
 
 export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>): ReactNode {
   const { t } = useTranslation();
@@ -37,10 +38,12 @@ export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>)
   const { kind } = filter;
   const orders = useInfiniteDatabaseQuery(listOrders, filter);
   const party = useRecord(getParty, filter.partyId);
+  const exportAction = useOrderExportAction(filter);
 
   return (
     <Screen
       title={t(`orders.title.${kind ?? 'all'}`)}
+      actions={[exportAction]}
       floatingAction={{
         label: t(`orders.newOrder.${kind ?? 'sale'}`),
         onPress: () => navigation.navigate('OrderEdit', { kind: kind ?? 'sale' }),

@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import type { Database, Page, PageRequest } from '../../database';
+import { type PartyRole, countParties, listParties } from '../../parties';
+import { countProducts, listProducts } from '../../products';
+import { MAX_IMPORT_ROW_COUNT, PARTY_COLUMNS, PRODUCT_COLUMNS, type SpreadsheetEntity } from '../entities';
+import type { ExportedRecord } from '../remembered-exports';
+
+const ROLES_BY_ENTITY: Partial<Record<SpreadsheetEntity, PartyRole>> = {
+  customers: 'customer',
+  suppliers: 'supplier',
+};
+
+/** Like every query here, leaves out archived records. */
+export function countEntityRecords(database: Database, entity: SpreadsheetEntity): Promise<number> {
+  const role = ROLES_BY_ENTITY[entity];
+  return role ? countParties(database, { role }) : countProducts(database, {});
+}
+
+export async function listEntityRecords(
+  database: Database,
+  entity: SpreadsheetEntity,
+  page: PageRequest,
+): Promise<Page<ExportedRecord>> {
+  const role = ROLES_BY_ENTITY[entity];
+  if (role) return listParties(database, { role }, page);
+  const { rows, nextCursor } = await listProducts(database, {}, page);
+  return { rows: rows.map((product) => ({ ...product, category: product.categoryName })), nextCursor };
+}
+
+/**
+ * Lists one part by name. Parts are cut in order of creation, so importing an edited part, which can rename
+ * and add records, moves no record out of a part that is still to be exported.
+ */
+export function listPartRecords(
+  database: Database,
+  entity: SpreadsheetEntity,
+  partIndex: number,
+): Promise<ExportedRecord[]> {
+  const role = ROLES_BY_ENTITY[entity];
+  const partClause = sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(partIndex * MAX_IMPORT_ROW_COUNT)}`;
+  if (role) {
+    const partyIds = database
+      .selectFrom('parties')
+      .select('id')
+      .where('isArchived', '=', false)
+      .where('kind', 'in', [role, 'both']);
+    return database
+      .selectFrom('parties')
+      .select(['id', ...PARTY_COLUMNS.map(({ field }) => field)])
+      .where('id', 'in', partyIds.modifyEnd(partClause))
+      .orderBy('searchKey')
+      .execute();
+  }
+  const productIds = database.selectFrom('products').select('id').where('isArchived', '=', false);
+  return database
+    .selectFrom('products')
+    .leftJoin('categories', 'categories.id', 'products.categoryId')
+    .select('products.id')
+    .select(
+      PRODUCT_COLUMNS.map(({ field }) =>
+        field === 'category' ? ('categories.name as category' as const) : (`products.${field}` as const),
+      ),
+    )
+    .where('products.id', 'in', productIds.modifyEnd(partClause))
+    .orderBy('products.searchKey')
+    .execute();
+}

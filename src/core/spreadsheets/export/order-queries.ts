@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { type Database, type Page, type PageRequest, countRows, selectPage } from '../../database';
+import type { CalendarDate } from '../../lib';
+import { type OrderFilter, type OrderLine, type OrderSummary, filterOrders } from '../../orders';
+import type { Party } from '../../parties';
+
+const HEADER_COLUMNS = [
+  'orders.id',
+  'orders.number',
+  'orders.kind',
+  'orders.date',
+  'orders.status',
+  'orders.currency',
+  'parties.name as partyName',
+] as const;
+const LINE_COLUMNS = [
+  'productSku',
+  'productName',
+  'qty',
+  'unit',
+  'unitPrice',
+  'discountPct',
+  'taxPct',
+  'netShare',
+  'taxShare',
+] as const;
+
+export type ExportedOrderHeader = Pick<
+  OrderSummary,
+  'id' | 'number' | 'kind' | 'date' | 'status' | 'currency' | 'partyName'
+>;
+export type ExportedOrder = ExportedOrderHeader &
+  Pick<OrderSummary, 'subtotal' | 'taxTotal' | 'total' | 'notes'> &
+  Pick<Party, 'company' | 'taxId'>;
+export type ExportedOrderLine = ExportedOrderHeader & Pick<OrderLine, (typeof LINE_COLUMNS)[number]>;
+
+export function listExportedOrders(
+  database: Database,
+  filter: OrderFilter,
+  page: PageRequest,
+): Promise<Page<ExportedOrder>> {
+  const query = filterOrders(database, narrowDateRange(filter, page))
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
+    .select(HEADER_COLUMNS)
+    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId']);
+  return selectPage(query, { table: 'orders', columns: ['date', 'id'], direction: 'desc' }, page);
+}
+
+/** Pages by line and not by order, so that long orders do not enlarge a page. */
+export function listExportedOrderLines(
+  database: Database,
+  filter: OrderFilter,
+  page: PageRequest,
+): Promise<Page<ExportedOrderLine>> {
+  const lines = filterOrders(database, narrowDateRange(filter, page))
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .select(HEADER_COLUMNS)
+    .select(LINE_COLUMNS.map((column) => `orderLines.${column}` as const))
+    // A keyset has one direction, but orders descend while their lines ascend.
+    .select(sql<number>`-orderLines.lineIndex`.as('negatedLineIndex'));
+  return selectPage(
+    database.selectFrom(lines.as('lines')).selectAll(),
+    { table: 'lines', columns: ['date', 'id', 'negatedLineIndex'], direction: 'desc' },
+    page,
+  );
+}
+
+export function countExportedOrderLines(database: Database, filter: OrderFilter): Promise<number> {
+  return countRows(filterOrders(database, filter).innerJoin('orderLines', 'orderLines.orderId', 'orders.id'));
+}
+
+/** Ends the date range at the cursor. SQLite seeks by only one upper bound, and could pick the looser one. */
+function narrowDateRange(filter: OrderFilter, { cursor }: PageRequest): OrderFilter {
+  if (!filter.dateRange || !cursor) return filter;
+  return { ...filter, dateRange: { ...filter.dateRange, to: cursor[0] as CalendarDate } };
+}
