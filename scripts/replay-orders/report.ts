@@ -1,0 +1,32 @@
+import type { Database } from '../../src/core/database';
+import { QUANTITY_SCALE, toAmountText, toDecimalText } from '../../src/core/lib';
+import { getOrderSummary } from '../../src/core/orders';
+import { getProduct } from '../../src/core/products';
+import type { ReplayedIds } from './replay';
+
+/** Reads the results back through the core's queries, keyed by the IDs of the CSV files. */
+export async function createReport(database: Database, ids: ReplayedIds): Promise<Record<string, object>> {
+  return {
+    orders: await readEntries(ids.orderIds, async (id) => {
+      const { number, subtotal, taxTotal, total, currency } = await getOrderSummary(database, id);
+      return {
+        number,
+        subtotal: toAmountText(subtotal, currency),
+        taxTotal: toAmountText(taxTotal, currency),
+        total: toAmountText(total, currency),
+      };
+    }),
+    stock: await readEntries(ids.productIds, async (id) =>
+      toDecimalText((await getProduct(database, id)).stockQty, QUANTITY_SCALE),
+    ),
+  };
+}
+
+async function readEntries<Value>(
+  ids: ReadonlyMap<string, string>,
+  readValue: (id: string) => Promise<Value>,
+): Promise<Record<string, Value>> {
+  const entries: [string, Value][] = [];
+  for (const [key, id] of ids) entries.push([key, await readValue(id)]);
+  return Object.fromEntries(entries);
+}
