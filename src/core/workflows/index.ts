@@ -1,1 +1,2 @@
+export * from './erase-all-data';
 export * from './launch';

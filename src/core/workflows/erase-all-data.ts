@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { CommandContext, Database, TableName } from '../database';
+import { getSettings, initializeSettings } from '../settings';
+
+export async function listTableNames(database: Database): Promise<TableName[]> {
+  const { rows } = await sql<{ name: TableName }>`
+    select name from sqlite_schema where type = 'table' and name not glob 'sqlite_*' order by name`.execute(
+    database,
+  );
+  return rows.map((row) => row.name);
+}
+
+/**
+ * Empties every table except `keptTableNames`, and resets the settings and counters to those of a first launch.
+ * The database's ID, currency and paper size stay.
+ */
+export async function eraseAllData(
+  context: CommandContext,
+  keptTableNames: readonly TableName[] = [],
+): Promise<void> {
+  const { transaction } = context;
+  const { databaseId, currency, paperSize } = await getSettings(transaction);
+  // Lasts until the commit, and makes the order of the tables irrelevant.
+  await sql`pragma defer_foreign_keys = on`.execute(transaction);
+  for (const tableName of await listTableNames(transaction))
+    if (!keptTableNames.includes(tableName)) await transaction.deleteFrom(tableName).execute();
+  await initializeSettings(context, { currencyCode: currency, regionCode: null });
+  await transaction.updateTable('settings').set({ databaseId, paperSize }).execute();
+}
