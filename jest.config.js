@@ -10,6 +10,8 @@ const ESM_PACKAGES = [
   'd3-',
   'internmap',
   'ensure-string',
+  'fast-png',
+  'iobuffer',
 ];
 
 /** Returns the options that compile TypeScript, ES modules and `import()` to CommonJS. */
