@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { CameraSection } from './platform/camera';
 import { MailSection } from './platform/mail';
 
 /** One section for each stand-in that has something to show or control. */
 export function PanelSections(): ReactNode {
   return (
     <>
+      <CameraSection />
       <MailSection />
     </>
   );

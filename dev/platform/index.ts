@@ -1,5 +1,6 @@
 import { createIdGenerator } from '../../src/core/ports';
 import type { Platform } from '../../src/platform';
+import { createBrowserCamera } from './camera';
 import { createBrowserFileCache, createBrowserFilePicker, createBrowserSharing } from './files';
 import { getBrowserLocale } from './locale';
 import { createBrowserMail } from './mail';
@@ -16,5 +17,7 @@ export function createBrowserPlatform(): Platform {
     filePicker: createBrowserFilePicker(),
     sharing: createBrowserSharing(),
     mail: createBrowserMail(),
+    camera: createBrowserCamera(),
+    playHaptic: () => undefined,
   };
 }

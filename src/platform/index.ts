@@ -1,8 +1,11 @@
 import type { CorePorts } from '../core/ports';
 import type { RegionDefaults } from '../core/settings';
+import type { Camera } from './camera';
 import type { Mail, Sharing } from './delivery';
 import type { FileCache, FilePicker } from './files';
+import type { HapticPlayer } from './haptics';
 
+export type * from './camera';
 export type * from './delivery';
 export * from './files';
 
@@ -18,4 +21,6 @@ export interface Platform extends CorePorts {
   filePicker: FilePicker;
   sharing: Sharing;
   mail: Mail;
+  camera: Camera;
+  playHaptic: HapticPlayer;
 }

@@ -3,13 +3,8 @@ import { deleteUnusedAttachments, storeAttachment } from '../attachments';
 import { type CommandContext, type Database, upsertRows } from '../database';
 import { AppError, createCaseKey, createSearchKey, parseInput } from '../lib';
 import { getSettings } from '../settings';
-import {
-  type Product,
-  type ProductInput,
-  type ProductValues,
-  createBarcodeKey,
-  productSchema,
-} from './model';
+import { createBarcodeKey } from './barcodes';
+import { type Product, type ProductInput, type ProductValues, productSchema } from './model';
 import { getProduct, getProductUsage } from './queries';
 
 export type ProductWrite = Omit<ProductValues, 'photo' | 'datasheet'> &
@@ -48,13 +43,15 @@ export async function writeProducts(
   const rows = products.map((product) => {
     const sku = product.sku ?? generateSku();
     const barcodeKey = product.barcode === null ? null : createBarcodeKey(product.barcode);
+    // The key contains the digits of every barcode except a UPC-E.
+    const shortBarcode = barcodeKey?.includes(product.barcode ?? '') ? null : product.barcode;
     return {
       ...product,
       sku,
       skuKey: createCaseKey(sku),
       barcodeKey,
       taxPct: product.taxPct ?? defaultTaxPct,
-      searchKey: createSearchKey(product.name, sku, barcodeKey),
+      searchKey: createSearchKey(product.name, sku, barcodeKey, shortBarcode),
       updatedAt,
     };
   });

@@ -1,3 +1,4 @@
+export * from './barcodes';
 export * from './categories';
 export * from './commands';
 export * from './model';

@@ -10,13 +10,13 @@ import {
   addErrorIssue,
   createOptionalField,
   createRequiredField,
-  normalizeDigits,
   parsePercent,
   parsePrice,
   parseQuantity,
   parseText,
   toDecimalText,
 } from '../lib';
+import { parseBarcode } from './barcodes';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
@@ -29,16 +29,13 @@ declare module '../lib/errors' {
 
 export type Product = TableRow<'products'> & { categoryName: string | null };
 
-const GTIN_PATTERN = /^\d{12,14}$/;
-const GTIN_LENGTH = 14;
-
 export const productSchema = z
   .object({
     id: z.string().optional(),
     name: createRequiredField(parseText),
     /** Generated where empty. */
     sku: createOptionalField(parseText),
-    barcode: createOptionalField((text) => normalizeDigits(parseText(text))),
+    barcode: createOptionalField(parseBarcode),
     categoryId: z.string().nullable(),
     unit: createOptionalField(parseText).transform((unit) => unit ?? ''),
     purchasePrice: createOptionalField(parsePrice).transform((price) => price ?? 0),
@@ -76,10 +73,4 @@ export function toProductInput(product: Partial<Product>): ProductInput {
     photo: product.photoId ?? null,
     datasheet: product.datasheetId ?? null,
   };
-}
-
-/** Returns a key that is equal for GTINs that differ only in zero padding, as iOS and Android report them. */
-export function createBarcodeKey(barcode: string): string {
-  const text = normalizeDigits(barcode).trim();
-  return GTIN_PATTERN.test(text) ? text.padStart(GTIN_LENGTH, '0') : text;
 }

@@ -10,7 +10,8 @@ import {
   selectValues,
 } from '../database';
 import { requireRow } from '../lib';
-import { type Product, createBarcodeKey } from './model';
+import { createBarcodeKey } from './barcodes';
+import type { Product } from './model';
 
 export interface ProductFilter {
   searchText?: string;

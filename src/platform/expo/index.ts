@@ -2,9 +2,11 @@ import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
+import { createExpoCamera } from './camera';
 import { createExpoDatabaseFiles } from './database-files';
 import { createExpoFileCache } from './file-cache';
 import { createExpoFilePicker } from './file-picker';
+import { playExpoHaptic } from './haptics';
 import { createExpoMail } from './mail';
 import { createExpoSharing } from './sharing';
 
@@ -19,5 +21,7 @@ export function createExpoPlatform(): Platform {
     filePicker: createExpoFilePicker(),
     sharing: createExpoSharing(),
     mail: createExpoMail(),
+    camera: createExpoCamera(),
+    playHaptic: playExpoHaptic,
   };
 }

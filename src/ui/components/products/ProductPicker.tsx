@@ -2,16 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
-import { CreateRow, ListToolbar, PagedList, SearchField } from '../lists';
+import { CreateRow, ListToolbar, PagedList } from '../lists';
+import { ProductSearchField } from '../scanner';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
 interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
   renderLeading?: (product: Product) => ReactNode;
   onPick: (product: Product) => unknown;
+  onOpenScanner: () => void;
 }
 
 /** A searchable product list that can create the missing product and pick it. */
-export function ProductPicker({ priceField, renderLeading, onPick }: ProductPickerProps): ReactNode {
+export function ProductPicker({
+  priceField,
+  renderLeading,
+  onPick,
+  onOpenScanner,
+}: ProductPickerProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const openForResult = useOpenForResult();
@@ -28,10 +35,11 @@ export function ProductPicker({ priceField, renderLeading, onPick }: ProductPick
     <>
       <ListToolbar
         searchField={
-          <SearchField
-            label={t('products.search')}
+          <ProductSearchField
             value={filter.searchText}
             onChange={(searchText) => updateFilter({ searchText })}
+            onOpenScanner={onOpenScanner}
+            onProduct={onPick}
           />
         }
       />

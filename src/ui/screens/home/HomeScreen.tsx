@@ -12,6 +12,7 @@ import {
   SectionTitle,
 } from '../../components';
 import { OrderRow } from '../../components/orders/OrderRow';
+import { useScanAction } from '../../components/scanner';
 import { useDatabaseQuery, useSettings, useToday } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { CountTiles } from './CountTiles';
@@ -23,6 +24,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
   const dashboardQuery = useDatabaseQuery(getDashboard, useToday());
+  const scanAction = useScanAction(() => navigation.navigate('Scanner'));
 
   const footer = (
     <ButtonRow>
@@ -50,7 +52,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   );
 
   return (
-    <Screen title={settings.companyName || t('common.appName')} footer={footer}>
+    <Screen title={settings.companyName || t('common.appName')} actions={[scanAction]} footer={footer}>
       <QueryView query={dashboardQuery}>
         {(dashboard) => (
           <ScrollContent>

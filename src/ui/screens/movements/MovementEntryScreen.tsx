@@ -11,6 +11,7 @@ import {
   TextField,
   useFormField,
 } from '../../components';
+import { useScanAction } from '../../components/scanner';
 import {
   useFeedback,
   useFormatters,
@@ -63,6 +64,7 @@ function ProductQuantityFields(): ReactNode {
   const openForResult = useOpenForResult();
   const { value: productId, setValue: setProductId } = useFormField<string>('productId');
   const product = useRecord(getProduct, productId);
+  const scanAction = useScanAction(() => openForResult('ProductScanner', {}, setProductId));
   return (
     <>
       <PickerField
@@ -70,6 +72,7 @@ function ProductQuantityFields(): ReactNode {
         label={t('products.product')}
         text={product?.name}
         hint={product && t('movements.inStock', { quantity: formatQuantity(product.stockQty, product.unit) })}
+        action={scanAction}
         onPress={() => openForResult('ProductPicker', {}, setProductId)}
       />
       {/* The key remounts the field, so that it takes the focus once a product is chosen. */}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type ProductInput, productSchema, saveProduct } from '../../../core/products';
 import { FieldRow, FormScreen, NumberField, SectionTitle, TextField } from '../../components';
 import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } from '../../hooks';
+import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
 
 interface ProductFormProps {
@@ -37,7 +38,7 @@ export function ProductForm(props: ProductFormProps): ReactNode {
         />
         <TextField name="unit" label={t('products.unit')} autoCapitalize="none" />
       </FieldRow>
-      <TextField name="barcode" label={t('products.barcode')} autoCapitalize="none" autoCorrect={false} />
+      <BarcodeField name="barcode" label={t('products.barcode')} />
       <CategoryField />
 
       <SectionTitle>{t('products.prices')}</SectionTitle>

@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ProductFilter, countProducts, getCategory, listProducts } from '../../../core/products';
-import { Chip, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import {
+  type Product,
+  type ProductFilter,
+  countProducts,
+  getCategory,
+  listProducts,
+} from '../../../core/products';
+import { Chip, ListToolbar, PagedList, Screen } from '../../components';
 import { ProductRow } from '../../components/products/ProductRow';
+import { ProductSearchField } from '../../components/scanner';
 import {
   useDatabaseQuery,
   useFilter,
@@ -26,6 +33,10 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
     navigation.navigate('ProductEdit', {});
   }
 
+  function openProduct({ id }: Product): void {
+    navigation.navigate('ProductDetail', { productId: id });
+  }
+
   return (
     <Screen
       title={t('products.title')}
@@ -40,10 +51,11 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
     >
       <ListToolbar
         searchField={
-          <SearchField
-            label={t('products.search')}
+          <ProductSearchField
             value={filter.searchText}
             onChange={(searchText) => updateFilter({ searchText })}
+            onOpenScanner={() => navigation.navigate('Scanner')}
+            onProduct={openProduct}
           />
         }
         summary={productCount > 0 && t('products.count', { count: productCount })}
@@ -67,12 +79,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
       </ListToolbar>
       <PagedList
         query={products}
-        renderRow={(product) => (
-          <ProductRow
-            product={product}
-            onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
-          />
-        )}
+        renderRow={(product) => <ProductRow product={product} onPress={() => openProduct(product)} />}
         emptyState={{
           icon: 'package-variant-closed',
           title: t('products.empty'),

@@ -1,1 +1,5 @@
-export {};
+export {
+  BarcodeScannerScreen as BarcodeScanner,
+  ProductScannerScreen as ProductScanner,
+  ScannerScreen as Scanner,
+} from './ScannerScreens';

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH } from '../../../../core/lib';
 import { type Draft, type DraftLine, PARTY_ROLES } from '../../../../core/orders';
-import { Button, DateCalendar, TextField } from '../../../components';
+import { Button, ButtonRow, DateCalendar, TextField } from '../../../components';
+import { useScanAction } from '../../../components/scanner';
 import { useOpenForResult } from '../../../hooks';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
@@ -14,13 +15,15 @@ interface DraftContentProps {
   draft: Draft;
   updateDraft: DraftUpdater;
   onAddLine: () => void;
+  onOpenScanner: () => void;
 }
 
-export function DraftContent({ draft, updateDraft, onAddLine }: DraftContentProps): ReactNode {
+export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: DraftContentProps): ReactNode {
   const { t } = useTranslation();
   const openForResult = useOpenForResult();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<DraftLine>();
+  const scanAction = useScanAction(onOpenScanner);
   const { currency } = draft;
 
   function chooseParty(): void {
@@ -46,7 +49,10 @@ export function DraftContent({ draft, updateDraft, onAddLine }: DraftContentProp
         )}
         footer={
           <>
-            <Button variant="tonal" icon="plus" label={t('orders.addLine')} onPress={onAddLine} />
+            <ButtonRow>
+              <Button variant="tonal" grow={1} icon="plus" label={t('orders.addLine')} onPress={onAddLine} />
+              <Button variant="tonal" grow={1} {...scanAction} />
+            </ButtonRow>
             <TextField name="notes" label={t('common.notes')} multiline maxLength={MAX_LONG_TEXT_LENGTH} />
           </>
         }

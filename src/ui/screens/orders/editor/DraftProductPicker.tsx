@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { sumBy } from '../../../../core/lib';
 import { type Draft, addDraftProduct, getLineQuantity } from '../../../../core/orders';
 import type { Product } from '../../../../core/products';
@@ -13,25 +12,18 @@ import type { DraftUpdater } from './useDraftForm';
 interface DraftProductPickerProps {
   draft: Draft;
   updateDraft: DraftUpdater;
-  onClose: () => void;
+  onOpenScanner: () => void;
 }
 
 /** Stays open while products are added, and shows the quantity of each that is on the order. */
-export function DraftProductPicker({ draft, updateDraft, onClose }: DraftProductPickerProps): ReactNode {
+export function DraftProductPicker({
+  draft,
+  updateDraft,
+  onOpenScanner,
+}: DraftProductPickerProps): ReactNode {
   const { formatQuantity } = useFormatters();
   const { generateId } = usePlatform();
   const styles = useStyles();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
 
   function renderOrderedQuantity(product: Product): ReactNode {
     const quantity = sumBy(
@@ -50,6 +42,7 @@ export function DraftProductPicker({ draft, updateDraft, onClose }: DraftProduct
     <ProductPicker
       priceField={`${draft.kind}Price`}
       renderLeading={renderOrderedQuantity}
+      onOpenScanner={onOpenScanner}
       onPick={(product) => updateDraft((current) => addDraftProduct(current, product, generateId()))}
     />
   );

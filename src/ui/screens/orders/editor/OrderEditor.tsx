@@ -8,10 +8,12 @@ import { translateError } from '../../../i18n';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { DraftContent } from './DraftContent';
 import { DraftProductPicker } from './DraftProductPicker';
+import { DraftScanner } from './DraftScanner';
+import { ProductEntryLayout } from './ProductEntryLayout';
 import { useDraftActions } from './useDraftActions';
 import { useDraftForm } from './useDraftForm';
 
-/** The product picker replaces only the body, so the total and the actions stay in reach while picking. */
+/** The product picker and the scanner replace only the body, so the total and the actions stay in reach. */
 export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNode {
   const { t } = useTranslation();
   const { formik, updateDraft } = useDraftForm(initialDraft);
@@ -19,11 +21,15 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
   const { kind, lines, currency } = draft;
   const { totals, error } = useMemo(() => calculateDraftTotals(lines, currency), [lines, currency]);
   const { saveAction, confirmOrderAction, menuActions, isClosing } = useDraftActions(draft, !error);
-  const [isPicking, setIsPicking] = useState(false);
+  const [body, setBody] = useState<'order' | 'picker' | 'scanner'>('order');
   const isBlocked = isClosing || Boolean(error);
 
-  function closePicker(): void {
-    setIsPicking(false);
+  function showOrder(): void {
+    setBody('order');
+  }
+
+  function showScanner(): void {
+    setBody('scanner');
   }
 
   const footer = (
@@ -40,16 +46,18 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
     </>
   );
 
-  if (isPicking) {
+  if (body === 'picker') {
     return (
-      <Screen
-        title={t('orders.addProducts')}
-        actions={[{ label: t('common.done'), icon: 'check', color: 'primary', onPress: closePicker }]}
-        onBack={closePicker}
-        footer={footer}
-      >
-        <DraftProductPicker draft={draft} updateDraft={updateDraft} onClose={closePicker} />
-      </Screen>
+      <ProductEntryLayout title={t('orders.addProducts')} footer={footer} onClose={showOrder}>
+        <DraftProductPicker draft={draft} updateDraft={updateDraft} onOpenScanner={showScanner} />
+      </ProductEntryLayout>
+    );
+  }
+  if (body === 'scanner') {
+    return (
+      <ProductEntryLayout title={t('scanner.scanProducts')} footer={footer} onClose={showOrder}>
+        <DraftScanner draft={draft} updateDraft={updateDraft} isPaused={isClosing} />
+      </ProductEntryLayout>
     );
   }
   return (
@@ -60,7 +68,12 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
       footer={footer}
     >
       <FormikProvider value={formik}>
-        <DraftContent draft={draft} updateDraft={updateDraft} onAddLine={() => setIsPicking(true)} />
+        <DraftContent
+          draft={draft}
+          updateDraft={updateDraft}
+          onAddLine={() => setBody('picker')}
+          onOpenScanner={showScanner}
+        />
       </FormikProvider>
     </Screen>
   );

@@ -2,7 +2,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../../../core/lib';
 import { type Draft, cancelOrder, confirmOrder, deleteDraft } from '../../../../core/orders';
-import { type Action, useAppNavigation, useDiscardGuard, useFeedback, useStore } from '../../../hooks';
+import {
+  type Action,
+  useAppNavigation,
+  useAsyncHandler,
+  useDiscardGuard,
+  useFeedback,
+  useStore,
+} from '../../../hooks';
 import { useCancelAction } from '../useCancelAction';
 import { useDraftAutosave } from './useDraftAutosave';
 
@@ -10,7 +17,7 @@ interface DraftActions {
   saveAction: Action;
   confirmOrderAction: Action;
   menuActions: Action[];
-  /** Set once an action has succeeded and the editor is about to close. */
+  /** Set while a footer action runs, and once any action has succeeded. The draft must not change then. */
   isClosing: boolean;
 }
 
@@ -22,6 +29,9 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   const { confirmAction, showMessage } = useFeedback();
   const { flushDraft, discardChanges, hasSaveFailed } = useDraftAutosave(draft, isValid);
   const [exit, setExit] = useState<{ issuedOrderId?: string }>();
+  const { runHandler: runFooterAction, isRunning } = useAsyncHandler((action: () => Promise<void>) =>
+    action(),
+  );
 
   useDiscardGuard((!isValid || hasSaveFailed) && !exit);
   useEffect(() => {
@@ -62,8 +72,8 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   });
 
   return {
-    saveAction: { label: t('common.save'), onPress: saveAndClose },
-    confirmOrderAction: { label: t('orders.confirm'), onPress: confirmDraft },
+    saveAction: { label: t('common.save'), onPress: () => runFooterAction(saveAndClose) },
+    confirmOrderAction: { label: t('orders.confirm'), onPress: () => runFooterAction(confirmDraft) },
     menuActions: [
       cancelAction,
       {
@@ -73,6 +83,6 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
         onPress: requestDeletion,
       },
     ],
-    isClosing: Boolean(exit),
+    isClosing: isRunning || Boolean(exit),
   };
 }

@@ -1,0 +1,4 @@
+export * from './BarcodeScanner';
+export * from './ProductSearchField';
+export * from './useBarcodeResolver';
+export * from './useScanAction';
