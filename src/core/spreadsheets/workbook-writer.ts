@@ -1,4 +1,5 @@
 import type { CellObject, WorkSheet } from 'xlsx';
+import { applySheetLayout } from './sheet-layout';
 import { type SheetJs, loadSheetJs } from './sheetjs';
 import {
   type CellRow,
@@ -13,12 +14,6 @@ export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spr
 
 /** SheetJS builds a workbook in memory. This bounds the data rows of all its sheets together. */
 export const MAX_WORKBOOK_ROW_COUNT = 50_000;
-
-export interface WorkbookOptions {
-  customProperties?: Record<string, string>;
-  /** Empty rows below the data whose `code` cells are formatted as text; SheetJS cannot format a whole column. */
-  blankRowCount?: number;
-}
 
 const TEXT_FORMAT = '@';
 const MONEY_FORMAT = '0.00##';
@@ -38,51 +33,40 @@ const CHARACTER_ESCAPE_PATTERN = /_(?=x[\da-f]{1,4}_)/gi;
 /** Writes an .xlsx file with one sheet per table. */
 export async function writeWorkbook(
   tables: readonly Table[],
-  { customProperties, blankRowCount = 0 }: WorkbookOptions = {},
+  customProperties?: Record<string, string>,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const sheetJs = await loadSheetJs();
   const workbook = { ...sheetJs.utils.book_new(), Custprops: customProperties };
   for (const table of tables) {
-    sheetJs.utils.book_append_sheet(
-      workbook,
-      createSheet(sheetJs, table, blankRowCount),
-      toSheetName(table.name),
-    );
+    sheetJs.utils.book_append_sheet(workbook, createSheet(sheetJs, table), toSheetName(table.name));
   }
   // Without `bookSST`, text is stored as formula results, which SheetJS unescapes twice on reading.
   const content = sheetJs.write(workbook, {
     type: 'array',
     bookType: 'xlsx',
     bookSST: true,
-    compression: true,
   }) as ArrayBuffer;
-  return new Uint8Array(content);
+  return applySheetLayout(new Uint8Array(content), tables);
 }
 
-function createSheet({ utils }: SheetJs, { columns, rows }: Table, blankRowCount: number): WorkSheet {
-  function createCells(row: CellRow): (CellObject | undefined)[] {
-    return columns.map((column, columnIndex) => createCell(row[columnIndex] ?? null, column));
-  }
-
-  function encodeRange(lastRowIndex: number): string {
-    return utils.encode_range({ r: 0, c: 0 }, { r: lastRowIndex, c: columns.length - 1 });
-  }
-
+function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
+  const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
   return {
     '!data': [
       columns.map(({ header }) => createTextCell(header)),
-      ...rows.map(createCells),
-      ...Array.from({ length: blankRowCount }, () => createCells([])),
+      ...rows.map((row) =>
+        columns.map((column, columnIndex) => createCell(row[columnIndex] ?? null, column)),
+      ),
     ] as CellObject[][],
-    '!ref': encodeRange(rows.length + blankRowCount),
-    '!autofilter': { ref: encodeRange(rows.length) },
+    '!ref': range,
+    '!autofilter': { ref: range },
     '!cols': columns.map((column, columnIndex) => ({ wch: calculateColumnWidth(column, columnIndex, rows) })),
   };
 }
 
 function createCell(value: CellValue, column: TableColumn): CellObject | undefined {
   const { type, scale } = column;
-  if (value === null || value === '') return type === 'code' ? { t: 'z', z: TEXT_FORMAT } : undefined;
+  if (value === null || value === '') return undefined;
   if (typeof value === 'string')
     return type === 'date' ? createDateCell(Date.parse(value), DATE_FORMAT) : createTextCell(value);
   if (type === 'instant') return createDateCell(shiftToLocalTime(value), INSTANT_FORMAT);

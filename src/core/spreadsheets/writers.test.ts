@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
 import { decodeChunks, parseCsvRows, readSheetRows, readWorkbook } from '../../../test/spreadsheets';
 import { MAX_STORED_INTEGER, createRequiredField, parseLongText, toDecimalText } from '../lib';
 import { escapeFormula, unescapeFormula, writeCsv, writeWorkbook } from '.';
@@ -15,23 +16,48 @@ const ROWS = [
   ['007', 'Crème "brûlée", large', 45_000, -1_250, '2026-03-01', new Date(2026, 6, 31, 23, 30, 5).getTime()],
   [null, '=1+1', 1, 0, null, null],
 ];
-const TEXT_COLUMNS = [{ header: 'Name', type: 'text' }, { header: 'Code', type: 'code' }];
-const SPECIAL_TOKENS = ['_x000D_', '_x005F_', 'x0041_', '_', '&amp;', '&#65;', '<![CDATA[', ']]>', '<t>', '$&', 'Ã©', '12E3', '007', ...'=+-@\'",; \n\t'];
+const TEXT_COLUMNS = [
+  { header: 'Name', type: 'text' },
+  { header: 'Code', type: 'code' },
+];
+const SPECIAL_TOKENS = [
+  '_x000D_',
+  '_x005F_',
+  'x0041_',
+  '_',
+  '&amp;',
+  '&#65;',
+  '<![CDATA[',
+  ']]>',
+  '<t>',
+  '$&',
+  'Ã©',
+  '12E3',
+  '007',
+  ...'=+-@\'",; \n\t',
+];
 
-const textArbitrary = fc.string({ unit: fc.oneof(fc.constantFrom(...SPECIAL_TOKENS), fc.string({ unit: 'binary', maxLength: 1 })) });
-const storedTextArbitrary = textArbitrary.map((text) => createRequiredField(parseLongText).safeParse(text).data).filter(Boolean);
-const textRowsArbitrary = fc.array(fc.tuple(storedTextArbitrary, storedTextArbitrary), { minLength: 20, maxLength: 30 });
+const textArbitrary = fc.string({
+  unit: fc.oneof(fc.constantFrom(...SPECIAL_TOKENS), fc.string({ unit: 'binary', maxLength: 1 })),
+});
+const storedTextArbitrary = textArbitrary
+  .map((text) => createRequiredField(parseLongText).safeParse(text).data)
+  .filter(Boolean);
+const textRowsArbitrary = fc.array(fc.tuple(storedTextArbitrary, storedTextArbitrary), {
+  minLength: 20,
+  maxLength: 30,
+});
 
 describe('writeWorkbook', () => {
   test('writes typed cells, column widths and an autofilter', async () => {
-    const sheet = readWorkbook(await writeWorkbook([{ name: 'Items', columns: COLUMNS, rows: ROWS }])).Sheets.Items;
+    const sheet = readWorkbook(await writeWorkbook([{ name: 'Items', columns: COLUMNS, rows: ROWS }])).Sheets
+      .Items;
     expect(sheet).toMatchObject({
       A2: { t: 's', v: '007', z: '@' },
       C2: { t: 'n', v: 4.5, w: '4.50' },
       D2: { t: 'n', v: -1.25 },
       E2: { t: 'n', v: 46_082, w: '2026-03-01' },
       F2: { t: 'n', w: '2026-07-31 23:30' },
-      A3: { t: 'z', z: '@' },
       B3: { t: 's', v: '=1+1' },
       C3: { w: '0.0001' },
       D3: { t: 'n', v: 0 },
@@ -39,6 +65,21 @@ describe('writeWorkbook', () => {
     });
     expect(sheet.B3.f).toBeUndefined();
     expect(sheet['!cols'][1].wch).toBeGreaterThan(ROWS[0][1].length);
+  });
+
+  test('compresses, freezes the header and formats whole text columns, on every sheet', async () => {
+    const rows = Array.from({ length: 500 }, () => ROWS[0]);
+    const bytes = await writeWorkbook([
+      { name: 'First', columns: TEXT_COLUMNS, rows: [] },
+      { name: 'Second', columns: COLUMNS, rows },
+    ]);
+    const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet2.xml']);
+    const [, textStyleIndex] = /<c r="A501" s="(\d+)"/.exec(xml);
+    expect(xml.match(/<col min="\d+" style="\d+"/g)).toEqual(
+      [1, 2].map((columnNumber) => `<col min="${columnNumber}" style="${textStyleIndex}"`),
+    );
+    expect(xml).toContain('state="frozen"');
+    expect(bytes.length).toBeLessThan(xml.length / 4);
   });
 
   test('writes one sheet per table, under a name that Excel accepts', async () => {
@@ -59,7 +100,14 @@ describe('writeWorkbook', () => {
 
 describe('writeCsv', () => {
   test('writes UTF-8 with a byte order mark, commas, plain numbers and escaped formulas', async () => {
-    expect(await decodeChunks(writeCsv(COLUMNS, ROWS.map((row) => [row])))).toBe(
+    expect(
+      await decodeChunks(
+        writeCsv(
+          COLUMNS,
+          ROWS.map((row) => [row]),
+        ),
+      ),
+    ).toBe(
       '\uFEFFCode,Name,Price,Stock,Day,Time\r\n' +
         '007,"Crème ""brûlée"", large",4.5,-1.25,2026-03-01,2026-07-31 23:30:05\r\n' +
         ",'=1+1,0.0001,0,,\r\n",
@@ -88,13 +136,17 @@ describe('writeCsv', () => {
 });
 
 test('both writers keep every digit of a stored number', async () => {
-  const valuesArbitrary = fc.array(fc.integer({ min: -MAX_STORED_INTEGER, max: MAX_STORED_INTEGER }), { minLength: 50 });
+  const valuesArbitrary = fc.array(fc.integer({ min: -MAX_STORED_INTEGER, max: MAX_STORED_INTEGER }), {
+    minLength: 50,
+  });
   await fc.assert(
     fc.asyncProperty(valuesArbitrary, fc.nat(4), async (values, scale) => {
       const columns = [{ header: 'Value', type: 'number', scale }];
       const rows = values.map((value) => [value]);
       const expectedTexts = ['Value', ...values.map((value) => toDecimalText(value, scale))];
-      expect(readSheetRows(await writeWorkbook([{ name: 'Values', columns, rows }])).map(String)).toEqual(expectedTexts);
+      expect(readSheetRows(await writeWorkbook([{ name: 'Values', columns, rows }])).map(String)).toEqual(
+        expectedTexts,
+      );
       expect(parseCsvRows(await decodeChunks(writeCsv(columns, [rows]))).flat()).toEqual(expectedTexts);
     }),
     { seed: 4, numRuns: 20 },

@@ -17,9 +17,6 @@ export interface ExportPart {
   lastRecordNumber: number;
 }
 
-/** Rows prepared for new records, in which a typed code keeps its leading zeros. */
-const MAX_BLANK_ROW_COUNT = 1_000;
-
 /** Splits `recordCount` records into parts that each fit one import. */
 export function listExportParts(recordCount: number): ExportPart[] {
   return Array.from({ length: Math.ceil(recordCount / MAX_IMPORT_ROW_COUNT) }, (_, partIndex) => ({
@@ -39,16 +36,11 @@ export async function exportEntity(
   await reportProgress?.(READ_PROGRESS_FRACTION);
   const exportId = await store.runCommand(rememberExport, entity, records);
   const rows = records.map((record) => columns.map(({ field }) => record[field] ?? null));
-  return writeWorkbook([{ name: sheetName, columns, rows }], {
-    customProperties: { [EXPORT_ID_PROPERTY]: exportId },
-    blankRowCount: Math.min(MAX_BLANK_ROW_COUNT, MAX_IMPORT_ROW_COUNT - rows.length),
-  });
+  return writeWorkbook([{ name: sheetName, columns, rows }], { [EXPORT_ID_PROPERTY]: exportId });
 }
 
 export function writeTemplate({ entity, sheetName }: EntitySheet): Promise<Uint8Array<ArrayBuffer>> {
-  return writeWorkbook([{ name: sheetName, columns: ENTITY_COLUMNS[entity], rows: [] }], {
-    blankRowCount: MAX_BLANK_ROW_COUNT,
-  });
+  return writeWorkbook([{ name: sheetName, columns: ENTITY_COLUMNS[entity], rows: [] }]);
 }
 
 /** Returns every record as one table, for a list that is too long to import. */

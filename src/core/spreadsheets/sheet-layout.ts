@@ -1,0 +1,50 @@
+import type { Table, TableColumn } from './table';
+
+/** A sheet's XML up to its first cell fits in this many bytes, plus this many for each column. */
+const HEAD_BYTE_COUNT = 1_024;
+const COMPRESSION_LEVEL = 1;
+const FROZEN_HEADER_XML = '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>';
+
+/**
+ * Adds what SheetJS cannot write to its uncompressed `archive` of `tables`, and compresses the result:
+ * a frozen header row, and the text format on whole columns, so that a code typed in any row keeps its leading zeros.
+ */
+export async function applySheetLayout(
+  archive: Uint8Array,
+  tables: readonly Table[],
+): Promise<Uint8Array<ArrayBuffer>> {
+  const { unzipSync, zipSync } = await import('fflate');
+  const columnsByPath = new Map(
+    tables.map(({ columns }, sheetIndex) => [`xl/worksheets/sheet${sheetIndex + 1}.xml`, columns]),
+  );
+  const entries = unzipSync(archive);
+  for (const [path, content] of Object.entries(entries)) {
+    const columns = columnsByPath.get(path);
+    if (columns) entries[path] = patchSheet(content, columns);
+  }
+  return zipSync(entries, { level: COMPRESSION_LEVEL });
+}
+
+/** With shared strings the sheet's XML is ASCII, so `content` can be split at any byte. */
+function patchSheet(content: Uint8Array, columns: readonly TableColumn[]): Uint8Array<ArrayBuffer> {
+  const splitIndex = HEAD_BYTE_COUNT * (1 + columns.length);
+  const head = new TextEncoder().encode(
+    patchHeadXml(new TextDecoder().decode(content.subarray(0, splitIndex)), columns),
+  );
+  const tail = content.subarray(splitIndex);
+  const patchedContent = new Uint8Array(head.length + tail.length);
+  patchedContent.set(head);
+  patchedContent.set(tail, head.length);
+  return patchedContent;
+}
+
+function patchHeadXml(xml: string, columns: readonly TableColumn[]): string {
+  // Header cells have the text format.
+  const textStyleIndex = /<c r="[A-Z]+1" s="(\d+)"/.exec(xml)?.[1] ?? '0';
+  return xml
+    .replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_HEADER_XML}</sheetView>`)
+    .replace(/<col min="(\d+)"/g, (tag, columnNumber: string) => {
+      const type = columns[Number(columnNumber) - 1]?.type;
+      return type === 'text' || type === 'code' ? `${tag} style="${textStyleIndex}"` : tag;
+    });
+}
