@@ -4,6 +4,7 @@ import { createBrowserCamera } from './camera';
 import { createBrowserFileCache, createBrowserFilePicker, createBrowserSharing } from './files';
 import { getBrowserLocale } from './locale';
 import { createBrowserMail } from './mail';
+import { createBrowserPrinter } from './printer';
 import { createBrowserDatabaseFiles } from './sqlite/database-files';
 
 export function createBrowserPlatform(): Platform {
@@ -17,6 +18,7 @@ export function createBrowserPlatform(): Platform {
     filePicker: createBrowserFilePicker(),
     sharing: createBrowserSharing(),
     mail: createBrowserMail(),
+    printer: createBrowserPrinter(),
     camera: createBrowserCamera(),
     playHaptic: () => undefined,
   };

@@ -3,6 +3,7 @@ import type { RegionDefaults } from '../core/settings';
 import type { Camera } from './camera';
 import type { Mail, Sharing } from './delivery';
 import type { FileCache, FilePicker } from './files';
+import type { Printer } from './printer';
 import type { HapticPlayer } from './haptics';
 
 export type * from './camera';
@@ -21,6 +22,7 @@ export interface Platform extends CorePorts {
   filePicker: FilePicker;
   sharing: Sharing;
   mail: Mail;
+  printer: Printer;
   camera: Camera;
   playHaptic: HapticPlayer;
 }

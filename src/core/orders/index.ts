@@ -3,6 +3,7 @@ export * from './draft-totals';
 export { deleteDraft, saveDraft } from './drafts';
 export * from './model';
 export * from './queries';
+export * from './signature-drawing';
 export * from './signatures';
 export { getOrderSnapshot, readCurrentDetails } from './snapshots';
 export * from './totals';

@@ -8,6 +8,7 @@ import { createExpoFileCache } from './file-cache';
 import { createExpoFilePicker } from './file-picker';
 import { playExpoHaptic } from './haptics';
 import { createExpoMail } from './mail';
+import { createExpoPrinter } from './printer';
 import { createExpoSharing } from './sharing';
 
 export function createExpoPlatform(): Platform {
@@ -21,6 +22,7 @@ export function createExpoPlatform(): Platform {
     filePicker: createExpoFilePicker(),
     sharing: createExpoSharing(),
     mail: createExpoMail(),
+    printer: createExpoPrinter(),
     camera: createExpoCamera(),
     playHaptic: playExpoHaptic,
   };

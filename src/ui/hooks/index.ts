@@ -8,6 +8,8 @@ export * from './useFeedback';
 export * from './useFileDelivery';
 export * from './useFilter';
 export * from './useNumberText';
+export * from './useOrderPdf';
+export * from './usePdfDocuments';
 export * from './useRecord';
 export * from './useRecordActions';
 export * from './useRequiredContext';

@@ -55,6 +55,11 @@ export function FeatureTiles(): ReactNode {
       icon: 'factory',
       onPress: () => navigation.navigate('PartyList', { role: 'supplier' }),
     },
+    {
+      label: t('documents.catalogue.title'),
+      icon: 'book-open-page-variant-outline',
+      onPress: () => navigation.navigate('Catalogue'),
+    },
     { label: t('settings.title'), icon: 'cog-outline', onPress: () => navigation.navigate('Settings') },
   ];
 

@@ -16,6 +16,7 @@ import { ContactFields } from '../../components/parties/ContactFields';
 import { useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { CurrencyField } from './CurrencyField';
+import { PaperSizeField } from './PaperSizeField';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
           <SectionTitle>{t('settings.company')}</SectionTitle>
           <ContactFields />
+          <PaperSizeField />
 
           <SectionTitle>{t('settings.numbering')}</SectionTitle>
           {initialValues.numberSeries.map(({ name }, index) => (

@@ -9,16 +9,18 @@ import {
   getOrder,
   toDecimalLine,
 } from '../../../../core/orders';
-import { Card, QueryScreen, Screen, Text } from '../../../components';
+import { Button, ButtonRow, Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
-import { useAppNavigation, useDatabaseQuery, useStore } from '../../../hooks';
+import { useAppNavigation, useDatabaseQuery, useOrderPdf, useStore } from '../../../hooks';
 import type { ScreenProps } from '../../../routes';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { useCancelAction } from '../useCancelAction';
 import { CompleteButton } from './CompleteButton';
+import { OrderDocumentCard } from './OrderDocumentCard';
 import { OrderLineRow } from './OrderLineRow';
+import { SignButton } from './SignButton';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
+  const { previewOrder } = useOrderPdf();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateOrderTotals(lines.map(toDecimalLine), currency), [lines, currency]);
   const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
@@ -46,7 +49,17 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       footer={
         <>
           <OrderTotalsView totals={totals} currency={currency} />
-          {canApplyAction(order, 'complete') && <CompleteButton order={order} />}
+          <ButtonRow>
+            <Button
+              variant="tonal"
+              grow={1}
+              icon="file-document-outline"
+              label={t('documents.pdf')}
+              onPress={() => previewOrder(order.id)}
+            />
+            {canApplyAction(order, 'sign') && <SignButton orderId={order.id} />}
+            {canApplyAction(order, 'complete') && <CompleteButton order={order} />}
+          </ButtonRow>
         </>
       }
     >
@@ -54,10 +67,13 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         lines={lines}
         getSearchKey={(line) => createSearchKey(line.productName, line.productSku)}
         header={
-          <OrderHeaderCard
-            order={order}
-            onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
-          />
+          <>
+            <OrderHeaderCard
+              order={order}
+              onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
+            />
+            <OrderDocumentCard order={order} />
+          </>
         }
         renderRow={(line) => (
           <OrderLineRow line={line} amount={totals.lines[line.lineIndex]?.amount ?? 0} currency={currency} />

@@ -1,0 +1,1 @@
+export const PRINT_PATH = '/__dev/print';

@@ -1,0 +1,118 @@
+import {
+  type Block,
+  type Cell,
+  createImage,
+  createSpacer,
+  layOutRow,
+  layOutText,
+  mergeBlocks,
+  prependHeading,
+} from './blocks';
+import type { Catalogue, CatalogueProduct } from './catalogue-queries';
+import { SECTION_GAP, layOutLetterhead } from './letterhead';
+import { type DocumentOptions, type PrintableDocument, getContentWidth } from './model';
+import { renderPages } from './pages';
+import { createFigureColumn, layOutTable } from './table';
+
+export interface CatalogueLabels extends Record<
+  'title' | 'date' | 'prices' | 'taxExcluded' | 'uncategorized' | 'product' | 'sku' | 'price',
+  string
+> {
+  formatUnitPrice: (price: string, unit: string) => string;
+}
+
+/** Null where the catalogue shows no prices. */
+type PriceFormatter = ((product: CatalogueProduct) => string) | null;
+
+const GRID_COLUMN_COUNT = 4;
+const GRID_GAP = 14;
+const PHOTO_HEIGHT = 96;
+
+/** Shows a category as a grid where it has photos, and otherwise as a list. */
+export function renderCatalogueHtml(
+  { sections, currency, hasPrices, date, ...letterhead }: Catalogue,
+  labels: CatalogueLabels,
+  options: DocumentOptions,
+): PrintableDocument {
+  const { formatDate, formatPrice } = options.formatters;
+  const width = getContentWidth(options);
+  const facts = [{ label: labels.date, value: formatDate(date) }];
+  if (hasPrices && sections.some(({ products }) => products.some((product) => product.taxPct > 0)))
+    facts.push({ label: labels.prices, value: labels.taxExcluded });
+
+  function formatProductPrice({ salePrice, unit }: CatalogueProduct): string {
+    const price = formatPrice(salePrice, currency);
+    return unit ? labels.formatUnitPrice(price, unit) : price;
+  }
+
+  const priceFormatter = hasPrices ? formatProductPrice : null;
+  const sectionBlocks = sections.flatMap(({ name, products }) =>
+    layOutSection(
+      name ?? (sections.length > 1 ? labels.uncategorized : null),
+      products.some((product) => product.photoUri)
+        ? layOutGrid(products, priceFormatter, width)
+        : layOutList(products, priceFormatter, width, labels),
+      width,
+    ),
+  );
+  const blocks = [
+    ...layOutLetterhead({ ...letterhead, title: labels.title, facts }, options),
+    ...sectionBlocks,
+  ];
+  return renderPages({ title: `${labels.title} · ${formatDate(date)}`, blocks }, options);
+}
+
+/** Puts `name` above `blocks`, and repeats it on each page that they continue on. */
+function layOutSection(name: string | null, blocks: Block[], width: number): Block[] {
+  const heading = [...layOutText(width, [['accent', name?.replace(/\s+/g, ' ')]]), createSpacer(4)];
+  return prependHeading(
+    [createSpacer(SECTION_GAP), ...heading],
+    blocks.map((block) => ({
+      ...block,
+      continuationHeader: mergeBlocks(heading.concat(block.continuationHeader ?? [])),
+    })),
+  );
+}
+
+function layOutList(
+  products: CatalogueProduct[],
+  formatPrice: PriceFormatter,
+  width: number,
+  labels: CatalogueLabels,
+): Block[] {
+  return layOutTable<CatalogueProduct>(
+    {
+      rows: products,
+      columns: [
+        { label: labels.product, isFlexible: true, getTexts: (product) => [['body', product.name]] },
+        { label: labels.sku, getTexts: (product) => [['caption', product.sku]] },
+        ...(formatPrice ? [createFigureColumn(labels.price, formatPrice, 'strong')] : []),
+      ],
+    },
+    width,
+  );
+}
+
+function layOutGrid(products: CatalogueProduct[], formatPrice: PriceFormatter, width: number): Block[] {
+  const cellWidth = (width - (GRID_COLUMN_COUNT - 1) * GRID_GAP) / GRID_COLUMN_COUNT;
+
+  function createCell(product: CatalogueProduct | undefined): Cell {
+    if (!product) return { width: cellWidth, blocks: [] };
+    const photo = product.photoUri
+      ? createImage(product.photoUri, PHOTO_HEIGHT)
+      : createSpacer(PHOTO_HEIGHT, 'tinted');
+    const texts = layOutText(cellWidth, [
+      ['body', product.name],
+      ['caption', product.sku],
+      ['strong', formatPrice?.(product)],
+    ]);
+    return { width: cellWidth, alignment: 'center', blocks: [photo, createSpacer(8), ...texts] };
+  }
+
+  return Array.from({ length: Math.ceil(products.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => {
+    const cells = Array.from({ length: GRID_COLUMN_COUNT }, (_, columnIndex) =>
+      createCell(products[rowIndex * GRID_COLUMN_COUNT + columnIndex]),
+    );
+    return layOutRow(cells, { decoration: 'ruled', paddingBlock: 8 });
+  }).flat();
+}

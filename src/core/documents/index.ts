@@ -1,0 +1,6 @@
+export * from './business-document';
+export * from './catalogue-document';
+export * from './catalogue-queries';
+export * from './model';
+export * from './order-document';
+export { type TableColumn, createFigureColumn } from './table';

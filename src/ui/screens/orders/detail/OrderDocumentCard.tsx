@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { type Order, findSignature } from '../../../../core/orders';
+import { Avatar, ListRow, RowGroup } from '../../../components';
+import { useDatabaseQuery, useFormatters } from '../../../hooks';
+import { SIZES, useColors } from '../../../theme';
+
+/** Shows the order's signature and when it was handed to the mail app, or nothing before either. */
+export function OrderDocumentCard({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const colors = useColors();
+  const { data: signature } = useDatabaseQuery(findSignature, order.id);
+  return (
+    <RowGroup>
+      {signature && (
+        <ListRow
+          title={formatDateTime(signature.signedAt)}
+          subtitle={t('documents.signature.signed')}
+          leading={<Avatar icon="draw" />}
+          trailing={
+            <View accessible role="img" aria-label={t('documents.signature.title')}>
+              <Svg
+                width={2 * SIZES.avatar}
+                height={SIZES.avatar}
+                viewBox={`0 0 ${signature.width} ${signature.height}`}
+              >
+                <Path d={signature.svgPath} fill={colors.text} />
+              </Svg>
+            </View>
+          }
+        />
+      )}
+      {order.sentAt !== null && (
+        <ListRow
+          title={formatDateTime(order.sentAt)}
+          subtitle={t('documents.order.handedToMail')}
+          leading={<Avatar icon="email-outline" />}
+        />
+      )}
+    </RowGroup>
+  );
+}
