@@ -19,3 +19,23 @@ test('takes the decimal separator from the locale', () => {
   expect(english.decimalSeparator).toBe('.');
   expect(createFormatters('de-DE').decimalSeparator).toBe(',');
 });
+
+test('signs a variation, and shows a dash for none', () => {
+  expect([10_000, -4800, 0, -0, null].map(english.formatVariation)).toEqual([
+    '+10.0%',
+    '−4.8%',
+    '0.0%',
+    '0.0%',
+    '—',
+  ]);
+});
+
+test.each([
+  ['2026-03-05', '2026-03-05', '5 Mar 2026'],
+  ['2024-02-01', '2024-02-29', 'Feb 2024'],
+  ['2024-02-01', '2024-02-28', '1 Feb 2024 – 28 Feb 2024'],
+  ['2025-04-01', '2026-03-31', 'Apr 2025 – Mar 2026'],
+  ['2026-01-01', '2026-12-31', '2026'],
+])('names the range from %s to %s as %s', (from, to, expected) => {
+  expect(english.formatDateRange({ from, to })).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import { type Amount, getCurrencyScale } from './currency';
-import type { CalendarDate, Instant } from './dates';
+import { type CalendarDate, type DateRange, type Instant, getPeriodRange } from './dates';
 import {
   PERCENT_SCALE,
   PRICE_SCALE,
@@ -15,15 +15,24 @@ export interface Formatters {
   locale: string;
   decimalSeparator: DecimalSeparator;
   formatCount: (count: number) => string;
+  /** Formats `scaledInteger / 10^scale` without trailing zeros. */
+  formatDecimal: (scaledInteger: number, scale: number) => string;
   formatAmount: (amount: Amount, currency: string) => string;
+  /** Like `formatAmount` without the symbol, for a table in one currency. */
+  formatPlainAmount: (amount: Amount, currency: string) => string;
   formatPrice: (price: Price, currency: string) => string;
   formatQuantity: (quantity: Quantity, unit?: string) => string;
   formatPercent: (percent: Percent) => string;
+  /** Formats a signed percentage, and null as a dash. */
+  formatVariation: (variation: Percent | null) => string;
   formatDate: (date: CalendarDate, options?: Intl.DateTimeFormatOptions) => string;
+  /** Names a whole day, month or year, and otherwise both ends. */
+  formatDateRange: (dateRange: DateRange) => string;
   formatDateTime: (instant: Instant) => string;
 }
 
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
+const MONTH_OPTIONS: Intl.DateTimeFormatOptions = { month: 'short', year: 'numeric' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -50,17 +59,44 @@ export function createFormatters(locale: string): Formatters {
     });
   }
 
+  function formatVariation(variation: Percent | null): string {
+    if (variation === null) return '—';
+    const text = formatScaled(variation, PERCENT_SCALE + 2, { style: 'percent', minimumFractionDigits: 1 });
+    return variation > 0 ? `+${text}` : text;
+  }
+
+  function formatDate(date: CalendarDate, options = DATE_OPTIONS): string {
+    return getDateFormat({ ...options, timeZone: 'UTC' }).format(Date.parse(date));
+  }
+
+  function formatDateRange({ from, to }: DateRange): string {
+    const hasWholeMonths = from.endsWith('-01') && to === getPeriodRange(to, 'month').to;
+    const hasWholeYears = from.endsWith('-01-01') && to.endsWith('-12-31');
+    const options = hasWholeYears
+      ? { year: DATE_OPTIONS.year }
+      : hasWholeMonths
+        ? MONTH_OPTIONS
+        : DATE_OPTIONS;
+    return [...new Set([formatDate(from, options), formatDate(to, options)])].join(' – ');
+  }
+
   return {
     locale,
     decimalSeparator: formatScaled(15, 1).includes(',') ? ',' : '.',
     formatCount: (count) => formatScaled(count, 0),
+    formatDecimal: formatScaled,
     formatAmount: (amount, currency) => formatMoney(amount, getCurrencyScale(currency), currency),
+    formatPlainAmount(amount, currency) {
+      const scale = getCurrencyScale(currency);
+      return formatScaled(amount, scale, { minimumFractionDigits: scale });
+    },
     formatPrice: (price, currency) => formatMoney(price, PRICE_SCALE, currency),
     formatQuantity: (quantity, unit) =>
       formatScaled(quantity, QUANTITY_SCALE) + (unit ? NO_BREAK_SPACE + unit : ''),
     formatPercent: (percent) => formatScaled(percent, PERCENT_SCALE + 2, { style: 'percent' }),
-    formatDate: (date, options = DATE_OPTIONS) =>
-      getDateFormat({ ...options, timeZone: 'UTC' }).format(Date.parse(date)),
+    formatVariation,
+    formatDate,
+    formatDateRange,
     formatDateTime: (instant) =>
       getDateFormat({ ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' }).format(instant),
   };

@@ -8,7 +8,7 @@ import {
   countRows,
   selectPage,
 } from '../database';
-import { type Amount, type DateRange, requireRow, splitSearchTerms } from '../lib';
+import { type Amount, type DateRange, type Percent, requireRow, splitSearchTerms } from '../lib';
 import type { Order, OrderKind, OrderStatus, OrderSummary } from './model';
 
 export interface OrderFilter {
@@ -21,6 +21,8 @@ export interface OrderFilter {
   productId?: string;
   /** Orders with a line in this category; null selects products without a category. */
   categoryId?: string | null;
+  /** Orders with a line at this tax rate. */
+  taxPct?: Percent;
   /** Matches the number, the notes and the party. */
   searchText?: string;
 }
@@ -87,7 +89,17 @@ export async function getOrder(database: Database, id: string): Promise<Order> {
 
 /** Starts a query on the orders that match `filter`. Lists, statistics and exports all build on it. */
 export function filterOrders(database: Database, filter: OrderFilter): OrderQuery {
-  const { kind, statuses, dateRange, partyId, currency, productId, categoryId, searchText = '' } = filter;
+  const {
+    kind,
+    statuses,
+    dateRange,
+    partyId,
+    currency,
+    productId,
+    categoryId,
+    taxPct,
+    searchText = '',
+  } = filter;
   const lineOrderIds = database.selectFrom('orderLines').select('orderId');
   let query = database.selectFrom('orders');
   if (kind) query = query.where('orders.kind', '=', kind);
@@ -100,6 +112,17 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
   if (categoryId !== undefined) {
     const productIds = database.selectFrom('products').select('id').where('categoryId', 'is', categoryId);
     query = query.where('orders.id', 'in', lineOrderIds.where('productId', 'in', productIds));
+  }
+  if (taxPct !== undefined) {
+    query = query.where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('orderLines')
+          .select('orderId')
+          .whereRef('orderId', '=', 'orders.id')
+          .where('taxPct', '=', taxPct),
+      ),
+    );
   }
   for (const term of splitSearchTerms(searchText)) {
     const partyIds = database

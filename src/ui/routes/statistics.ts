@@ -1,1 +1,3 @@
-export type StatisticsRoutes = Record<never, never>;
+export type StatisticsRoutes = {
+  Statistics: undefined;
+};

@@ -23,6 +23,11 @@ export const LIGHT_COLORS = {
   successContainer: '#DDF3E1',
   danger: '#B3261E',
   dangerContainer: '#FCE6E4',
+  series2: '#849A95',
+  series3: '#C98317',
+  series4: '#4A7FD0',
+  series5: '#9563B8',
+  series6: '#CF6650',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -56,4 +61,9 @@ export const DARK_COLORS: Colors = {
   successContainer: '#16381F',
   danger: '#FFB4AB',
   dangerContainer: '#4D1D19',
+  series2: '#667A75',
+  series3: '#E8B25C',
+  series4: '#7FA8EC',
+  series5: '#BC96DA',
+  series6: '#EE9381',
 };

@@ -52,8 +52,11 @@ export const common = {
     yesterday: 'Yesterday',
     thisMonth: 'This month',
     lastMonth: 'Last month',
+    thisQuarter: 'This quarter',
+    lastQuarter: 'Last quarter',
     thisYear: 'This year',
     lastYear: 'Last year',
+    lastTwelveMonths: 'Last 12 months',
     custom: 'Choose dates',
   },
 } as const;

@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Card, type IconAction, Text, Touchable } from '../../components';
-import { useAppNavigation } from '../../hooks';
+import { useAppNavigation, useLayoutWidth } from '../../hooks';
 import { SIZES, SPACING } from '../../theme';
 
 const MIN_TILE_WIDTH = 88;
@@ -13,7 +13,7 @@ export function FeatureTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth - 2 * SPACING.lg);
+  const [width, onLayout] = useLayoutWidth(windowWidth - 2 * SPACING.lg);
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
     Math.max(MIN_COLUMN_COUNT, Math.floor(width / (MIN_TILE_WIDTH * fontScale))),
@@ -35,6 +35,7 @@ export function FeatureTiles(): ReactNode {
       icon: 'swap-vertical',
       onPress: () => navigation.navigate('MovementList'),
     },
+    { label: t('statistics.title'), icon: 'chart-bar', onPress: () => navigation.navigate('Statistics') },
     {
       label: t('orders.title.sale'),
       icon: 'receipt-text-outline',
@@ -64,10 +65,7 @@ export function FeatureTiles(): ReactNode {
   ];
 
   return (
-    <Card
-      style={styles.grid}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <Card style={styles.grid} onLayout={onLayout}>
       {tiles.map(({ label, icon, onPress }) => (
         <Touchable
           key={label}

@@ -5,6 +5,7 @@ import { getPeriodRange } from '../../../core/lib';
 import type { CurrencyTotal, OrderKind } from '../../../core/orders';
 import type { Dashboard } from '../../../core/statistics';
 import { Text, Touchable, joinDetails } from '../../components';
+import { Sparkline } from '../../components/charts';
 import { useAppNavigation, useFormatters, useSettings, useToday } from '../../hooks';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
 
@@ -31,14 +32,23 @@ export function MonthCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
 
   return (
     <View style={styles.card}>
-      <Touchable onPress={() => openOrders('sale')}>
-        <Text variant="caption" color="onHeroMuted">
-          {joinDetails(t('home.monthSales'), t('home.taxIncluded'))}
-        </Text>
-        <Text variant="display" color="onHero">
-          {formatTotals(dashboard.monthSales)}
-        </Text>
-      </Touchable>
+      <View style={styles.sales}>
+        <Touchable onPress={() => openOrders('sale')} style={styles.salesTotal}>
+          <Text variant="caption" color="onHeroMuted">
+            {joinDetails(t('home.monthSales'), t('home.taxIncluded'))}
+          </Text>
+          <Text variant="display" color="onHero">
+            {formatTotals(dashboard.monthSales)}
+          </Text>
+        </Touchable>
+        <Touchable
+          aria-label={t('statistics.salesTrend')}
+          onPress={() => navigation.navigate('Statistics')}
+          style={styles.trend}
+        >
+          <Sparkline values={dashboard.salesTrend.map((month) => month.amount)} color="onHero" />
+        </Touchable>
+      </View>
       <Touchable onPress={() => openOrders('purchase')} style={styles.purchases}>
         <Text color="onHero">{t('home.monthPurchases')}</Text>
         <Text variant="strong" color="onHero">
@@ -56,6 +66,15 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.hero,
   },
+  sales: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  salesTotal: { flexShrink: 1 },
+  trend: { flexGrow: 1, flexBasis: 56, maxWidth: 120, marginBottom: SPACING.xs },
   purchases: {
     flexDirection: 'row',
     flexWrap: 'wrap',

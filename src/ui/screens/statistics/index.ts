@@ -1,1 +1,1 @@
-export {};
+export { StatisticsScreen as Statistics } from './StatisticsScreen';

@@ -1,0 +1,68 @@
+import type { Database } from '../database';
+import { type Amount, type CalendarDate, addToDate, sumBy } from '../lib';
+import type { StatisticsScope } from './model';
+import { type PeriodSum, containsDate, getYearRange, sumByPeriod } from './periods';
+import { sumByCurrency } from './queries';
+
+export interface YearSums {
+  year: number;
+  months: PeriodSum[];
+}
+
+export interface YearAmount {
+  year: number;
+  amount: Amount;
+}
+
+export interface YearComparison {
+  /** In ascending order. */
+  years: YearSums[];
+  /** The latest year contains today. */
+  isUnfinished: boolean;
+  /** The latest year, up to today while it is unfinished. */
+  current: YearAmount;
+  /** The same days of the selected year before it. */
+  previous: YearAmount | null;
+}
+
+/** `years` must be ascending and not empty; they replace `scope.dateRange`. */
+export async function compareYears(
+  database: Database,
+  scope: StatisticsScope,
+  years: readonly number[],
+  today: CalendarDate,
+): Promise<YearComparison> {
+  const latestYear = Math.max(...years);
+  const previousYear = years.at(-2);
+  const isUnfinished = containsDate(getYearRange(latestYear), today);
+
+  async function sumComparableDays(year: number): Promise<YearAmount> {
+    const { from, to } = getYearRange(year);
+    const dateRange = { from, to: isUnfinished ? addToDate(today, year - latestYear, 'year') : to };
+    const [sum] = await sumByCurrency(database, { ...scope, dateRange });
+    return { year, amount: sum?.amount ?? 0 };
+  }
+
+  const yearSums: YearSums[] = [];
+  for (const year of years) {
+    yearSums.push({
+      year,
+      months: await sumByPeriod(database, { ...scope, dateRange: getYearRange(year) }, 'month'),
+    });
+  }
+  return {
+    years: yearSums,
+    isUnfinished,
+    current: await sumComparableDays(latestYear),
+    previous: previousYear ? await sumComparableDays(previousYear) : null,
+  };
+}
+
+export function sumYear({ year, months }: YearSums): PeriodSum {
+  return {
+    id: String(year),
+    dateRange: getYearRange(year),
+    orderCount: sumBy(months, (month) => month.orderCount),
+    amount: sumBy(months, (month) => month.amount),
+  };
+}

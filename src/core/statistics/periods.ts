@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import type { Database } from '../database';
+import {
+  type Amount,
+  type CalendarDate,
+  type CalendarUnit,
+  type DateRange,
+  addToDate,
+  getPeriodRange,
+  indexBy,
+} from '../lib';
+import { filterOrders } from '../orders';
+import { EMPTY_SUM, type OrderSum, type StatisticsScope, toOrderFilter } from './model';
+import { selectOrderSum } from './queries';
+
+export interface Period {
+  /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+  id: string;
+  /** The days of the period that lie within the requested range. */
+  dateRange: DateRange;
+}
+
+export type PeriodSum = Period & OrderSum;
+
+const PERIOD_ID_LENGTHS: Record<CalendarUnit, number> = { year: 4, month: 7, day: 10 };
+
+/** Sums each period of `scope.dateRange`, empty ones too. The default range spans the periods that have orders. */
+export async function sumByPeriod(
+  database: Database,
+  scope: StatisticsScope,
+  unit: CalendarUnit,
+): Promise<PeriodSum[]> {
+  // Grouping by day first follows the index, so that SQLite sorts one row per day instead of one per order.
+  const days = filterOrders(database, toOrderFilter(scope))
+    .select(['date', ...selectOrderSum(scope)])
+    .groupBy('date');
+  const sums = await database
+    .selectFrom(days.as('days'))
+    .select(({ fn }) => [
+      sql<string>`substr(date, 1, ${sql.lit(PERIOD_ID_LENGTHS[unit])})`.as('id'),
+      fn.min('date').as('firstDate'),
+      fn.sum<number>('orderCount').as('orderCount'),
+      fn.sum<Amount>('amount').as('amount'),
+    ])
+    .groupBy('id')
+    .orderBy('id')
+    .execute();
+
+  const [firstRange, lastRange] = [sums[0], sums.at(-1)].map(
+    (sum) => sum && getPeriodRange(sum.firstDate, unit),
+  );
+  const dateRange =
+    scope.dateRange ?? (firstRange && lastRange && { from: firstRange.from, to: lastRange.to });
+  if (!dateRange) return [];
+  const sumsById = indexBy(sums, (sum) => sum.id);
+  return listPeriods(dateRange, unit).map((period) => {
+    const { orderCount, amount } = sumsById.get(period.id) ?? EMPTY_SUM;
+    return { ...period, orderCount, amount };
+  });
+}
+
+/** Splits `dateRange` at the start of each day, month or year. */
+export function listPeriods(dateRange: DateRange, unit: CalendarUnit): Period[] {
+  const periods: Period[] = [];
+  for (let from = dateRange.from; ;) {
+    const periodEnd = unit === 'day' ? from : getPeriodRange(from, unit).to;
+    const to = periodEnd < dateRange.to ? periodEnd : dateRange.to;
+    periods.push({ id: from.slice(0, PERIOD_ID_LENGTHS[unit]), dateRange: { from, to } });
+    if (to === dateRange.to) return periods;
+    from = addToDate(to, 1, 'day');
+  }
+}
+
+/** Returns the month of `today` and the eleven before it. */
+export function getLastTwelveMonths(today: CalendarDate): DateRange {
+  const { from, to } = getPeriodRange(today, 'month');
+  return { from: addToDate(from, -11, 'month'), to };
+}
+
+export function getYearRange(firstYear: number, lastYear = firstYear): DateRange {
+  return { from: `${firstYear}-01-01`, to: `${lastYear}-12-31` };
+}
+
+export function containsDate({ from, to }: DateRange, date: CalendarDate): boolean {
+  return from <= date && date <= to;
+}

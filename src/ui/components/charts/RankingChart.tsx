@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import type { Amount } from '../../../core/lib';
+import { useFormatters, useLayoutWidth } from '../../hooks';
+import { useColors } from '../../theme';
+import { Column, Row, Text } from '../base';
+import { createValueScale } from './geometry';
+
+interface RankingChartProps {
+  label: string;
+  currency: string;
+  entries: readonly { label: string; value: Amount }[];
+}
+
+const BAR_THICKNESS = 10;
+const MIN_BAR_LENGTH = 2;
+
+/** Horizontal bars, which leave room for long names. Values may be negative. */
+export function RankingChart({ label, currency, entries }: RankingChartProps): ReactNode {
+  const colors = useColors();
+  const { formatAmount } = useFormatters();
+  const [width, onLayout] = useLayoutWidth();
+  const valueScale = createValueScale(entries.map((entry) => entry.value)).range([0, width]);
+  return (
+    <Column role="group" aria-label={label} gap="sm" onLayout={onLayout}>
+      {entries.map(({ label: entryLabel, value }, entryIndex) => {
+        const length = Math.max(MIN_BAR_LENGTH, Math.abs(valueScale(value) - valueScale(0)));
+        return (
+          <Column key={entryIndex} gap="xxs">
+            <Row>
+              <Text variant="caption" numberOfLines={1} style={styles.label}>
+                {entryLabel}
+              </Text>
+              <Text variant="label">{formatAmount(value, currency)}</Text>
+            </Row>
+            <View style={{ marginStart: valueScale(Math.min(0, value)) }}>
+              <Svg width={length} height={BAR_THICKNESS}>
+                <Rect
+                  width={length}
+                  height={BAR_THICKNESS}
+                  rx={3}
+                  fill={value < 0 ? colors.danger : colors.primary}
+                />
+              </Svg>
+            </View>
+          </Column>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

@@ -1,0 +1,4 @@
+export * from './BarChart';
+export * from './PeriodChart';
+export * from './RankingChart';
+export * from './Sparkline';

@@ -1,0 +1,75 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import type { ReportTable } from '../../../core/statistics';
+import { useFormatters, useLayoutWidth } from '../../hooks';
+import { SPACING } from '../../theme';
+import { CardList, type CardListProps } from '../lists';
+import { ReportTableRow } from './ReportTableRow';
+import { formatCells } from './table-cells';
+import { calculateTableLayout } from './table-layout';
+import { useOpenOrders } from './useOpenOrders';
+
+interface ListItem {
+  id: string;
+  /** -1 is the header row, and the table's row count is its total row. */
+  rowIndex: number;
+}
+
+interface ReportTableListProps extends Pick<CardListProps<ListItem>, 'header' | 'footer' | 'placeholder'> {
+  /** Without it, the list shows `placeholder`. */
+  table: ReportTable | undefined;
+}
+
+/** The list's padding and the card's border, on both sides. */
+const TABLE_INSET = 2 * (SPACING.lg + 1);
+
+/** A screen's scrolling body: `header`, then a virtualized table whose rows open their orders. */
+export function ReportTableList({ table, ...listProps }: ReportTableListProps): ReactNode {
+  const formatters = useFormatters();
+  const openOrders = useOpenOrders();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, onLayout] = useLayoutWidth(windowWidth);
+  const items = useMemo(() => (table ? listItems(table) : []), [table]);
+  const layout = useMemo(
+    () => table && calculateTableLayout(table, formatters, width - TABLE_INSET, fontScale),
+    [table, formatters, width, fontScale],
+  );
+
+  function renderRow({ rowIndex }: ListItem): ReactNode {
+    if (!table || !layout) return null;
+    if (rowIndex < 0) {
+      const cells = table.columns
+        .filter((column) => !column.placement)
+        .map(({ title }) => [{ title, text: title }]);
+      return <ReportTableRow variant="header" label={table.labelTitle} cells={cells} layout={layout} />;
+    }
+    const row = rowIndex < table.rowCount ? table.getRow(rowIndex) : table.totalRow;
+    return (
+      row && (
+        <ReportTableRow
+          variant={row === table.totalRow ? 'total' : 'body'}
+          label={row.label}
+          detail={row.detail}
+          cells={formatCells(table, row.values, formatters)}
+          layout={layout}
+          onPress={row.links.length > 0 ? () => openOrders(row.links) : undefined}
+        />
+      )
+    );
+  }
+
+  return (
+    <View style={styles.list} onLayout={onLayout}>
+      <CardList {...listProps} rows={items} renderRow={renderRow} />
+    </View>
+  );
+}
+
+function listItems({ rowCount, totalRow }: ReportTable): ListItem[] {
+  return Array.from({ length: rowCount + (totalRow ? 2 : 1) }, (_, index) => ({
+    id: String(index),
+    rowIndex: index - 1,
+  }));
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,4 @@
+export * from './CurrencyChip';
+export * from './ReportHeadline';
+export * from './ReportTableList';
+export * from './spreadsheet-table';

@@ -1,0 +1,24 @@
+import { PERCENT_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../../core/lib';
+import type { Table, TableColumn } from '../../../core/spreadsheets';
+import type { ReportColumn, ReportTable } from '../../../core/statistics';
+
+export function toSpreadsheetTable(name: string, table: ReportTable): Table {
+  const rows = Array.from({ length: table.rowCount }, (_, rowIndex) => table.getRow(rowIndex));
+  if (table.totalRow) rows.push(table.totalRow);
+  return {
+    name,
+    columns: [
+      { header: table.labelTitle, type: 'text' },
+      ...table.columns.map((column) => toSpreadsheetColumn(column, table.currency)),
+    ],
+    rows: rows.map(({ label, values }) => [label, ...values]),
+  };
+}
+
+function toSpreadsheetColumn({ title, type }: ReportColumn, currency: string): TableColumn {
+  if (type === 'amount')
+    return { header: `${title} (${currency})`, type: 'money', scale: getCurrencyScale(currency) };
+  if (type === 'variation') return { header: `${title} (%)`, type: 'number', scale: PERCENT_SCALE };
+  if (type === 'quantity') return { header: title, type: 'number', scale: QUANTITY_SCALE };
+  return { header: title, type: type === 'count' ? 'number' : type };
+}

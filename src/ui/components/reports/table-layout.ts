@@ -1,0 +1,56 @@
+import { type Formatters, sumBy } from '../../../core/lib';
+import type { ReportTable } from '../../../core/statistics';
+import { SPACING } from '../../theme/tokens';
+import { formatCells } from './table-cells';
+
+export interface TableLayout {
+  cellWidths: number[];
+  /** The label has a line of its own, and the cells wrap below it. */
+  isStacked: boolean;
+}
+
+export const ROW_PADDING = SPACING.md;
+
+const SAMPLE_ROW_COUNT = 50;
+const CHARACTER_WIDTH = 8.4;
+const NARROW_CHARACTER_PATTERN = /[.,'’\sijlrt]/g;
+const CELL_GAP = SPACING.sm;
+const MAX_EXTRA_CELL_WIDTH = SPACING.xl;
+/** A longer label wraps. */
+const MAX_RESERVED_LABEL_WIDTH = 110;
+
+/** Sizes the columns from the first rows and the total, because a virtualized list cannot measure its content. */
+export function calculateTableLayout(
+  table: ReportTable,
+  formatters: Formatters,
+  tableWidth: number,
+  fontScale: number,
+): TableLayout {
+  const sampleRows = Array.from({ length: Math.min(table.rowCount, SAMPLE_ROW_COUNT) }, (_, rowIndex) =>
+    table.getRow(rowIndex),
+  );
+  if (table.totalRow) sampleRows.push(table.totalRow);
+  const cellRows = sampleRows.map((row) => formatCells(table, row.values, formatters));
+  const measureTexts = (texts: string[]): number =>
+    Math.ceil(Math.max(...texts.map(measureText)) * fontScale);
+
+  const minCellWidths = (cellRows[0] ?? []).map((cell, cellIndex) => {
+    const texts = cellRows.flatMap((cells) => cells[cellIndex] ?? []).map((line) => line.text);
+    return measureTexts([cell[0]?.title ?? '', ...texts]) + CELL_GAP;
+  });
+  const labelWidth = measureTexts([table.labelTitle, ...sampleRows.map((row) => row.label)]);
+  const freeWidth = tableWidth - 2 * ROW_PADDING - sumBy(minCellWidths, (width) => width);
+  const extraWidth = Math.max(
+    0,
+    Math.min(MAX_EXTRA_CELL_WIDTH, (freeWidth - labelWidth) / (minCellWidths.length + 1)),
+  );
+  return {
+    cellWidths: minCellWidths.map((width) => width + Math.floor(extraWidth)),
+    isStacked: freeWidth < Math.min(labelWidth, MAX_RESERVED_LABEL_WIDTH * fontScale),
+  };
+}
+
+function measureText(text: string): number {
+  const narrowCount = text.match(NARROW_CHARACTER_PATTERN)?.length ?? 0;
+  return (text.length - narrowCount / 2) * CHARACTER_WIDTH;
+}
