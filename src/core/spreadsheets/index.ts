@@ -1,6 +1,7 @@
 export * from './csv-writer';
 export * from './entities';
 export * from './export';
+export * from './import';
 export * from './remembered-exports';
 export * from './sheetjs';
 export * from './table';

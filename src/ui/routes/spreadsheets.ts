@@ -1,1 +1,6 @@
-export type SpreadsheetRoutes = Record<never, never>;
+import type { SpreadsheetEntity } from '../../core/spreadsheets';
+import type { CachedFile } from '../../platform';
+
+export type SpreadsheetRoutes = {
+  ImportPreview: { entity: SpreadsheetEntity; file: CachedFile };
+};

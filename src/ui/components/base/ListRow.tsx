@@ -8,6 +8,7 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Stacked and aligned to the end of the row. */
   trailing?: ReactNode;
@@ -18,6 +19,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount = 2,
   leading,
   trailing,
   onPress,
@@ -30,7 +32,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="neutral" numberOfLines={2}>
+          <Text variant="caption" color="neutral" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

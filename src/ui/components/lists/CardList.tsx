@@ -2,11 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
-import { Column } from '../base';
+import { Column, SectionTitle } from '../base';
 
 export interface CardListProps<Row> {
   rows: readonly Row[];
   renderRow: (row: Row) => ReactNode;
+  /** Gives each run of rows with one title its own card. */
+  getSectionTitle?: (row: Row) => string;
   header?: ReactNode;
   footer?: ReactNode;
   placeholder?: ReactElement;
@@ -18,6 +20,7 @@ export interface CardListProps<Row> {
 export function CardList<Row extends { id: string }>({
   rows,
   renderRow,
+  getSectionTitle,
   header,
   footer,
   placeholder,
@@ -25,18 +28,34 @@ export function CardList<Row extends { id: string }>({
   ref,
 }: CardListProps<Row>): ReactNode {
   const styles = useStyles();
+
+  function isSameSection(row: Row, otherRow: Row | undefined): boolean {
+    return otherRow !== undefined && getSectionTitle?.(row) === getSectionTitle?.(otherRow);
+  }
+
+  function renderItem({ item, index }: { item: Row; index: number }): ReactElement {
+    const isFirst = !isSameSection(item, rows[index - 1]);
+    const isLast = !isSameSection(item, rows[index + 1]);
+    return (
+      <>
+        {isFirst && getSectionTitle && (
+          <View style={[styles.header, index > 0 && styles.footer]}>
+            <SectionTitle>{getSectionTitle(item)}</SectionTitle>
+          </View>
+        )}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          {renderRow(item)}
+        </View>
+      </>
+    );
+  }
+
   return (
     <FlashList
       ref={ref}
       data={rows}
       keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => (
-        <View
-          style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}
-        >
-          {renderRow(item)}
-        </View>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={rows.length > 0 && styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={placeholder}

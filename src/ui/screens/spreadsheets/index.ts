@@ -1,1 +1,1 @@
-export {};
+export { ImportPreviewScreen as ImportPreview } from './import/ImportPreviewScreen';

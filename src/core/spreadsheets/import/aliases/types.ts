@@ -1,0 +1,21 @@
+import type { ColumnTarget } from '../columns/mapping';
+
+/** Comma-separated phrases, the preferred one first. Case, accents, spaces and punctuation do not count. */
+export type PhraseList = string;
+
+export type LocalizedPhrases = Partial<Record<'en' | 'fr' | 'es' | 'de' | 'ar', PhraseList>>;
+
+/** `vague` names, in any language, apply only where no column has a more specific one. */
+export type EverydayAliases = Partial<Record<ColumnTarget, LocalizedPhrases & { vague?: PhraseList }>>;
+
+/** In a system's phrases, `*` stands for any text. */
+export interface SystemAliases {
+  /** The headers that together identify the system's files. */
+  signature: PhraseList;
+  /** Replaces the everyday aliases of each target that it names. Later columns back up an empty cell. */
+  aliases: Partial<Record<ColumnTarget, PhraseList>>;
+}
+
+export function splitPhrases(...phraseLists: PhraseList[]): string[] {
+  return phraseLists.flatMap((phraseList) => phraseList.split(/,\s*/)).filter(Boolean);
+}

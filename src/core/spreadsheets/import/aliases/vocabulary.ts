@@ -1,0 +1,49 @@
+import type { PartyKind } from '../../../parties';
+import type { SpreadsheetEntity } from '../../entities';
+import type { PhraseList } from './types';
+
+/** Words of a header that do not change its meaning. */
+export const FILLER_WORDS: PhraseList = 'the, of, in, de, du, d, la, l, à, en, del, el';
+
+/** Phrases that qualify a price. A longer phrase precedes the shorter ones that it contains. */
+export const NET_QUALIFIERS: PhraseList = `excluding tax, excluding vat, excl tax, excl vat, excl gst, ex tax, ex vat,
+  ex gst, tax excluded, tax excl, before tax, net, hors taxes, hors taxe, htva, ht, h t, sin iva, neto, netto,
+  ohne mwst, exkl mwst, zzgl mwst, قبل الضريبة, بدون ضريبة, غير شامل الضريبة`;
+export const GROSS_QUALIFIERS: PhraseList = `including tax, including vat, incl tax, incl vat, incl gst, inc tax,
+  inc vat, inc gst, tax included, tax incl, with tax, gross, ttc, t t c, tvac, con iva, iva incluido, brutto, inkl mwst,
+  شامل الضريبة, بعد الضريبة`;
+/** Names of a price that includes tax by definition. */
+export const GROSS_PRICE_NAMES: PhraseList = 'bruttopreis, pvp, uvp, rrp, mrp';
+
+export const TOTAL_LABELS: PhraseList = `total, totals, grand total, subtotal, sum, total value, total stock,
+  total items, total products, totaux, total général, sous-total, total ht, total ttc, somme, totales, suma, summe,
+  gesamt, gesamtsumme, gesamtergebnis, zwischensumme, insgesamt, ergebnis, المجموع, المجموع الكلي, الإجمالي, إجمالي`;
+
+/** What people and databases write for "no value". A cell of dashes means the same. */
+export const EMPTY_TEXT_MARKERS: PhraseList = 'null, n/a, n.a., none, nan';
+export const EMPTY_NUMBER_MARKERS: PhraseList = 'null, variable';
+
+/** The option value of a product that has no variants, in Shopify and Square. */
+export const DEFAULT_OPTION_VALUES: PhraseList = 'Default Title, Regular';
+
+/** Written beside an amount, in addition to currency signs and ISO 4217 codes. */
+export const CURRENCY_ABBREVIATIONS: PhraseList = `us$, $us, ca$, $ca, c$, au$, a$, nz$, hk$, s$, r$, mx$, e£, euro,
+  euros, fr, sfr, kr, zł, kč, ft, lei, tl, rs, rp, rm, r, ksh, s/, dh, dhs, da, dt, le, sr, cfa, fcfa, ر.س, د.إ, د.م,
+  د.ت, د.ج, د.ك, د.ا, ج.م, ر.ق, ر.ع, ريال, درهم, دينار, جنيه`;
+
+/** Written beside a count. */
+export const PIECE_UNITS: PhraseList = `pcs, pc, pce, pces, piece, pieces, unit, units, ea, each, unité, unités, u, ud,
+  uds, unidad, unidades, pza, pzas, st, stk, stück, قطعة, حبة`;
+
+export const PARTY_KIND_NAMES: Record<PartyKind, PhraseList> = {
+  customer: 'customer, client, cliente, kunde, عميل, زبون',
+  supplier: 'supplier, vendor, fournisseur, proveedor, lieferant, مورد',
+  both: 'both, les deux, ambos, beide, beides, كلاهما',
+};
+
+export const SHEET_NAMES: Record<SpreadsheetEntity, PhraseList> = {
+  products: 'product, item, produit, article, artículo, artikel, produkt, منتج, أصناف',
+  stock: 'stock, inventory, inventaire, inventario, existencias, bestand, inventur, مخزون',
+  customers: `${PARTY_KIND_NAMES.customer}, عملاء, زبائن`,
+  suppliers: PARTY_KIND_NAMES.supplier,
+};

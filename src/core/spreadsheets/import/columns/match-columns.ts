@@ -1,0 +1,143 @@
+import { AppError, groupBy } from '../../../lib';
+import { ENTITY_COLUMNS, type SpreadsheetEntity } from '../../entities';
+import type { ImportIssue } from '../model';
+import type { SheetRow } from '../reading/sheet';
+import { type Alias, VAGUE_RANK, indexEverydayAliases, listSystemPatterns } from './alias-index';
+import { createHeaderAnalyzer, createHeaderKey } from './header-keys';
+import {
+  type ColumnMapping,
+  type ColumnTarget,
+  JOINED_TARGETS,
+  listCellTexts,
+  listColumnTargets,
+} from './mapping';
+
+export interface ColumnMatch {
+  mapping: ColumnMapping;
+  warnings: Omit<ImportIssue, 'rowNumber'>[];
+}
+
+/** `sampleRows` are the first rows below the header. */
+export type ColumnMatcher = (headers: readonly string[], sampleRows?: readonly SheetRow[]) => ColumnMatch;
+
+interface Candidate extends Alias {
+  columnIndex: number;
+  header: string;
+  isGross: boolean;
+}
+
+const MAX_HEADER_LENGTH = 120;
+/** Added to a rank for each step by which a header differs from its alias. */
+const LOOSE_MATCH_PENALTY = 100;
+const UNSUITABLE_PENALTY = 2 * VAGUE_RANK;
+/** Targets whose columns are equivalent, so that one backs up an empty cell in another. */
+const FALLBACK_TARGETS: readonly ColumnTarget[] = ['barcode', 'email', 'phone'];
+const PRICE_TARGETS: readonly ColumnTarget[] = ['purchasePrice', 'salePrice'];
+const CODE_PATTERN = /^\S*\d\S*$|^[\d\s+()/.-]+$/;
+
+export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
+  const analyzeHeader = createHeaderAnalyzer();
+  const everydayAliases = indexEverydayAliases(entity, analyzeHeader);
+  const systems = listSystemPatterns(entity);
+
+  function findEverydayAlias(header: string): Alias | undefined {
+    const { keys, taxQualifier } = analyzeHeader(header);
+    const keyIndex = keys.findIndex((key) => everydayAliases.has(key));
+    const alias = everydayAliases.get(keys[keyIndex] ?? '');
+    // "Net quantity" is the content of a package, not a stock level.
+    if (!alias || (taxQualifier && !PRICE_TARGETS.includes(alias.target))) return undefined;
+    return {
+      ...alias,
+      rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier === 'net' ? VAGUE_RANK / 2 : 0),
+    };
+  }
+
+  return (rowTexts, sampleRows = []) => {
+    const headers = rowTexts.map((text) =>
+      text.length > MAX_HEADER_LENGTH || /^[\d.,-]*$/.test(text) ? '' : text,
+    );
+    const keys = headers.map(createHeaderKey);
+    const system = systems.find(({ signature }) =>
+      signature.every((pattern) => keys.some((key) => pattern.test(key))),
+    );
+
+    function findAlias(header: string, key: string): Alias | undefined {
+      for (const [target, patterns] of system?.patternsByTarget ?? []) {
+        const rank = patterns.findIndex((pattern) => pattern.test(key));
+        if (rank >= 0) return { target, rank };
+      }
+      const alias = findEverydayAlias(header);
+      return alias && system?.patternsByTarget.has(alias.target) ? undefined : alias;
+    }
+
+    const candidates = headers.flatMap((header, columnIndex): Candidate[] => {
+      const alias = header && findAlias(header, keys[columnIndex] ?? '');
+      if (!alias) return [];
+      const isGross = analyzeHeader(header).taxQualifier === 'gross';
+      const isUnsuitable = isGross || (alias.target === 'name' && holdsOnlyCodes(sampleRows, columnIndex));
+      return [
+        {
+          ...alias,
+          rank: alias.rank + (isUnsuitable ? UNSUITABLE_PENALTY : 0),
+          columnIndex,
+          header,
+          isGross,
+        },
+      ];
+    });
+    const candidatesByTarget = groupBy(
+      candidates.sort((a, b) => a.rank - b.rank),
+      ({ target }) => target,
+    );
+
+    const match: ColumnMatch = { mapping: {}, warnings: [] };
+    for (const target of listColumnTargets(entity)) {
+      const rivals = candidatesByTarget.get(target);
+      if (!rivals) continue;
+      const chosen = chooseCandidates(target, rivals, Boolean(system?.patternsByTarget.has(target)));
+      match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
+      match.warnings.push(...listWarnings(entity, chosen, rivals));
+    }
+    return match;
+  };
+}
+
+/** `rivals` are the candidates for `target`, by rank. */
+function chooseCandidates(target: ColumnTarget, rivals: Candidate[], isSystemTarget: boolean): Candidate[] {
+  if (JOINED_TARGETS.includes(target)) {
+    const specificRivals = rivals.filter(({ rank }) => rank < VAGUE_RANK);
+    return (specificRivals.length > 0 ? specificRivals : [...rivals]).sort(
+      (a, b) => a.columnIndex - b.columnIndex,
+    );
+  }
+  if (FALLBACK_TARGETS.includes(target)) return rivals;
+  if (isSystemTarget) return rivals.filter(({ rank }, index) => rank !== rivals[index - 1]?.rank);
+  return rivals.slice(0, 1);
+}
+
+/** Warns where a number could come from another column just as well, or where a price includes tax. */
+function listWarnings(
+  entity: SpreadsheetEntity,
+  chosen: Candidate[],
+  rivals: Candidate[],
+): ColumnMatch['warnings'] {
+  const [best] = chosen;
+  const column = ENTITY_COLUMNS[entity].find(({ field }) => field === best?.target);
+  if (!best || column?.scale === undefined) return [];
+  const rival = rivals.find((other) => !chosen.includes(other) && other.rank - best.rank < VAGUE_RANK / 4);
+  const reasons = [
+    rival && new AppError('columnAmbiguous', { otherHeader: rival.header }),
+    best.isGross && new AppError('priceIncludesTax', {}),
+  ];
+  return reasons.flatMap((reason) =>
+    reason ? [{ field: column.field, columnIndex: best.columnIndex, reason }] : [],
+  );
+}
+
+/** A column such as "Item" or "Customer" can hold numbers instead of names. */
+function holdsOnlyCodes(sampleRows: readonly SheetRow[], columnIndex: number): boolean {
+  const texts = sampleRows.flatMap((row) => listCellTexts(row, [columnIndex]));
+  return (
+    texts.length > 0 && texts.every((text) => text.length <= MAX_HEADER_LENGTH && CODE_PATTERN.test(text))
+  );
+}

@@ -1,0 +1,18 @@
+export { createHeaderKey } from './columns/header-keys';
+export { type ImportTable, NO_HEADER_ROW } from './columns/locate-table';
+export {
+  type ColumnMapping,
+  type ColumnTarget,
+  assignColumn,
+  findColumnTarget,
+  listCellTexts,
+  listColumnTargets,
+} from './columns/mapping';
+export * from './commit';
+export { createRejectedRowTable, getColumnName } from './issues';
+export type { FieldTexts, ImportIssue } from './model';
+export type { PlannedRow } from './planning/plan-rows';
+export * from './preview';
+export { getStockDifference } from './products/commit-products';
+export * from './reading/read-spreadsheet';
+export { type Spreadsheet, getCellText, getColumnLetter } from './reading/sheet';

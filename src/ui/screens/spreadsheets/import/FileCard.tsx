@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow, RowGroup, Text, joinDetails } from '../../../components';
+import type { ImportSession } from './useImportSession';
+
+interface FileCardProps {
+  fileName: string;
+  preview: ImportSession['preview'];
+  onPress: () => void;
+}
+
+export function FileCard({ fileName, preview, onPress }: FileCardProps): ReactNode {
+  const { t } = useTranslation();
+  const details = preview && {
+    subtitle: joinDetails(
+      preview.spreadsheet.sheets.length > 1 && preview.table.sheet.name,
+      t('importing.columnsMatched', {
+        matchedCount: Object.values(preview.table.mapping).flat().length,
+        count: preview.table.headers.length,
+      }),
+    ),
+    trailing: (
+      <Text variant="strong" color="primary">
+        {t('importing.columns')}
+      </Text>
+    ),
+    onPress,
+  };
+  return (
+    <RowGroup>
+      <ListRow title={fileName} leading={<Avatar icon="file-table-outline" />} {...details} />
+    </RowGroup>
+  );
+}

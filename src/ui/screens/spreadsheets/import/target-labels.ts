@@ -1,0 +1,31 @@
+import type { ParseKeys } from 'i18next';
+import type { ColumnTarget } from '../../../../core/spreadsheets';
+
+export const TARGET_LABEL_KEYS = {
+  name: 'common.name',
+  sku: 'products.sku',
+  barcode: 'products.barcode',
+  category: 'categories.category',
+  unit: 'products.unit',
+  purchasePrice: 'products.purchasePrice',
+  salePrice: 'products.salePrice',
+  taxPct: 'products.taxPct',
+  stockQty: 'products.stock',
+  minStock: 'products.minStock',
+  maxStock: 'products.maxStock',
+  optionValue: 'importing.parts.optionValue',
+  handle: 'importing.parts.handle',
+  parent: 'importing.parts.parent',
+  company: 'parties.company',
+  email: 'parties.email',
+  phone: 'parties.phone',
+  address: 'parties.address',
+  taxId: 'parties.taxId',
+  notes: 'common.notes',
+  kind: 'parties.kindLabel',
+  firstName: 'importing.parts.firstName',
+  lastName: 'importing.parts.lastName',
+  houseNumber: 'importing.parts.houseNumber',
+  locality: 'importing.parts.locality',
+  country: 'importing.parts.country',
+} as const satisfies Record<ColumnTarget, ParseKeys>;
