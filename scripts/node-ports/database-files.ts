@@ -1,3 +1,4 @@
+import { copyFile, mkdtemp, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { DatabaseFiles, SqlConnection, SqlRow, SqlValue } from '../../src/core/ports';
@@ -5,13 +6,39 @@ import type { DatabaseFiles, SqlConnection, SqlRow, SqlValue } from '../../src/c
 /** iOS binds every number as REAL; Android binds whole numbers as INTEGER. */
 export type NumberBinding = 'ios' | 'android';
 
+/** A URI is a plain path here, and exported files go to subdirectories of `directory`. */
 export function createNodeDatabaseFiles(
   directory: string,
   numberBinding: NumberBinding = 'ios',
 ): DatabaseFiles {
+  const getPath = (fileName: string): string => join(directory, fileName);
   return {
     openConnection: (fileName) =>
-      runAsync(() => createConnection(new Sqlite(join(directory, fileName)), numberBinding)),
+      runAsync(() => createConnection(new Sqlite(getPath(fileName)), numberBinding)),
+    getPath,
+    listFileNames: () => readdir(directory),
+    getByteCount: async (fileName) => (await stat(getPath(fileName))).size,
+    renameFile: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
+    deleteFile: (fileName) => rm(getPath(fileName)),
+    async getFreeByteCount() {
+      const { bavail, bsize } = await statfs(directory);
+      return bavail * bsize;
+    },
+    async inspectFile(path, headerByteCount) {
+      const file = await open(path);
+      try {
+        const { buffer, bytesRead } = await file.read(new Uint8Array(headerByteCount), 0, headerByteCount);
+        return { byteCount: (await file.stat()).size, header: buffer.subarray(0, bytesRead) };
+      } finally {
+        await file.close();
+      }
+    },
+    importFile: (path, fileName) => copyFile(path, getPath(fileName)),
+    async exportFile(fileName, exportName) {
+      const exportPath = join(await mkdtemp(getPath('export-')), exportName);
+      await rename(getPath(fileName), exportPath);
+      return exportPath;
+    },
   };
 }
 

@@ -8,7 +8,7 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
   const worker = wrap<SqliteWorker>(new globalThis.Worker('/sqlite/worker.js', { type: 'module' }));
   return {
     async openConnection(fileName) {
-      const connectionId = await worker.openConnection(fileName);
+      const connectionId = await worker.openConnection(getPath(fileName));
       return {
         executeStatement: (sql, parameters) => worker.executeStatement(connectionId, sql, parameters),
         executeScript: (sql) => worker.executeScript(connectionId, sql),
@@ -16,5 +16,35 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
         close: () => worker.closeConnection(connectionId),
       };
     },
+    getPath,
+    listFileNames: () => worker.listFileNames(),
+    getByteCount: (fileName) => worker.getByteCount(getPath(fileName)),
+    renameFile: (fileName, newFileName) => worker.renameFile(getPath(fileName), getPath(newFileName)),
+    deleteFile: (fileName) => worker.deleteFile(getPath(fileName)),
+    async getFreeByteCount() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+    async inspectFile(uri, headerByteCount) {
+      const blob = await fetchBlob(uri);
+      return {
+        byteCount: blob.size,
+        header: new Uint8Array(await blob.slice(0, headerByteCount).arrayBuffer()),
+      };
+    },
+    importFile: async (uri, fileName) => worker.writeFile(getPath(fileName), await fetchBlob(uri)),
+    async exportFile(fileName) {
+      const blob = await worker.readFile(getPath(fileName));
+      await worker.deleteFile(getPath(fileName));
+      return URL.createObjectURL(blob);
+    },
   };
+}
+
+function getPath(fileName: string): string {
+  return `/${fileName}`;
+}
+
+async function fetchBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
 }

@@ -1,32 +1,37 @@
 import {
   type CompiledQuery,
   type DatabaseConnection,
-  type Dialect,
   type Driver,
+  Kysely,
   type QueryResult,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../ports';
+import type { Database } from './schema';
 
 /** SQLite has no boolean type: a column or alias named like `isArchived` or `hasNotes` is read as one. */
 const BOOLEAN_COLUMN_PATTERN = /^(is|has)[A-Z]/;
 
-/** Adapts `connection` to Kysely, whose mutex then queues every query and transaction. */
-export function createDialect(connection: SqlConnection): Dialect {
-  return {
-    createAdapter: () => new SqliteAdapter(),
-    createDriver: () => createDriver(connection),
-    createIntrospector: (database) => new SqliteIntrospector(database),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-  };
+type ConnectionGetter = () => Promise<SqlConnection>;
+
+/** Adapts a connection to Kysely, whose mutex then queues every query and transaction. */
+export function createDatabase(getConnection: ConnectionGetter): Database {
+  return new Kysely({
+    dialect: {
+      createAdapter: () => new SqliteAdapter(),
+      createDriver: () => createDriver(getConnection),
+      createIntrospector: (database) => new SqliteIntrospector(database),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
 }
 
-function createDriver(connection: SqlConnection): Driver {
+function createDriver(getConnection: ConnectionGetter): Driver {
   const databaseConnection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      const rows = await connection.executeStatement(sql, parameters.map(toSqlValue));
+      const rows = await (await getConnection()).executeStatement(sql, parameters.map(toSqlValue));
       convertBooleanColumns(rows);
       return { rows: rows as Row[] };
     },
@@ -38,13 +43,14 @@ function createDriver(connection: SqlConnection): Driver {
     init: () => Promise.resolve(),
     acquireConnection: () => Promise.resolve(databaseConnection),
     releaseConnection: () => Promise.resolve(),
-    beginTransaction: () => connection.executeScript('BEGIN IMMEDIATE'),
-    commitTransaction: () => connection.executeScript('COMMIT'),
+    beginTransaction: async () => (await getConnection()).executeScript('BEGIN IMMEDIATE'),
+    commitTransaction: async () => (await getConnection()).executeScript('COMMIT'),
     async rollbackTransaction() {
+      const connection = await getConnection();
       // SQLite rolls back by itself on a full disk, and a failing ROLLBACK would hide that error.
       if (await connection.isInTransaction()) await connection.executeScript('ROLLBACK');
     },
-    destroy: () => connection.close(),
+    destroy: () => Promise.resolve(),
   };
 }
 

@@ -1,5 +1,6 @@
 export * from './bulk-writes';
 export * from './expressions';
+export * from './files';
 export * from './migrations';
 export * from './pagination';
 export type { Database, NewTableRow, TableName, TableRow, Tables } from './schema';

@@ -14,6 +14,7 @@ export * from './usePdfDocuments';
 export * from './useRecord';
 export * from './useRecordActions';
 export * from './useRequiredContext';
+export * from './useRestorePoint';
 export * from './useShortageConfirmation';
 export * from './useSpreadsheetExport';
 export * from './useToday';

@@ -1,3 +1,27 @@
-export type BackupTables = Record<never, 'backup'>;
+import type { Generated } from 'kysely';
+import type { Instant } from '../../lib';
 
-export const BACKUP_TABLES_SQL = '';
+export interface BackupTables {
+  /** Has no row before the first change. */
+  backupState: {
+    id: Generated<1>;
+    firstChangeAt: Instant | null;
+    lastChangeAt: Instant | null;
+    /** When the newest backup that is known to be stored was made. In a backup file, its own date. */
+    lastBackupAt: Instant | null;
+    /** The directory for automatic backups, which belongs to the device and not to a backup. */
+    directoryUri: string | null;
+    directoryName: string | null;
+  };
+}
+
+export const BACKUP_TABLES_SQL = `
+  CREATE TABLE backupState (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    firstChangeAt INTEGER,
+    lastChangeAt INTEGER,
+    lastBackupAt INTEGER,
+    directoryUri TEXT,
+    directoryName TEXT
+  ) STRICT;
+`;

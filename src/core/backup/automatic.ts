@@ -1,0 +1,75 @@
+import type { Store } from '../database';
+import { AppError, type NoParameters, toCalendarDate } from '../lib';
+import type { BackupDirectories, ExternalEntry } from '../ports';
+import { getSettings } from '../settings';
+import { createBackup } from './create';
+import { confirmBackup, getBackupState, hasUnsavedChanges, updateBackupState } from './status';
+
+declare module '../lib/errors' {
+  interface ErrorParameters {
+    backupDirectoryFailed: NoParameters;
+  }
+}
+
+const MAX_AUTOMATIC_BACKUP_COUNT = 7;
+
+/** Writes a first backup to `directory`, and only then makes it the directory for automatic backups. */
+export async function enableAutomaticBackups(
+  store: Store,
+  directories: BackupDirectories,
+  directory: ExternalEntry,
+): Promise<void> {
+  await backUpToDirectory(store, directories, directory.uri);
+  await store.runUntrackedCommand(updateBackupState, {
+    directoryUri: directory.uri,
+    directoryName: directory.name,
+  });
+}
+
+export function disableAutomaticBackups(store: Store): Promise<void> {
+  return store.runUntrackedCommand(updateBackupState, { directoryUri: null, directoryName: null });
+}
+
+/** Backs up to the trader's directory, if there is one, where there are changes and no backup of today. */
+export async function runAutomaticBackup(store: Store, directories: BackupDirectories): Promise<void> {
+  const state = await store.runQuery(getBackupState);
+  const hasBackupOfToday =
+    toCalendarDate(state.lastBackupAt ?? 0) === toCalendarDate(store.ports.clock.getTime());
+  if (state.directoryUri && hasUnsavedChanges(state) && !hasBackupOfToday)
+    await backUpToDirectory(store, directories, state.directoryUri);
+}
+
+/** Writes and verifies a backup in `directoryUri`, then deletes this database's oldest automatic ones there. */
+export async function backUpToDirectory(
+  store: Store,
+  directories: BackupDirectories,
+  directoryUri: string,
+): Promise<void> {
+  const { databaseId } = await store.runQuery(getSettings);
+  const namePrefix = `stock-orders-auto-${databaseId.slice(-6)}-`;
+  const backup = await createBackup(store, namePrefix);
+  try {
+    await copyAndVerify(directories, backup, directoryUri);
+  } catch (error) {
+    throw Object.assign(new AppError('backupDirectoryFailed', {}), { cause: error });
+  } finally {
+    await directories.deleteFile(backup.uri);
+  }
+  await confirmBackup(store, backup);
+
+  const olderFiles = (await directories.listFiles(directoryUri))
+    .filter(({ name }) => name.startsWith(namePrefix) && name !== backup.name)
+    .sort((first, second) => second.name.localeCompare(first.name));
+  for (const { uri } of olderFiles.slice(MAX_AUTOMATIC_BACKUP_COUNT - 1)) await directories.deleteFile(uri);
+}
+
+async function copyAndVerify(
+  directories: BackupDirectories,
+  file: ExternalEntry,
+  directoryUri: string,
+): Promise<void> {
+  const copyUri = await directories.copyFile(file, directoryUri);
+  if ((await directories.calculateDigest(copyUri)) === (await directories.calculateDigest(file.uri))) return;
+  await directories.deleteFile(copyUri);
+  throw new Error(`the digest of ${copyUri} differs from that of ${file.uri}`);
+}

@@ -1,0 +1,22 @@
+export * from './automatic';
+export { COUNTED_TABLES } from './comparison';
+export * from './create';
+export * from './restore';
+export {
+  type RestorePoint,
+  type RestorePointReason,
+  createDailyRestorePoint,
+  createRestorePoint,
+  deleteRestorePoint,
+  listRestorePoints,
+  writeRestorePoint,
+} from './restore-points';
+export { deleteStagingFiles } from './staging';
+export {
+  type BackupState,
+  confirmBackup,
+  getBackupState,
+  hasUnsavedChanges,
+  isBackupOverdue,
+} from './status';
+export * from './validate';
