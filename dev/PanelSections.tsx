@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CameraSection } from './platform/camera';
+import { ContactsSection } from './platform/contacts';
 import { MailSection } from './platform/mail';
 
 /** One section for each stand-in that has something to show or control. */
@@ -7,6 +8,7 @@ export function PanelSections(): ReactNode {
   return (
     <>
       <CameraSection />
+      <ContactsSection />
       <MailSection />
     </>
   );

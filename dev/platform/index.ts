@@ -1,13 +1,16 @@
 import { createIdGenerator } from '../../src/core/ports';
 import type { Platform } from '../../src/platform';
 import { createBrowserCamera } from './camera';
+import { createBrowserContacts } from './contacts';
 import { createBrowserFileCache, createBrowserFilePicker, createBrowserSharing } from './files';
+import { createBrowserImageEncoder, createBrowserImagePicker } from './images';
 import { getBrowserLocale } from './locale';
 import { createBrowserMail } from './mail';
 import { createBrowserPrinter } from './printer';
 import { createBrowserDatabaseFiles } from './sqlite/database-files';
 
 export function createBrowserPlatform(): Platform {
+  const camera = createBrowserCamera();
   return {
     databaseFiles: createBrowserDatabaseFiles(),
     clock: { getTime: Date.now },
@@ -18,8 +21,11 @@ export function createBrowserPlatform(): Platform {
     filePicker: createBrowserFilePicker(),
     sharing: createBrowserSharing(),
     mail: createBrowserMail(),
+    contacts: createBrowserContacts(),
+    imagePicker: createBrowserImagePicker(camera),
+    imageEncoder: createBrowserImageEncoder(),
     printer: createBrowserPrinter(),
-    camera: createBrowserCamera(),
+    camera,
     playHaptic: () => undefined,
   };
 }

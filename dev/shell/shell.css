@@ -163,6 +163,9 @@
   gap: 8px;
   list-style: none;
 }
+.dev-ui details[open] summary {
+  margin-bottom: 10px;
+}
 .dev-ui .dev-item {
   display: block;
   box-sizing: border-box;

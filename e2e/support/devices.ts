@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { pressButton } from './controls';
+import { getRow, pressButton, pressDialogButton } from './controls';
 
 const WIDE_VIEWPORT = { width: 1280, height: 900 };
 
@@ -21,6 +21,12 @@ export async function answerFileDialog(page, action, file) {
       mimeType: file.mimeType ?? '',
       buffer: Buffer.from(file.bytes),
     });
+}
+
+/** Picks `file` from the library for the image field titled `title`, such as "Add logo". */
+export async function chooseImage(page, title, file) {
+  await getRow(page, title).click();
+  await answerFileDialog(page, () => pressDialogButton(page, 'Choose from library'), file);
 }
 
 /** Waits for the mail composer, reads it, and closes it with `buttonName`: Send or Cancel. */

@@ -1,14 +1,19 @@
 import type { CorePorts } from '../core/ports';
 import type { RegionDefaults } from '../core/settings';
 import type { Camera } from './camera';
+import type { Contacts } from './contacts';
 import type { Mail, Sharing } from './delivery';
 import type { FileCache, FilePicker } from './files';
+import type { ImageEncoder, ImagePicker } from './images';
 import type { Printer } from './printer';
 import type { HapticPlayer } from './haptics';
 
 export type * from './camera';
+export * from './attachment-files';
+export type * from './contacts';
 export type * from './delivery';
 export * from './files';
+export * from './images';
 
 export interface DeviceLocale extends RegionDefaults {
   /** BCP 47, as in `fr-CA`. */
@@ -22,6 +27,9 @@ export interface Platform extends CorePorts {
   filePicker: FilePicker;
   sharing: Sharing;
   mail: Mail;
+  contacts: Contacts;
+  imagePicker: ImagePicker;
+  imageEncoder: ImageEncoder;
   printer: Printer;
   camera: Camera;
   playHaptic: HapticPlayer;

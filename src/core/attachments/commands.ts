@@ -1,6 +1,6 @@
 import { type SqlBool, sql } from 'kysely';
 import { type CommandContext, selectValues } from '../database';
-import { type AttachmentInput, calculateChecksum } from './model';
+import { type AttachmentInput, calculateChecksum, isPendingAttachment } from './model';
 
 /** Stores `input` if it is a new file, and returns the ID to reference. */
 export async function storeAttachment(
@@ -8,11 +8,12 @@ export async function storeAttachment(
   input: AttachmentInput,
 ): Promise<string | null> {
   if (input === null || typeof input === 'string') return input;
+  const file = isPendingAttachment(input) ? input.getFile() : input;
   const id = context.generateId();
-  const checksum = await calculateChecksum(context, input);
+  const checksum = await calculateChecksum(context, file);
   await context.transaction
     .insertInto('attachments')
-    .values({ ...input, id, checksum })
+    .values({ ...file, id, checksum })
     .execute();
   return id;
 }

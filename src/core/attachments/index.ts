@@ -1,3 +1,4 @@
 export * from './commands';
+export * from './limits';
 export * from './model';
 export * from './queries';

@@ -5,15 +5,30 @@ import type { CorePorts } from '../ports';
 declare module '../lib/errors' {
   interface ErrorParameters {
     fileMissing: NoParameters;
+    cameraDenied: NoParameters;
   }
 }
 
 export type AttachmentFile = Omit<TableRow<'attachments'>, 'id' | 'checksum'>;
 
+/** Hides a file from Formik, which visits every property of its values on submit, and so every byte. */
+export interface PendingAttachment {
+  getFile: () => AttachmentFile;
+}
+
 /** A form's value: the ID of a stored attachment, a file to store with the form, or nothing. */
-export type AttachmentInput = string | AttachmentFile | null;
+export type FormAttachment = string | PendingAttachment | null;
+export type AttachmentInput = FormAttachment | AttachmentFile;
 
 export const attachmentField = z.custom<AttachmentInput>();
+
+export function toPendingAttachment(file: AttachmentFile): PendingAttachment {
+  return { getFile: () => file };
+}
+
+export function isPendingAttachment(value: unknown): value is PendingAttachment {
+  return typeof value === 'object' && value !== null && 'getFile' in value;
+}
 
 export async function calculateChecksum(
   { calculateSha256 }: Pick<CorePorts, 'calculateSha256'>,

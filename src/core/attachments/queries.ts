@@ -13,6 +13,19 @@ export async function getAttachment(database: Database, id: string): Promise<Att
   );
 }
 
+export async function getAttachmentSummary(
+  database: Database,
+  id: string,
+): Promise<{ id: string; fileName: string }> {
+  return requireRow(
+    await database
+      .selectFrom('attachments')
+      .select(['id', 'fileName'])
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+}
+
 export function toDataUri(mimeType: string, bytes: Uint8Array): string {
   return `data:${mimeType};base64,${encodeBase64(bytes)}`;
 }

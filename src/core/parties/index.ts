@@ -1,3 +1,4 @@
 export * from './commands';
+export * from './contacts';
 export * from './model';
 export * from './queries';

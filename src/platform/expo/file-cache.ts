@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { AppError } from '../../core/lib';
-import { type CachedFile, type FileCache, listChunks, sanitizeFileName } from '../files';
+import { type CachedFile, type FileCache, type FileContent, listChunks, sanitizeFileName } from '../files';
 
 const ROOT_DIRECTORY_NAME = 'files';
 const LAUNCH_DIRECTORY_NAME = String(Date.now());
@@ -37,7 +37,7 @@ export function createExpoFileCache(): FileCache {
       const file = createDestinationFile(name);
       file.create();
       try {
-        for await (const chunk of listChunks(content)) await file.write(chunk, { append: true });
+        await writeContent(file, content);
       } catch (error) {
         file.delete();
         throw error;
@@ -51,4 +51,14 @@ export function createExpoFileCache(): FileCache {
       for (const entry of rootDirectory.list()) if (entry.name !== LAUNCH_DIRECTORY_NAME) entry.delete();
     },
   };
+}
+
+/** On iOS a handle reports a full disk as an error, where `File.write` with `append` raises a native exception. */
+async function writeContent(file: File, content: FileContent): Promise<void> {
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for await (const chunk of listChunks(content)) await handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
 }

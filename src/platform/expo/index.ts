@@ -3,9 +3,12 @@ import { getLocales } from 'expo-localization';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
 import { createExpoCamera } from './camera';
+import { createExpoContacts } from './contacts';
 import { createExpoDatabaseFiles } from './database-files';
 import { createExpoFileCache } from './file-cache';
 import { createExpoFilePicker } from './file-picker';
+import { createExpoImageEncoder } from './image-encoder';
+import { createExpoImagePicker } from './image-picker';
 import { playExpoHaptic } from './haptics';
 import { createExpoMail } from './mail';
 import { createExpoPrinter } from './printer';
@@ -22,6 +25,9 @@ export function createExpoPlatform(): Platform {
     filePicker: createExpoFilePicker(),
     sharing: createExpoSharing(),
     mail: createExpoMail(),
+    contacts: createExpoContacts(),
+    imagePicker: createExpoImagePicker(),
+    imageEncoder: createExpoImageEncoder(),
     printer: createExpoPrinter(),
     camera: createExpoCamera(),
     playHaptic: playExpoHaptic,

@@ -15,7 +15,9 @@ export type RecordRoutes = {
   ProductPicker: object;
   PartyList: { role: PartyRole };
   PartyDetail: { partyId: string };
-  PartyEdit: { partyId: string } | { initialValues: Partial<Party> & Pick<Party, 'kind'> };
+  PartyEdit:
+    | { partyId: string }
+    | { initialValues: Partial<Party> & Pick<Party, 'kind'>; isContactsAccessDenied?: boolean };
   PartyPicker: { role?: PartyRole };
   MovementList: undefined;
   MovementEntry: { type: MovementType; productId?: string };

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, use, useState } from 'react';
+import { FormRecovery } from '../components/attachments/form-recovery';
 import { ResultListenersContext } from '../hooks';
 import type { RouteName, Routes, ScreenProps } from '../routes';
 import * as categoryScreens from '../screens/categories';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen key={name} name={name as RouteName} component={component as ComponentType} />
           ))}
         </Stack.Navigator>
+        <FormRecovery />
       </NavigationContainer>
     </ResultListenersContext>
   );

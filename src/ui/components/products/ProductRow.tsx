@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../../core/products';
 import { useFormatters, useSettings } from '../../hooks';
-import { SPACING } from '../../theme';
+import { RADIUS, SIZES, SPACING } from '../../theme';
+import { AttachmentImage } from '../attachments/AttachmentImage';
 import { Avatar, ListRow, Text, joinDetails } from '../base';
 import { StockBadge } from './StockBadge';
 
@@ -26,7 +27,7 @@ export function ProductRow({
     <ListRow
       title={product.name}
       subtitle={joinDetails(product.sku, product.categoryName)}
-      leading={leading ?? <Avatar name={product.name} />}
+      leading={leading ?? <ProductAvatar product={product} />}
       trailing={
         <>
           <View style={styles.stock}>
@@ -45,7 +46,13 @@ export function ProductRow({
   );
 }
 
+function ProductAvatar({ product: { name, photoId } }: { product: Product }): ReactNode {
+  if (!photoId) return <Avatar name={name} />;
+  return <AttachmentImage aria-hidden image={photoId} variant="thumbnail" style={styles.thumbnail} />;
+}
+
 const styles = StyleSheet.create({
+  thumbnail: { width: SIZES.avatar, height: SIZES.avatar, borderRadius: RADIUS.sm },
   stock: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PartyInput, getParty, partySchema, saveParty, toPartyInput } from '../../../core/parties';
-import { FormScreen, QueryScreen, SegmentedField, TextField } from '../../components';
+import { FormScreen, Notice, QueryScreen, SegmentedField, TextField } from '../../components';
 import { ContactFields } from '../../components/parties/ContactFields';
 import { useCloseWithResult, useDatabaseQuery, useFeedback, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
@@ -13,6 +13,7 @@ export function PartyEditScreen({ route: { params } }: ScreenProps<'PartyEdit'>)
     <PartyForm
       title={t(`parties.newParty.${params.initialValues.kind}`)}
       initialValues={toPartyInput(params.initialValues)}
+      notice={params.isContactsAccessDenied && <Notice tone="warning" text={t('devices.contactsDenied')} />}
     />
   );
 }
@@ -28,7 +29,13 @@ function StoredPartyForm({ partyId }: { partyId: string }): ReactNode {
   );
 }
 
-function PartyForm({ title, initialValues }: { title: string; initialValues: PartyInput }): ReactNode {
+interface PartyFormProps {
+  title: string;
+  initialValues: PartyInput;
+  notice?: ReactNode;
+}
+
+function PartyForm({ title, initialValues, notice }: PartyFormProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const { showMessage } = useFeedback();
@@ -52,6 +59,7 @@ function PartyForm({ title, initialValues }: { title: string; initialValues: Par
       onSubmit={submitParty}
       onSaved={closeWithResult}
     >
+      {notice}
       <TextField
         name="name"
         label={t('common.name')}

@@ -1,16 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PartyFilter, listParties } from '../../../core/parties';
-import { Chip, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import {
+  Avatar,
+  Chip,
+  ListRow,
+  ListToolbar,
+  PagedList,
+  RowGroup,
+  Screen,
+  SearchField,
+} from '../../components';
 import { PartyRow } from '../../components/parties/PartyRow';
 import { useFilter, useInfiniteDatabaseQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { useAddFromContactsAction } from './useAddFromContactsAction';
 
 export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>): ReactNode {
   const { t } = useTranslation();
   const { role } = route.params;
   const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
   const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+  const contactsAction = useAddFromContactsAction(role, (params) => navigation.navigate('PartyEdit', params));
 
   function addParty(): void {
     navigation.navigate('PartyEdit', { initialValues: { kind: role } });
@@ -43,6 +54,18 @@ export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>)
       </ListToolbar>
       <PagedList
         query={parties}
+        header={
+          !clearFilter && (
+            <RowGroup>
+              <ListRow
+                title={contactsAction.label}
+                titleColor="primary"
+                leading={<Avatar icon={contactsAction.icon} />}
+                onPress={contactsAction.onPress}
+              />
+            </RowGroup>
+          )
+        }
         renderRow={(party) => (
           <PartyRow party={party} onPress={() => navigation.navigate('PartyDetail', { partyId: party.id })} />
         )}

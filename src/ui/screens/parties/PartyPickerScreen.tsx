@@ -5,6 +5,7 @@ import { CreateRow, ListToolbar, PagedList, Screen, SearchField } from '../../co
 import { PartyRow } from '../../components/parties/PartyRow';
 import { useCloseWithResult, useFilter, useInfiniteDatabaseQuery, useOpenForResult } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { useAddFromContactsAction } from './useAddFromContactsAction';
 
 export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactNode {
   const { t } = useTranslation();
@@ -14,9 +15,12 @@ export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactN
   const closeWithResult = useCloseWithResult<'PartyPicker'>();
   const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
   const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+  const contactsAction = useAddFromContactsAction(kind, (params) =>
+    openForResult('PartyEdit', params, closeWithResult),
+  );
 
   return (
-    <Screen title={t(`parties.title.${kind}`)}>
+    <Screen title={t(`parties.title.${kind}`)} actions={[contactsAction]}>
       <ListToolbar
         searchField={
           <SearchField

@@ -6,6 +6,7 @@ import { Button, ButtonRow, PagedList, QueryScreen, Screen, SectionTitle } from 
 import { MovementRow } from '../../components/movements/MovementRow';
 import { useAppNavigation, useDatabaseQuery, useInfiniteDatabaseQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { DatasheetCard } from './DatasheetCard';
 import { ProductSummary } from './ProductSummary';
 import { useProductActions } from './useProductActions';
 
@@ -59,6 +60,7 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
         header={
           <>
             <ProductSummary product={product} />
+            <DatasheetCard product={product} />
             <SectionTitle>{t('movements.title')}</SectionTitle>
           </>
         }

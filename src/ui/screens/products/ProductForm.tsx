@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ProductInput, productSchema, saveProduct } from '../../../core/products';
 import { FieldRow, FormScreen, NumberField, SectionTitle, TextField } from '../../components';
+import { ImageField } from '../../components/attachments/ImageField';
 import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } from '../../hooks';
 import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
+import { DatasheetField } from './DatasheetRow';
 
 interface ProductFormProps {
   title: string;
@@ -53,6 +55,10 @@ export function ProductForm(props: ProductFormProps): ReactNode {
         <NumberField name="minStock" label={t('products.minStock')} />
         <NumberField name="maxStock" label={t('products.maxStock')} />
       </FieldRow>
+
+      <SectionTitle>{t('devices.attachments')}</SectionTitle>
+      <ImageField name="photo" />
+      <DatasheetField />
     </FormScreen>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../../core/products';
-import { Avatar, Card, Divider, Row, Text, ValueRow } from '../../components';
+import { Card, Divider, Row, Text, ValueRow } from '../../components';
 import { StockBadge } from '../../components/products/StockBadge';
 import { useFormatters, useSettings } from '../../hooks';
+import { ProductPhoto } from './ProductPhoto';
 
 export function ProductSummary({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
   return (
     <Card>
       <Row gap="lg">
-        <Avatar icon="package-variant-closed" size={64} />
+        <ProductPhoto product={product} />
         <View role="group" aria-label={t('products.inStock')} style={styles.stock}>
           <Text variant="caption" color="neutral">
             {t('products.inStock')}

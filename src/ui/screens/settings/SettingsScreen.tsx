@@ -12,6 +12,7 @@ import {
   SwitchField,
   TextField,
 } from '../../components';
+import { ImageField } from '../../components/attachments/ImageField';
 import { ContactFields } from '../../components/parties/ContactFields';
 import { useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
@@ -66,6 +67,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
           <SectionTitle>{t('settings.company')}</SectionTitle>
           <ContactFields />
+          <ImageField name="logo" />
+          <ImageField name="stamp" />
           <PaperSizeField />
 
           <SectionTitle>{t('settings.numbering')}</SectionTitle>

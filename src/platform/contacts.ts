@@ -1,0 +1,6 @@
+import type { Contact } from '../core/parties';
+
+export interface Contacts {
+  /** Asks for permission, then opens the system's contact picker. */
+  pickContact: () => Promise<Contact | 'denied' | 'cancelled'>;
+}
