@@ -30,7 +30,7 @@ export function AimingGuide({ scanCount }: { scanCount: number }): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   window: {
     width: '80%',
     height: '76%',

@@ -37,8 +37,8 @@ export function Viewfinder({
 
   return (
     <View role="group" aria-label={t('scanner.viewfinder')} style={styles.viewfinder}>
-      <ScannerView {...viewProps} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
-      <AimingGuide scanCount={scanCount} />
+      <View style={styles.picture}><ScannerView {...viewProps} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
+      <AimingGuide scanCount={scanCount} /></View>
       <Row style={styles.controls}>
         <IconButton icon="keyboard-outline" label={t('scanner.typeCode')} onPress={onStartTyping} />
         <Text aria-live="polite" variant="label" numberOfLines={2} style={styles.caption}>
@@ -57,6 +57,7 @@ export function Viewfinder({
 
 const useStyles = createStyleHook((colors) => ({
   viewfinder: { flex: 1 },
-  controls: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs, backgroundColor: colors.backdrop },
+  picture: { flex: 1, overflow: 'hidden' },
+  controls: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs, backgroundColor: colors.surface },
   caption: { flex: 1, textAlign: 'center' },
 }));
