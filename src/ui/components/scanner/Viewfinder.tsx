@@ -37,8 +37,10 @@ export function Viewfinder({
 
   return (
     <View role="group" aria-label={t('scanner.viewfinder')} style={styles.viewfinder}>
-      <View style={styles.picture}><ScannerView {...viewProps} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
-      <AimingGuide scanCount={scanCount} /></View>
+      <View style={styles.picture}>
+        <ScannerView {...viewProps} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
+        <AimingGuide scanCount={scanCount} />
+      </View>
       <Row style={styles.controls}>
         <IconButton icon="keyboard-outline" label={t('scanner.typeCode')} onPress={onStartTyping} />
         <Text aria-live="polite" variant="label" numberOfLines={2} style={styles.caption}>
