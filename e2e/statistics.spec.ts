@@ -28,6 +28,9 @@ async function completeSale(page, date, unitPrice) {
 }
 
 async function createRecords(page) {
+  // The app reads the installed clock only after a reload.
+  await page.clock.install({ time: '2025-01-02T12:00Z' });
+  await page.reload();
   await createProduct(page, { Name: 'Blue Mug' });
   await recordMovement(page, 'Blue Mug', 'input', '9');
   await createParty(page, 'Customers', { Name: 'Corner Café' });

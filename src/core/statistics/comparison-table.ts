@@ -13,16 +13,19 @@ export function buildComparisonTable(report: ComparisonReport, locale: ReportLoc
 
 /** One row per month. Each year after the first has its variation from the selected year before it. */
 function buildMonthTable(
-  { scope, today, years }: ComparisonReport,
+  { scope, request, years }: ComparisonReport,
   { labels, formatters }: ReportLocale,
 ): ReportTable {
   function buildRow(label: string, periods: PeriodSum[]): ReportRow {
     // A month that has not begun is empty, because 0 would read as a fall of 100%.
-    const hasBegun = (period: PeriodSum): boolean => period.orderCount > 0 || period.dateRange.from <= today;
+    const hasBegun = (period: PeriodSum): boolean =>
+      period.orderCount > 0 || period.dateRange.from <= request.today;
     const amounts = periods.map((period) => (hasBegun(period) ? period.amount : null));
     return {
       label,
-      detail: periods.some(({ dateRange }) => containsDate(dateRange, today)) ? labels.unfinished : null,
+      detail: periods.some(({ dateRange }) => containsDate(dateRange, request.today))
+        ? labels.unfinished
+        : null,
       values: amounts.flatMap((amount, index) =>
         index === 0 ? [amount] : [amount, compareAmounts(amount, amounts[index - 1])],
       ),
@@ -54,7 +57,7 @@ function buildMonthTable(
   };
 }
 
-function buildYearTable({ scope, today, years }: ComparisonReport, { labels }: ReportLocale): ReportTable {
+function buildYearTable({ scope, request, years }: ComparisonReport, { labels }: ReportLocale): ReportTable {
   const sums = years.map(sumYear);
   return {
     currency: scope.currency,
@@ -69,7 +72,7 @@ function buildYearTable({ scope, today, years }: ComparisonReport, { labels }: R
       const { id, dateRange, orderCount, amount } = requireRow(sums[yearIndex]);
       return {
         label: id,
-        detail: containsDate(dateRange, today) ? labels.unfinished : null,
+        detail: containsDate(dateRange, request.today) ? labels.unfinished : null,
         values: [orderCount, amount, compareAmounts(amount, sums[yearIndex - 1]?.amount)],
         links: [{ filter: toOrderFilter({ ...scope, dateRange }) }],
       };

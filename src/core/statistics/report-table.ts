@@ -91,7 +91,7 @@ function buildSumTable<Sum extends OrderSum>(
 }
 
 function describePeriods(
-  { unit, today }: ReportOfType<'period'>,
+  { unit, request }: ReportOfType<'period'>,
   { labels, formatters }: ReportLocale,
 ): GroupDescription<PeriodSum> {
   return {
@@ -103,7 +103,7 @@ function describePeriods(
     describeRow({ dateRange }) {
       const label = formatters.formatDateRange(getPeriodRange(dateRange.from, unit));
       const coveredDays = formatters.formatDateRange(dateRange);
-      const unfinishedLabel = containsDate(dateRange, today) ? labels.unfinished : null;
+      const unfinishedLabel = containsDate(dateRange, request.today) ? labels.unfinished : null;
       return {
         label,
         detail: coveredDays === label ? unfinishedLabel : coveredDays,

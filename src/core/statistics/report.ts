@@ -25,12 +25,14 @@ export interface ReportRequest extends StatisticsScope {
   isComparison?: boolean;
   /** Defaults to the last two years that have orders. */
   years?: readonly number[];
+  /** Limits a ranking to its first rows. Its total still covers all of them. */
+  rowLimit?: number;
 }
 
 /** What a report covers, and its total. */
 export interface ReportSummary {
+  request: ReportRequest;
   scope: StatisticsScope;
-  today: CalendarDate;
   /** Every currency that has orders in the period. */
   currencies: string[];
   total: OrderSum;
@@ -55,7 +57,12 @@ export type ReportOfType<Type extends Report['type']> = Extract<Report, { type: 
 export async function getReport(database: Database, request: ReportRequest): Promise<Report> {
   if (request.isComparison) return getComparisonReport(database, request);
   const summary = await getReportSummary(database, request);
-  return { ...summary, ...(await groupOrders(database, summary.scope, request.grouping)) };
+  return { ...summary, ...(await groupOrders(database, summary.scope, request)) };
+}
+
+/** True where `request.rowLimit` may have cut rows off. */
+export function isTruncated(report: Report): boolean {
+  return 'rows' in report && report.rows.length === report.request.rowLimit;
 }
 
 export function hasOrders(report: Report): boolean {
@@ -64,13 +71,13 @@ export function hasOrders(report: Report): boolean {
 }
 
 async function getReportSummary(database: Database, request: ReportRequest): Promise<ReportSummary> {
-  const { kind, dateRange, isNet, today } = request;
+  const { kind, dateRange, isNet } = request;
   const sums = await sumByCurrency(database, { kind, dateRange, isNet });
   const currency = chooseCurrency(sums, request.currency);
   const { orderCount, amount } = sums.find((sum) => sum.currency === currency) ?? EMPTY_SUM;
   return {
     scope: { kind, dateRange, isNet, currency },
-    today,
+    request,
     currencies: sums.map((sum) => sum.currency),
     total: { orderCount, amount },
   };
@@ -79,11 +86,12 @@ async function getReportSummary(database: Database, request: ReportRequest): Pro
 async function groupOrders(
   database: Database,
   scope: StatisticsScope,
-  grouping: Grouping,
+  { grouping, rowLimit }: ReportRequest,
 ): Promise<GroupedRows> {
-  if (grouping === 'party') return { type: grouping, rows: await sumByParty(database, scope) };
-  if (grouping === 'product') return { type: grouping, rows: await sumByProduct(database, scope) };
-  if (grouping === 'category') return { type: grouping, rows: await sumByCategory(database, scope) };
+  if (grouping === 'party') return { type: grouping, rows: await sumByParty(database, scope, rowLimit) };
+  if (grouping === 'product') return { type: grouping, rows: await sumByProduct(database, scope, rowLimit) };
+  if (grouping === 'category')
+    return { type: grouping, rows: await sumByCategory(database, scope, rowLimit) };
   if (grouping === 'taxRate') return { type: grouping, rows: await sumByTaxRate(database, scope) };
   return { type: 'period', unit: grouping, rows: await sumByPeriod(database, scope, grouping) };
 }
@@ -95,12 +103,12 @@ async function getComparisonReport(database: Database, request: ReportRequest): 
   const defaultYears = [orderYears.at(-2) ?? latestYear - 1, latestYear];
   const years = sortYears(request.years?.length ? request.years : defaultYears);
   const dateRange = getYearRange(Math.min(...years), Math.max(...years));
-  const { scope, today, currencies } = await getReportSummary(database, { ...request, dateRange });
+  const { scope, currencies } = await getReportSummary(database, { ...request, dateRange });
   return {
-    ...(await compareYears(database, scope, years, today)),
+    ...(await compareYears(database, scope, years, request.today)),
     type: 'comparison',
     scope,
-    today,
+    request,
     currencies,
     unit: request.grouping === 'year' ? 'year' : 'month',
     selectableYears: sortYears([...orderYears, ...defaultYears, ...years, currentYear]),

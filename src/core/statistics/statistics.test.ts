@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { GROUPINGS, buildReportTable, calculateVariation, getDashboard, getReport, hasOrders } from '.';
+import {
+  GROUPINGS,
+  buildReportTable,
+  calculateVariation,
+  getDashboard,
+  getReport,
+  hasOrders,
+  isTruncated,
+} from '.';
 import { TEST_DATE, createOrder, createParty, createProduct, createTestStore } from '../../../test/core';
 import { statistics } from '../../ui/i18n/en/statistics';
 import { addToDate, createFormatters, sumBy } from '../lib';
@@ -98,6 +106,15 @@ test('ranks products and categories, and sums tax by rate', async () => {
     ['5.5%', 1, 1500, 83, 1583],
     ['20%', 1, 2000, 400, 2400],
   ]);
+});
+
+test('a limited ranking holds the first rows and the whole total', async () => {
+  for (const unitPrice of ['1', '3', '2', '2']) await createSale(TEST_DATE, unitPrice);
+  const fullReport = await queryReport({ grouping: 'party' });
+  const report = await queryReport({ grouping: 'party', rowLimit: 2 });
+  expect(fullReport.rows.map((row) => row.amount)).toEqual([300, 200, 200, 100]);
+  expect(report).toMatchObject({ rows: fullReport.rows.slice(0, 2), total: { orderCount: 4, amount: 800 } });
+  expect([report, fullReport].map(isTruncated)).toEqual([true, false]);
 });
 
 test('never adds currencies, and falls back to one that has orders', async () => {

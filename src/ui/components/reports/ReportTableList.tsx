@@ -15,7 +15,10 @@ interface ListItem {
   rowIndex: number;
 }
 
-interface ReportTableListProps extends Pick<CardListProps<ListItem>, 'header' | 'footer' | 'placeholder'> {
+interface ReportTableListProps extends Pick<
+  CardListProps<ListItem>,
+  'header' | 'footer' | 'placeholder' | 'onEndReached'
+> {
   /** Without it, the list shows `placeholder`. */
   table: ReportTable | undefined;
 }

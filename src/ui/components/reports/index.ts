@@ -2,3 +2,4 @@ export * from './CurrencyChip';
 export * from './ReportHeadline';
 export * from './ReportTableList';
 export * from './spreadsheet-table';
+export * from './useReportLocale';

@@ -19,7 +19,7 @@ export const statistics = {
   yearSoFar: '{{year}} so far',
   chart: 'Bar chart',
   chartHint: 'Tap a bar to see its value.',
-  topEntries: 'Top {{topCount, number}} of {{totalCount, number}}',
+  topEntries: 'The chart shows the top {{topCount, number}}.',
   compact: { thousand: '{{value}}k', million: '{{value}}M', billion: '{{value}}B' },
   showOrders: 'Show orders',
   sharedOrdersNote: 'An order can count in several rows. The total counts it once.',

@@ -57,7 +57,7 @@ function TopEntriesChart({
       <RankingChart label={t('statistics.chart')} currency={report.scope.currency} entries={entries} />
       {report.rows.length > entries.length && (
         <Text variant="caption" color="neutral">
-          {t('statistics.topEntries', { topCount: entries.length, totalCount: report.rows.length })}
+          {t('statistics.topEntries', { topCount: entries.length })}
         </Text>
       )}
     </>

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Report, buildReportTable, getReport, hasOrders } from '../../../core/statistics';
+import { type Report, buildReportTable, getReport, hasOrders, isTruncated } from '../../../core/statistics';
 import { EmptyState, ErrorState, LoadingState, Screen, Text } from '../../components';
-import { ReportTableList } from '../../components/reports';
-import { useDatabaseQuery, useFormatters } from '../../hooks';
+import { ReportTableList, useReportLocale } from '../../components/reports';
+import { useDatabaseQuery } from '../../hooks';
 import { ReportCard } from './ReportCard';
 import { ReportControls } from './ReportControls';
 import { useExportAction } from './useExportAction';
@@ -13,16 +13,11 @@ const LINE_REPORT_TYPES: readonly Report['type'][] = ['product', 'category'];
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const locale = useReportLocale();
   const [request, updateRequest] = useReportRequest();
   const query = useDatabaseQuery(getReport, request);
   const report = query.isSuccess && hasOrders(query.data) ? query.data : undefined;
-  const table = useMemo(
-    () =>
-      report &&
-      buildReportTable(report, { formatters, labels: t('statistics.table', { returnObjects: true }) }),
-    [report, formatters, t],
-  );
+  const table = useMemo(() => report && buildReportTable(report, locale), [report, locale]);
   const exportAction = useExportAction(report, table);
 
   function renderPlaceholder(): ReactElement {
@@ -58,6 +53,9 @@ export function StatisticsScreen(): ReactNode {
               {t('statistics.sharedOrdersNote')}
             </Text>
           )
+        }
+        onEndReached={() =>
+          report && !query.isPlaceholderData && isTruncated(report) && updateRequest({ rowLimit: undefined })
         }
         placeholder={renderPlaceholder()}
       />

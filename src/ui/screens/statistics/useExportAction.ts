@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { Report, ReportTable } from '../../../core/statistics';
+import { type Report, type ReportTable, buildReportTable, getReport } from '../../../core/statistics';
 import type { IconAction } from '../../components';
-import { toSpreadsheetTable } from '../../components/reports';
-import { useFormatters, useSpreadsheetExport } from '../../hooks';
+import { toSpreadsheetTable, useReportLocale } from '../../components/reports';
+import { useFormatters, useSpreadsheetExport, useStore } from '../../hooks';
 
 export function useExportAction(
   report: Report | undefined,
@@ -11,6 +11,8 @@ export function useExportAction(
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const { exportTables } = useSpreadsheetExport();
+  const store = useStore();
+  const locale = useReportLocale();
   if (!report || !table) return undefined;
 
   const { dateRange, isNet } = report.scope;
@@ -27,6 +29,10 @@ export function useExportAction(
   return {
     label: t('statistics.export'),
     icon: 'export-variant',
-    onPress: () => exportTables(title, () => [toSpreadsheetTable(kind, table)]),
+    onPress: () =>
+      exportTables(title, async () => {
+        const fullReport = await store.runQuery(getReport, { ...report.request, rowLimit: undefined });
+        return [toSpreadsheetTable(kind, buildReportTable(fullReport, locale))];
+      }),
   };
 }

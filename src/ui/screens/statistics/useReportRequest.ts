@@ -5,6 +5,9 @@ import { useSettings, useToday } from '../../hooks';
 
 export type RequestUpdater = (changes: Partial<ReportRequest>) => void;
 
+/** A ranking loads this many rows, and the rest once the trader scrolls to their end. */
+const INITIAL_ROW_LIMIT = 200;
+
 /** Holds the trader's choices. The period follows the grouping until the trader chooses one. */
 export function useReportRequest(): [ReportRequest, RequestUpdater] {
   const today = useToday();
@@ -13,7 +16,7 @@ export function useReportRequest(): [ReportRequest, RequestUpdater] {
   const { grouping = 'month' } = choices;
   return [
     { kind: 'sale', grouping, currency, today, dateRange: getDefaultRange(grouping, today), ...choices },
-    (changes) => setChoices((current) => ({ ...current, ...changes })),
+    (changes) => setChoices((current) => ({ ...current, rowLimit: INITIAL_ROW_LIMIT, ...changes })),
   ];
 }
 
