@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
-import type { WorkBook } from 'xlsx';
+import type { Properties, WorkBook } from 'xlsx';
 import type { CommandContext, Database } from '../database';
 import type { Instant } from '../lib';
 import { ENTITY_COLUMNS, type EntityField, type SpreadsheetEntity } from './entities';
 import type { CellRow, CellValue } from './table';
 
-/** A custom document property, which spreadsheet programs keep when they save the workbook. */
-export const EXPORT_ID_PROPERTY = 'StockOrdersExportId';
 export const MAX_REMEMBERED_EXPORT_COUNT = 30;
+
+const KEYWORD_PREFIX = 'stock-orders-export-';
+const KEYWORD_PATTERN = new RegExp(`${KEYWORD_PREFIX}([\\w-]+)`);
 
 /** A product's or party's ID, and its stored values for the entity's columns: text, scaled integers or null. */
 export type ExportedRecord = { id: string } & Partial<Record<EntityField, CellValue>>;
@@ -41,9 +42,13 @@ export async function rememberExport(
   return id;
 }
 
+/** Puts `id` in the workbook's keywords, which unlike a custom property can still be read after saving as .xls. */
+export function createExportProperties(id: string): Properties {
+  return { Keywords: KEYWORD_PREFIX + id };
+}
+
 export function readExportId(workbook: WorkBook): string | null {
-  const id = (workbook.Custprops as Record<string, unknown> | undefined)?.[EXPORT_ID_PROPERTY];
-  return typeof id === 'string' ? id : null;
+  return KEYWORD_PATTERN.exec(workbook.Props?.Keywords ?? '')?.[1] ?? null;
 }
 
 /** Returns null for an export of another database, or one that is no longer among the most recent. */

@@ -1,4 +1,4 @@
-import type { CellObject, WorkSheet } from 'xlsx';
+import type { CellObject, Properties, WorkSheet } from 'xlsx';
 import { applySheetLayout } from './sheet-layout';
 import { type SheetJs, loadSheetJs } from './sheetjs';
 import {
@@ -33,10 +33,10 @@ const CHARACTER_ESCAPE_PATTERN = /_(?=x[\da-f]{1,4}_)/gi;
 /** Writes an .xlsx file with one sheet per table. */
 export async function writeWorkbook(
   tables: readonly Table[],
-  customProperties?: Record<string, string>,
+  properties?: Properties,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const sheetJs = await loadSheetJs();
-  const workbook = { ...sheetJs.utils.book_new(), Custprops: customProperties };
+  const workbook = { ...sheetJs.utils.book_new(), Props: properties };
   for (const table of tables) {
     sheetJs.utils.book_append_sheet(workbook, createSheet(sheetJs, table), toSheetName(table.name));
   }

@@ -1,7 +1,7 @@
 import type { Store } from '../../database';
 import type { ProgressReporter } from '../../lib';
 import { ENTITY_COLUMNS, MAX_IMPORT_ROW_COUNT, type SpreadsheetEntity } from '../entities';
-import { EXPORT_ID_PROPERTY, type ExportedRecord, rememberExport } from '../remembered-exports';
+import { type ExportedRecord, createExportProperties, rememberExport } from '../remembered-exports';
 import { writeWorkbook } from '../workbook-writer';
 import { countEntityRecords, listEntityRecords, listPartRecords } from './entity-queries';
 import { READ_PROGRESS_FRACTION, type TableSource, createPagedSource } from './table-source';
@@ -36,7 +36,7 @@ export async function exportEntity(
   await reportProgress?.(READ_PROGRESS_FRACTION);
   const exportId = await store.runCommand(rememberExport, entity, records);
   const rows = records.map((record) => columns.map(({ field }) => record[field] ?? null));
-  return writeWorkbook([{ name: sheetName, columns, rows }], { [EXPORT_ID_PROPERTY]: exportId });
+  return writeWorkbook([{ name: sheetName, columns, rows }], createExportProperties(exportId));
 }
 
 export function writeTemplate({ entity, sheetName }: EntitySheet): Promise<Uint8Array<ArrayBuffer>> {
