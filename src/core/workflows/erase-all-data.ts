@@ -4,9 +4,8 @@ import { getSettings, initializeSettings } from '../settings';
 
 export async function listTableNames(database: Database): Promise<TableName[]> {
   const { rows } = await sql<{ name: TableName }>`
-    select name from sqlite_schema where type = 'table' and name not glob 'sqlite_*' order by name`.execute(
-    database,
-  );
+    select name from sqlite_schema
+    where type = 'table' and name not glob 'sqlite_*' order by name`.execute(database);
   return rows.map((row) => row.name);
 }
 
@@ -18,12 +17,18 @@ export async function eraseAllData(
   context: CommandContext,
   keptTableNames: readonly TableName[] = [],
 ): Promise<void> {
-  const { transaction } = context;
-  const { databaseId, currency, paperSize } = await getSettings(transaction);
+  const { databaseId, currency, paperSize } = await getSettings(context.transaction);
+  await emptyTables(context, keptTableNames);
+  await initializeSettings(context, { currencyCode: currency, regionCode: null });
+  await context.transaction.updateTable('settings').set({ databaseId, paperSize }).execute();
+}
+
+export async function emptyTables(
+  { transaction }: CommandContext,
+  keptTableNames: readonly TableName[],
+): Promise<void> {
   // Lasts until the commit, and makes the order of the tables irrelevant.
   await sql`pragma defer_foreign_keys = on`.execute(transaction);
   for (const tableName of await listTableNames(transaction))
     if (!keptTableNames.includes(tableName)) await transaction.deleteFrom(tableName).execute();
-  await initializeSettings(context, { currencyCode: currency, regionCode: null });
-  await transaction.updateTable('settings').set({ databaseId, paperSize }).execute();
 }

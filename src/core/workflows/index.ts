@@ -1,2 +1,4 @@
-export * from './erase-all-data';
+export { eraseAllData, listTableNames } from './erase-all-data';
 export * from './launch';
+export * from './sample-data/commands';
+export * from './sample-data/queries';

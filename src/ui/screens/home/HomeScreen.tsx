@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../routes';
 import { CountTiles } from './CountTiles';
 import { FeatureTiles } from './FeatureTiles';
 import { MonthCard } from './MonthCard';
+import { SampleDataControls } from './SampleDataControls';
 import { SetUpCard } from './SetUpCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -57,6 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         {(dashboard) => (
           <ScrollContent>
             {!isCompanySetUp(settings) && <SetUpCard />}
+            <SampleDataControls />
             <MonthCard dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
             <FeatureTiles />

@@ -1,0 +1,65 @@
+import { deleteUnusedAttachments } from '../../attachments';
+import type { CommandContext } from '../../database';
+import { AppError, type NoParameters, type ProgressReporter, requireRow } from '../../lib';
+import { type NumberSeries, type Settings, getSettings, listNumberSeries } from '../../settings';
+import { emptyTables } from '../erase-all-data';
+import { getSampleDataStatus } from './queries';
+
+declare module '../../lib/errors' {
+  interface ErrorParameters {
+    sampleDataUnavailable: NoParameters;
+  }
+}
+
+interface SampleDataOptions {
+  reportProgress?: ProgressReporter;
+  /** Whole months of history before the current one. */
+  monthCount?: number;
+}
+
+/** Fills a database that holds no record with a sample shop and its orders up to today. */
+export async function loadSampleData(
+  context: CommandContext,
+  { reportProgress, monthCount = 36 }: SampleDataOptions = {},
+): Promise<void> {
+  const { transaction, generateId } = context;
+  if ((await getSampleDataStatus(transaction)) !== 'available')
+    throw new AppError('sampleDataUnavailable', {});
+  const previousState = {
+    firstRecordId: generateId(),
+    previousSettingsJson: JSON.stringify(await getSettings(transaction)),
+    previousSeriesJson: JSON.stringify(await listNumberSeries(transaction)),
+  };
+  const { simulateShop } = await import('./history');
+  await simulateShop(context, monthCount, reportProgress);
+  const sampleSettingsJson = JSON.stringify(await getSettings(transaction));
+  await transaction
+    .insertInto('sampleData')
+    .values({ ...previousState, sampleSettingsJson, lastRecordId: generateId() })
+    .execute();
+}
+
+/** Deletes every record, and reverts the counters and each setting that the trader has not changed since loading. */
+export async function removeSampleData(context: CommandContext): Promise<void> {
+  const { transaction } = context;
+  const state = requireRow(await transaction.selectFrom('sampleData').selectAll().executeTakeFirst());
+  await emptyTables(context, ['settings', 'numberSeries', 'attachments', 'backupState']);
+  const attachments = await transaction.selectFrom('attachments').select('id').execute();
+  await deleteUnusedAttachments(
+    context,
+    attachments.map(({ id }) => id),
+  );
+
+  const settings: Record<string, unknown> = await getSettings(transaction);
+  const sampleSettings = JSON.parse(state.sampleSettingsJson) as Record<string, unknown>;
+  const revertedEntries = Object.entries(JSON.parse(state.previousSettingsJson) as Settings).filter(
+    ([column]) => settings[column] === sampleSettings[column],
+  );
+  await transaction.updateTable('settings').set(Object.fromEntries(revertedEntries)).execute();
+  for (const { name, nextNumber, lastIssuedNumber } of JSON.parse(state.previousSeriesJson) as NumberSeries[])
+    await transaction
+      .updateTable('numberSeries')
+      .set({ nextNumber, lastIssuedNumber })
+      .where('name', '=', name)
+      .execute();
+}

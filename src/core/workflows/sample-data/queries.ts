@@ -1,0 +1,32 @@
+import { type SqlBool, sql } from 'kysely';
+import { type Database, countRows } from '../../database';
+import { requireRow } from '../../lib';
+
+/** Sample data is `available` only while the database holds no record. */
+export type SampleDataStatus = 'available' | 'loaded' | 'unavailable';
+
+/** The tables whose rows the trader thinks of as records. Each has a generated `id`. */
+const RECORD_TABLE_NAMES = ['categories', 'products', 'parties', 'orders', 'movements'] as const;
+
+export async function getSampleDataStatus(database: Database): Promise<SampleDataStatus> {
+  for (const tableName of ['sampleData', ...RECORD_TABLE_NAMES] as const)
+    if (await database.selectFrom(tableName).select('id').limit(1).executeTakeFirst())
+      return tableName === 'sampleData' ? 'loaded' : 'unavailable';
+  return 'available';
+}
+
+/** Counts the records that the trader has added to the sample data. An order's movements are part of the order. */
+export async function countAddedRecords(database: Database): Promise<number> {
+  const { firstRecordId, lastRecordId } = requireRow(
+    await database.selectFrom('sampleData').selectAll().executeTakeFirst(),
+  );
+  const isAdded = sql<SqlBool>`(id < ${firstRecordId} or id > ${lastRecordId})`;
+  let recordCount = 0;
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const addedRows = database.selectFrom(tableName).where(isAdded);
+    recordCount += await countRows(
+      tableName === 'movements' ? addedRows.where('source', '<>', 'order') : addedRows,
+    );
+  }
+  return recordCount;
+}
