@@ -42,6 +42,11 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
       title={t('products.title')}
       menuActions={[
         {
+          label: t('documents.catalogue.menuAction'),
+          icon: 'book-open-page-variant-outline',
+          onPress: () => navigation.navigate('Catalogue'),
+        },
+        {
           label: t('common.showArchived'),
           icon: 'archive-outline',
           onPress: () => updateFilter({ isArchived: true, hasAlert: false }),

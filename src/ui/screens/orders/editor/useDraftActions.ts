@@ -8,6 +8,7 @@ import {
   useAsyncHandler,
   useDiscardGuard,
   useFeedback,
+  useOrderPdf,
   useStore,
 } from '../../../hooks';
 import { useCancelAction } from '../useCancelAction';
@@ -27,6 +28,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   const store = useStore();
   const navigation = useAppNavigation();
   const { confirmAction, showMessage } = useFeedback();
+  const { previewOrder } = useOrderPdf();
   const { flushDraft, discardChanges, hasSaveFailed } = useDraftAutosave(draft, isValid);
   const [exit, setExit] = useState<{ issuedOrderId?: string }>();
   const { runHandler: runFooterAction, isRunning } = useAsyncHandler((action: () => Promise<void>) =>
@@ -75,6 +77,11 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
     saveAction: { label: t('common.save'), onPress: () => runFooterAction(saveAndClose) },
     confirmOrderAction: { label: t('orders.confirm'), onPress: () => runFooterAction(confirmDraft) },
     menuActions: [
+      {
+        label: t('documents.viewPdf'),
+        icon: 'file-document-outline',
+        onPress: async () => previewOrder(await flushDraft()),
+      },
       cancelAction,
       {
         label: t('orders.deleteDraft'),
