@@ -40,13 +40,14 @@ export async function writeWorkbook(
   for (const table of tables) {
     sheetJs.utils.book_append_sheet(workbook, createSheet(sheetJs, table), toSheetName(table.name));
   }
+  // `buffer` yields a Uint8Array on every runtime, without the binary string that `array` goes through.
   // Without `bookSST`, text is stored as formula results, which SheetJS unescapes twice on reading.
   const content = sheetJs.write(workbook, {
-    type: 'array',
+    type: 'buffer',
     bookType: 'xlsx',
     bookSST: true,
-  }) as ArrayBuffer;
-  return applySheetLayout(new Uint8Array(content), tables);
+  }) as Uint8Array;
+  return applySheetLayout(content, tables);
 }
 
 function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {

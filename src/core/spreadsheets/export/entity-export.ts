@@ -34,7 +34,7 @@ export async function exportEntity(
   const columns = ENTITY_COLUMNS[entity];
   const records = await store.runQuery(listPartRecords, entity, partIndex);
   await reportProgress?.(READ_PROGRESS_FRACTION);
-  const exportId = await store.runCommand(rememberExport, entity, records);
+  const exportId = await store.runUntrackedCommand(rememberExport, entity, records);
   const rows = records.map((record) => columns.map(({ field }) => record[field] ?? null));
   return writeWorkbook([{ name: sheetName, columns, rows }], createExportProperties(exportId));
 }

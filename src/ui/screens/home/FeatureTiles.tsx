@@ -61,6 +61,11 @@ export function FeatureTiles(): ReactNode {
       icon: 'book-open-page-variant-outline',
       onPress: () => navigation.navigate('Catalogue'),
     },
+    {
+      label: t('exporting.title'),
+      icon: 'file-table-outline',
+      onPress: () => navigation.navigate('ImportExport'),
+    },
     { label: t('settings.title'), icon: 'cog-outline', onPress: () => navigation.navigate('Settings') },
   ];
 

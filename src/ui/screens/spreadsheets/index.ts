@@ -1,1 +1,2 @@
 export { ImportPreviewScreen as ImportPreview } from './import/ImportPreviewScreen';
+export { ImportExportScreen as ImportExport } from './ImportExportScreen';
