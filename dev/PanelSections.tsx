@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MemoryCardSection } from './platform/backup-directories';
 import { CameraSection } from './platform/camera';
 import { ContactsSection } from './platform/contacts';
 import { MailSection } from './platform/mail';
@@ -10,6 +11,7 @@ export function PanelSections(): ReactNode {
       <CameraSection />
       <ContactsSection />
       <MailSection />
+      <MemoryCardSection />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { createIdGenerator } from '../../src/core/ports';
 import type { Platform } from '../../src/platform';
+import { createBrowserBackupDirectories } from './backup-directories';
 import { createBrowserCamera } from './camera';
 import { createBrowserContacts } from './contacts';
 import { createBrowserFileCache, createBrowserFilePicker, createBrowserSharing } from './files';
@@ -19,6 +20,7 @@ export function createBrowserPlatform(): Platform {
     locale: getBrowserLocale(),
     fileCache: createBrowserFileCache(),
     filePicker: createBrowserFilePicker(),
+    backupDirectories: createBrowserBackupDirectories(),
     sharing: createBrowserSharing(),
     mail: createBrowserMail(),
     contacts: createBrowserContacts(),

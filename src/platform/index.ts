@@ -1,4 +1,4 @@
-import type { CorePorts } from '../core/ports';
+import type { BackupDirectories, CorePorts } from '../core/ports';
 import type { RegionDefaults } from '../core/settings';
 import type { Camera } from './camera';
 import type { Contacts } from './contacts';
@@ -25,6 +25,8 @@ export interface Platform extends CorePorts {
   locale: DeviceLocale;
   fileCache: FileCache;
   filePicker: FilePicker;
+  /** Null where access to a picked directory does not outlast the launch. */
+  backupDirectories: BackupDirectories | null;
   sharing: Sharing;
   mail: Mail;
   contacts: Contacts;

@@ -59,5 +59,7 @@ export async function deleteDatabaseFile(databaseFiles: DatabaseFiles, fileName:
 
 /** True for SQLITE_CORRUPT, SQLITE_NOTADB and a damaged format field. The adapters agree only on messages. */
 export function isCorruptionError(error: unknown): boolean {
-  return /malformed|not a database|unsupported file format/.test(String(error));
+  return /disk image is malformed|malformed database schema|file is not a database|unsupported file format/.test(
+    String(error),
+  );
 }

@@ -2,6 +2,7 @@ import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
+import { createExpoBackupDirectories } from './backup-directories';
 import { createExpoCamera } from './camera';
 import { createExpoContacts } from './contacts';
 import { createExpoDatabaseFiles } from './database-files';
@@ -23,6 +24,7 @@ export function createExpoPlatform(): Platform {
     locale: getLocales()[0],
     fileCache: createExpoFileCache(),
     filePicker: createExpoFilePicker(),
+    backupDirectories: createExpoBackupDirectories(),
     sharing: createExpoSharing(),
     mail: createExpoMail(),
     contacts: createExpoContacts(),

@@ -1,1 +1,1 @@
-export type BackupRoutes = Record<never, never>;
+export type BackupRoutes = { Backup: undefined };

@@ -1,63 +1,105 @@
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
-import type { Store } from '../../core/database';
+import { type ValidatedBackup, recoverFromBackup } from '../../core/backup';
+import { type Store, isCorruptionError } from '../../core/database';
+import { AppError } from '../../core/lib';
 import { getSettings } from '../../core/settings';
 import { openStore } from '../../core/workflows';
+import { RestoreOptions } from '../components/backup/RestoreOptions';
 import { SettingsContext, StoreContext, usePlatform } from '../hooks';
 import { RecoveryView } from './RecoveryView';
+import { useDailyMaintenance } from './useDailyMaintenance';
 
 /** Opens the database, and provides the store, its query cache and the settings. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
-  const platform = usePlatform();
+  const { fileCache } = usePlatform();
   const [attemptCount, setAttemptCount] = useState(1);
-  const [outcome, setOutcome] = useState<{ store: Store } | { error: unknown }>();
+  useEffect(() => {
+    try {
+      fileCache.clearStaleFiles();
+    } catch (error) {
+      console.warn('clearStaleFiles failed; the next launch retries', error);
+    }
+  }, [fileCache]);
+
+  return (
+    <StoreAttempt key={attemptCount} onRetry={() => setAttemptCount((count) => count + 1)}>
+      {children}
+    </StoreAttempt>
+  );
+}
+
+/** Offers recovery where the database fails to open, or a query finds it damaged. */
+function StoreAttempt({ onRetry, children }: { onRetry: () => void; children: ReactNode }): ReactNode {
+  const platform = usePlatform();
+  const [store, setStore] = useState<Store>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+  const [queryClient] = useState(() => createQueryClient((error) => setFailure({ error })));
 
   useEffect(() => {
-    const opening = openStore(platform, platform.locale).then(
-      (store) => ({ store }),
-      (error: unknown) => ({ error }),
+    const opening = openStore(platform, platform.locale).catch(
+      (error: unknown) => void setFailure({ error }),
     );
-    void opening.then(setOutcome);
-    return () => void opening.then((result) => ('store' in result ? result.store.close() : undefined));
-  }, [platform, attemptCount]);
+    void opening.then(setStore);
+    return () => void opening.then((openedStore) => openedStore?.close());
+  }, [platform]);
 
-  function reopenStore(): void {
-    setOutcome(undefined);
-    setAttemptCount(attemptCount + 1);
+  async function recoverDatabase(backup: ValidatedBackup): Promise<void> {
+    await store?.close();
+    await recoverFromBackup(platform, backup);
+    onRetry();
   }
 
-  if (!outcome) return null;
-  if ('error' in outcome)
-    return <RecoveryView reason="openFailed" error={outcome.error} onRetry={reopenStore} />;
-  return <OpenStoreProvider store={outcome.store}>{children}</OpenStoreProvider>;
+  return (
+    <QueryClientProvider client={queryClient}>
+      {failure ? (
+        <RecoveryView
+          reason="openFailed"
+          error={isCorruptionError(failure.error) ? new AppError('databaseDamaged', {}) : failure.error}
+          onRetry={onRetry}
+        >
+          <RestoreOptions installBackup={recoverDatabase} />
+        </RecoveryView>
+      ) : (
+        store && <OpenStoreProvider store={store}>{children}</OpenStoreProvider>
+      )}
+    </QueryClientProvider>
+  );
 }
 
 function OpenStoreProvider({ store, children }: { store: Store; children: ReactNode }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const queryClient = useQueryClient();
   useEffect(() => store.subscribeToCommits(() => void queryClient.invalidateQueries()), [store, queryClient]);
-  const settings = useQuery(
-    { queryKey: ['settings'], queryFn: () => store.runQuery(getSettings) },
-    queryClient,
-  );
+  useDailyMaintenance(store);
+  const settings = useQuery({ queryKey: ['settings'], queryFn: () => store.runQuery(getSettings) });
 
   if (settings.isPending) return null;
   if (!settings.data)
     return <RecoveryView reason="openFailed" error={settings.error} onRetry={settings.refetch} />;
   return (
     <StoreContext value={store}>
-      <QueryClientProvider client={queryClient}>
-        <SettingsContext value={settings.data}>
-          <Portal.Host>{children}</Portal.Host>
-        </SettingsContext>
-      </QueryClientProvider>
+      <SettingsContext value={settings.data}>
+        <Portal.Host>{children}</Portal.Host>
+      </SettingsContext>
     </StoreContext>
   );
 }
 
-function createQueryClient(): QueryClient {
+function createQueryClient(onCorruption: (error: Error) => void): QueryClient {
   // Only a commit makes a result stale. Without `networkMode`, queries would pause while offline.
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error) {
+        if (isCorruptionError(error)) onCorruption(error);
+      },
+    }),
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
   });
 }

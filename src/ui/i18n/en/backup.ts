@@ -1,4 +1,87 @@
 export const backup = {
+  title: 'Backup',
+  onlyCopy: 'Your records stay on this phone. If you lose it, your own backup is the only copy.',
+  explanation:
+    'A backup is one file with all your records, photos and signatures. Keep it off this phone, somewhere private.',
+  restoreOnNewPhone: 'Restore from a backup',
+  status: { missing: 'No backup yet', outdated: 'Changes not backed up', current: 'Everything is backed up' },
+  lastBackup: 'Last backup: {{date}}',
+  reminderNever: 'You have no backup yet. Your records exist only on this phone.',
+  reminderSince: 'Your changes since {{date}} exist only on this phone.',
+  save: 'Save backup',
+  saving: 'Making your backup',
+  storedQuestion: 'Is your backup in a safe place?',
+  storedMessage: 'The app cannot see where a shared file goes. Check that “{{name}}” has arrived.',
+  stored: 'Yes, it is saved',
+  notStored: 'Not yet',
+  dailyFailure: 'Today’s automatic copy failed. {{cause}}',
+  automatic: {
+    title: 'Automatic backup',
+    on: 'On',
+    off: 'Off',
+    onHint: 'Daily, to “{{name}}”',
+    offHint: 'Choose a folder, such as one on a memory card',
+    backUpNow: 'Back up now',
+    changeFolder: 'Choose another folder',
+    turnOff: 'Turn off',
+    saved: 'Backup saved and checked',
+  },
+  restore: {
+    title: 'Restore',
+    hint: 'Choose a backup file',
+    checking: 'Checking the backup',
+    question: 'Replace your records with this backup?',
+    noCompany: 'No company name',
+    savedOn: 'Saved on {{date}}',
+    columns: { records: 'Records', current: 'Now', backup: 'Backup' },
+    counts: {
+      products: 'Products',
+      parties: 'Contacts',
+      orders: 'Orders',
+      movements: 'Movements',
+      attachments: 'Files',
+    },
+    lostDrafts_one: '{{count, number}} draft order would be lost.',
+    lostDrafts_other: '{{count, number}} draft orders would be lost.',
+    lostOrders_one: '{{count, number}} order would be lost: {{numbers}}.',
+    lostOrders_other: '{{count, number}} orders would be lost: {{numbers}}.',
+    lostOrdersIncluding_one: '{{count, number}} order would be lost, including {{numbers}}.',
+    lostOrdersIncluding_other: '{{count, number}} orders would be lost, including {{numbers}}.',
+    changedOrders_one: '{{count, number}} order would go back to how it is in the backup.',
+    changedOrders_other: '{{count, number}} orders would go back to how they are in the backup.',
+    message: 'Your current records are kept as a restore point, so you can undo this.',
+    unreadableMessage: 'Your current records cannot be read. Their file stays on this phone.',
+    confirm: 'Replace',
+    progress: 'Restoring your records',
+    done: 'Your records are restored',
+  },
+  points: {
+    title: 'Restore points',
+    empty: 'No restore points yet',
+    explanation:
+      'Made daily and before big changes, to undo mistakes. They stay on this phone, so they do not replace a backup.',
+    reasons: {
+      daily: 'Daily',
+      restore: 'Before a restore',
+      migration: 'Before an app update',
+      import: 'Before an import',
+      sampleData: 'Before removing sample data',
+      erase: 'Before erasing all data',
+      replaced: 'Replaced by a restore',
+    },
+    megabytes: '{{size}} MB',
+    deleteQuestion: 'Delete this restore point?',
+    deleteMessage: 'You will no longer be able to go back to it. Your current records stay as they are.',
+  },
+  erase: {
+    title: 'Erase all data',
+    question: 'Erase all data?',
+    message:
+      'This removes all products, customers, suppliers, orders and settings. A restore point lets you undo it, so delete the restore points too if you are giving this phone away.',
+    confirm: 'Erase everything',
+    progress: 'Erasing all data',
+    done: 'All data erased',
+  },
   savingRestorePoint: 'Saving a restore point',
   noRestorePointTitle: 'Continue without a restore point?',
   noRestorePointMessage:
@@ -8,9 +91,8 @@ export const backup = {
 
 export const backupErrors = {
   storageLow:
-    'Your phone needs {{megabyteCount, number}} MB more free space for this. Free some space, or delete restore points in Backup.',
-  databaseDamaged:
-    'The records on this phone are damaged, so no backup was made. Go back to a restore point or an earlier backup.',
+    'Your phone needs {{megabyteCount, number}} MB more free space. Deleting restore points frees some.',
+  databaseDamaged: 'The records on this phone are damaged. Go back to a restore point or a backup.',
   backupEmpty: 'This file is empty, so it is not a backup. Your records have not changed.',
   backupNotDatabase:
     'This file is not a backup. Choose a .db file made with “Save backup”. Your records have not changed.',
@@ -24,6 +106,5 @@ export const backupErrors = {
     'Some records are missing from this backup. Try another copy. Your records have not changed.',
   backupAttachmentDamaged:
     'The file “{{fileName}}” in this backup is damaged. Try another copy. Your records have not changed.',
-  backupDirectoryFailed:
-    'The backup could not be saved in your folder. Check that the folder still exists and has free space, or choose another.',
+  backupDirectoryFailed: 'Your backup folder is missing, full or locked. Check it or choose another.',
 } as const;

@@ -1,1 +1,1 @@
-export {};
+export { BackupScreen as Backup } from './BackupScreen';

@@ -66,6 +66,7 @@ export function FeatureTiles(): ReactNode {
       icon: 'file-table-outline',
       onPress: () => navigation.navigate('ImportExport'),
     },
+    { label: t('backup.title'), icon: 'database-outline', onPress: () => navigation.navigate('Backup') },
     { label: t('settings.title'), icon: 'cog-outline', onPress: () => navigation.navigate('Settings') },
   ];
 

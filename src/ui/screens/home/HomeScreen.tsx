@@ -15,6 +15,7 @@ import { OrderRow } from '../../components/orders/OrderRow';
 import { useScanAction } from '../../components/scanner';
 import { useDatabaseQuery, useSettings, useToday } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { BackupReminder } from './BackupReminder';
 import { CountTiles } from './CountTiles';
 import { FeatureTiles } from './FeatureTiles';
 import { MonthCard } from './MonthCard';
@@ -59,6 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <ScrollContent>
             {!isCompanySetUp(settings) && <SetUpCard />}
             <SampleDataControls />
+            <BackupReminder />
             <MonthCard dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
             <FeatureTiles />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '../../components';
 import { useAppNavigation } from '../../hooks';
+import { SetUpBackupNote } from './SetUpBackupNote';
 
 export function SetUpCard(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function SetUpCard(): ReactNode {
         label={t('home.setUpAction')}
         onPress={() => navigation.navigate('Settings')}
       />
+      <SetUpBackupNote />
     </Card>
   );
 }
