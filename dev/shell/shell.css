@@ -1,3 +1,10 @@
+:root {
+  --phone-width: 390px;
+  --phone-height: min(100vh - 48px, 844px);
+  --phone-radius: 26px;
+  --panel-width: 400px;
+  --gap: 48px;
+}
 .dev-shell {
   --page: #dde3e1;
   --card: #fff;
@@ -31,6 +38,10 @@
   min-width: 0;
   isolation: isolate;
 }
+/* A multi-line field grows with its text, as it does on a phone. */
+.dev-app textarea {
+  field-sizing: content;
+}
 .dev-panel {
   display: none;
 }
@@ -39,23 +50,32 @@
   .dev-shell {
     align-items: center;
     justify-content: center;
-    gap: 48px;
-    padding: 24px;
+    gap: var(--gap);
     background: var(--page);
   }
   .dev-phone,
   .dev-panel {
     flex: none;
-    height: 100%;
-    max-height: 844px;
+    height: var(--phone-height);
   }
   .dev-phone {
-    width: 390px;
+    width: var(--phone-width);
     overflow: clip;
-    border-radius: 26px;
+    border-radius: var(--phone-radius);
     box-shadow:
       0 0 0 9px var(--bezel),
       0 20px 48px #0005;
+  }
+  /* React Native's Modal renders into a child of the body. This lays that child over the phone. */
+  body > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - (var(--phone-width) + var(--gap) + var(--panel-width)) / 2);
+    width: var(--phone-width);
+    height: var(--phone-height);
+    border-radius: var(--phone-radius);
+    overflow: clip;
+    translate: 0 -50%;
   }
   .dev-phone * {
     scrollbar-width: none;
@@ -64,7 +84,7 @@
     display: flex;
     flex-direction: column;
     gap: 12px;
-    width: 400px;
+    width: var(--panel-width);
     overflow-y: auto;
     scrollbar-width: thin;
   }

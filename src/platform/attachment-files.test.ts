@@ -27,7 +27,7 @@ test('a padded PDF is accepted whatever its name and declared type', async () =>
     mimeType: 'text/plain',
     byteCount: 1,
   });
-  expect(attachment.mimeType).toBe('application/pdf');
+  expect(attachment).toMatchObject({ fileName: 'scan.pdf', mimeType: 'application/pdf' });
 });
 
 test.each(['', '<html>Not found</html>', PDF_TEXT.slice(0, 20), '%!PS-Adobe-3.0\n%%EOF'])(

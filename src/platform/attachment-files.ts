@@ -32,7 +32,9 @@ export async function readDatasheetAttachment(
   assertDatasheetSize(file.name, file.byteCount);
   const content = await fileCache.readBytes(file);
   assertPdfContent(file.name, content);
-  return { fileName: file.name, mimeType: 'application/pdf', thumbnail: null, content };
+  // When the file is shared, iOS infers its type from the extension.
+  const fileName = file.name.replace(/(\.pdf)?$/i, '.pdf');
+  return { fileName, mimeType: 'application/pdf', thumbnail: null, content };
 }
 
 async function encodeWithinBudget(
