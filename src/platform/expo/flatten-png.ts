@@ -8,13 +8,16 @@ export async function flattenPng(bytes: Uint8Array): Promise<Uint8Array> {
   const { decode, encode } = await import('fast-png');
   const { width, height, depth, data } = decode(bytes);
   const maxValue = 2 ** depth - 1;
+  let hasTransparency = false;
   for (let alphaIndex = RGBA_CHANNEL_COUNT - 1; alphaIndex < data.length; alphaIndex += RGBA_CHANNEL_COUNT) {
     const opacity = (data[alphaIndex] ?? 0) / maxValue;
     if (opacity === 1) continue;
+    hasTransparency = true;
     for (let index = alphaIndex - RGBA_CHANNEL_COUNT + 1; index < alphaIndex; index++) {
       data[index] = Math.round(maxValue - (maxValue - (data[index] ?? 0)) * opacity);
     }
     data[alphaIndex] = maxValue;
   }
+  if (!hasTransparency) return bytes;
   return encode({ width, height, depth, data, channels: RGBA_CHANNEL_COUNT }, { zlib: { level: 0 } });
 }
