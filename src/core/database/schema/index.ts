@@ -1,14 +1,17 @@
 import type { Insertable, Kysely, Selectable } from 'kysely';
 import { ATTACHMENT_TABLES_SQL, type AttachmentTables } from './attachments';
-import { ORDER_TABLES_SQL, type OrderTables } from './orders';
-import { PARTY_TABLES_SQL, type PartyTables } from './parties';
-import { PRODUCT_TABLES_SQL, type ProductTables } from './products';
-import { SETTINGS_TABLES_SQL, type SettingsTables } from './settings';
-import { STOCK_TABLES_SQL, type StockTables } from './stock';
 import { BACKUP_TABLES_SQL, type BackupTables } from './backup';
 import { EXPORT_TABLES_SQL, type ExportTables } from './exports';
+import { FULFILMENT_TABLES_SQL, type FulfilmentTables } from './fulfilment';
 import { IMPORT_TABLES_SQL, type ImportTables } from './imports';
+import { ORDER_TABLES_SQL, type OrderTables } from './orders';
+import { PARTY_TABLES_SQL, type PartyTables } from './parties';
+import { PAYMENT_TABLES_SQL, type PaymentTables } from './payments';
+import { PRODUCT_TABLES_SQL, type ProductTables } from './products';
 import { SAMPLE_DATA_TABLES_SQL, type SampleDataTables } from './sample-data';
+import { SETTINGS_TABLES_SQL, type SettingsTables } from './settings';
+import { STOCK_TABLES_SQL, type StockTables } from './stock';
+import { STOCK_COUNT_TABLES_SQL, type StockCountTables } from './stock-count';
 
 export type Tables = AttachmentTables &
   SettingsTables &
@@ -19,7 +22,10 @@ export type Tables = AttachmentTables &
   BackupTables &
   ExportTables &
   ImportTables &
-  SampleDataTables;
+  SampleDataTables &
+  FulfilmentTables &
+  PaymentTables &
+  StockCountTables;
 
 export type Database = Kysely<Tables>;
 export type TableName = keyof Tables;
@@ -37,4 +43,7 @@ export const INITIAL_SCHEMA_SQL = [
   EXPORT_TABLES_SQL,
   IMPORT_TABLES_SQL,
   SAMPLE_DATA_TABLES_SQL,
+  FULFILMENT_TABLES_SQL,
+  PAYMENT_TABLES_SQL,
+  STOCK_COUNT_TABLES_SQL,
 ].join('');

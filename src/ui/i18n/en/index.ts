@@ -1,19 +1,26 @@
 import type { ErrorCode } from '../../../core/lib';
-import { common, commonErrors } from './common';
-import { home } from './home';
-import { movementErrors, movements } from './movements';
-import { orderErrors, orders } from './orders';
-import { parties, partyErrors } from './parties';
-import { categories, productErrors, products } from './products';
-import { settings, settingsErrors } from './settings';
 import { backup, backupErrors } from './backup';
+import { common, commonErrors } from './common';
+import { costing } from './costing';
 import { devices, deviceErrors } from './devices';
 import { documents, documentErrors } from './documents';
 import { exporting, exportErrors } from './exporting';
+import { fulfilment, fulfilmentErrors } from './fulfilment';
+import { home } from './home';
 import { importing, importErrors } from './importing';
+import { labels, labelErrors } from './labels';
+import { movementErrors, movements } from './movements';
+import { orderErrors, orders } from './orders';
+import { parties, partyErrors } from './parties';
+import { payments, paymentErrors } from './payments';
+import { pricing, pricingErrors } from './pricing';
+import { categories, productErrors, products } from './products';
+import { reordering } from './reordering';
 import { sampleData, sampleDataErrors } from './sample-data';
 import { scanner } from './scanner';
+import { settings, settingsErrors } from './settings';
 import { statistics } from './statistics';
+import { stockCount, stockCountErrors } from './stock-count';
 
 const errors = {
   ...commonErrors,
@@ -28,6 +35,11 @@ const errors = {
   ...exportErrors,
   ...importErrors,
   ...sampleDataErrors,
+  ...fulfilmentErrors,
+  ...labelErrors,
+  ...paymentErrors,
+  ...pricingErrors,
+  ...stockCountErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -47,5 +59,12 @@ export const en = {
   sampleData,
   scanner,
   statistics,
+  costing,
+  fulfilment,
+  labels,
+  payments,
+  pricing,
+  reordering,
+  stockCount,
   errors,
 };

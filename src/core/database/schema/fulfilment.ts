@@ -1,0 +1,3 @@
+export type FulfilmentTables = Record<never, 'fulfilment'>;
+
+export const FULFILMENT_TABLES_SQL = '';

@@ -1,0 +1,3 @@
+export type PaymentTables = Record<never, 'payments'>;
+
+export const PAYMENT_TABLES_SQL = '';

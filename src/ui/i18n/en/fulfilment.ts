@@ -1,0 +1,3 @@
+export const fulfilment = {} as const;
+
+export const fulfilmentErrors = {} as const;

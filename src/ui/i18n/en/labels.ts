@@ -1,0 +1,3 @@
+export const labels = {} as const;
+
+export const labelErrors = {} as const;

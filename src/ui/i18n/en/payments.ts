@@ -1,0 +1,3 @@
+export const payments = {} as const;
+
+export const paymentErrors = {} as const;

@@ -1,0 +1,3 @@
+export const pricing = {} as const;
+
+export const pricingErrors = {} as const;

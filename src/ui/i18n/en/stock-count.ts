@@ -1,0 +1,3 @@
+export const stockCount = {} as const;
+
+export const stockCountErrors = {} as const;

@@ -1,0 +1,1 @@
+export type CostingRoutes = Record<never, 'costing'>;

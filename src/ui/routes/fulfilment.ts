@@ -1,0 +1,1 @@
+export type FulfilmentRoutes = Record<never, 'fulfilment'>;

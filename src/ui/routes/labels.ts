@@ -1,0 +1,1 @@
+export type LabelRoutes = Record<never, 'labels'>;

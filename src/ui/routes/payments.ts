@@ -1,0 +1,1 @@
+export type PaymentRoutes = Record<never, 'payments'>;

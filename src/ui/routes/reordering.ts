@@ -1,0 +1,1 @@
+export type ReorderingRoutes = Record<never, 'reordering'>;

@@ -1,0 +1,1 @@
+export type StockCountRoutes = Record<never, 'stock-count'>;
