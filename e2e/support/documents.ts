@@ -1,4 +1,15 @@
 import { expect } from '@playwright/test';
+import { encode as encodePng } from 'fast-png';
+
+/** Returns a PNG of a coloured ring on a transparent background. */
+export function createPng(width, height) {
+  const data = new Uint8Array(width * height * 4);
+  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
+    const radius = Math.hypot((pixelIndex % width) / width - 0.5, pixelIndex / width / height - 0.5);
+    if (radius > 0.3 && radius < 0.5) data.set([width % 256, 110, 150, 255], pixelIndex * 4);
+  }
+  return encodePng({ width, height, data });
+}
 
 /** Returns each page's size, text, text boxes, image sizes and the bounds of its filled paths by colour. */
 export async function readPdfPages(bytes) {
@@ -49,7 +60,7 @@ export async function drawSignature(page, { width = 240, height = 80 } = {}) {
 
 /** Finds the pages that the preview has drawn; each holds its text for screen readers. */
 export function getPreviewPages(page) {
-  return page.getByRole('document').locator('canvas');
+  return page.getByRole('region').locator('canvas');
 }
 
 export async function expectPreviewText(page, text) {

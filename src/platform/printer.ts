@@ -18,6 +18,7 @@ export function createPrinter(printToPdf: Printer['printToPdf']): Printer {
       const timeoutMs = BASE_TIMEOUT_MS + (document.html.length / 1e6) * TIMEOUT_MS_PER_MEGABYTE;
       const timer = setTimeout(() => reject(new AppError('printTimedOut', {})), timeoutMs);
       printToPdf(document)
+        .then(requireContent)
         .finally(() => clearTimeout(timer))
         .then(resolve, (error) => reject(new AppError('printFailed', { detail: String(error) })));
     });
@@ -45,6 +46,11 @@ export function toChromiumHtml({ html, pageFormat: { width, height, margin } }: 
 /** WebKit prints 1.25 CSS pixels to the point instead of 1.33, and only its newer versions read `@page`. */
 export function toWebKitHtml({ html }: PrintableDocument): string {
   return appendStyle(html, `html { font-size: ${POINTS_PER_REM * 1.25}px }`);
+}
+
+function requireContent(bytes: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
+  if (bytes.length === 0) throw new Error('printed file must have content, received 0 bytes');
+  return bytes;
 }
 
 function appendStyle(html: string, css: string): string {

@@ -27,7 +27,7 @@ interface RowStyle {
   paddingInline?: number;
 }
 
-const MAX_ROW_SEGMENT_HEIGHT = 18 * LINE_HEIGHT;
+const MAX_ROW_SEGMENT_HEIGHT = 16 * LINE_HEIGHT;
 const MAX_GROUP_HEIGHT = 400;
 
 const TEXT_TEMPLATE = '<p class="{{style}}"><bdi dir="{{direction}}">{{text}}</bdi></p>';
@@ -59,7 +59,7 @@ export function createImage(dataUri: string, height: number): Block {
   return { html: Mustache.render(IMAGE_TEMPLATE, { dataUri, height: toCssLength(height) }), height };
 }
 
-export function createSpacer(height: number, decoration: RowStyle['decoration'] | '' = ''): Block {
+export function createSpacer(height: number, decoration: 'ruled' | '' = ''): Block {
   return { html: `<div class="${decoration}" style="height:${toCssLength(height)}"></div>`, height };
 }
 
@@ -106,6 +106,11 @@ export function keepTogether(blocks: Block[]): Block[] {
 /** Puts `heading` above `blocks`, on the same page as the first of them. */
 export function prependHeading(heading: Block[], blocks: Block[]): Block[] {
   return [...keepTogether([...heading, ...blocks.slice(0, 1)]), ...blocks.slice(1)];
+}
+
+/** Puts `closing` below `blocks`, on the same page as the last of them. */
+export function appendClosing(blocks: Block[], closing: Block[]): Block[] {
+  return [...blocks.slice(0, -1), ...keepTogether([...blocks.slice(-1), ...closing])];
 }
 
 /** Merges consecutive `blocks` into as few as possible within `maxHeight`, repeating continuation headers. */

@@ -3,6 +3,7 @@ import type { Signature } from '../orders';
 import {
   type Block,
   type Cell,
+  appendClosing,
   createImage,
   createSpacer,
   createTextCell,
@@ -48,14 +49,19 @@ export function renderBusinessDocument<Row>(
   const width = getContentWidth(options);
   const tableBlocks = layOutTable(table, width);
   const totalBlocks = alignWithTotals(totals.flatMap(layOutTotal), width);
+  // Totals and a signature stay with what they refer to, rather than alone on a page.
+  const endBlocks = appendClosing(
+    [
+      ...appendClosing(tableBlocks.slice(-1), [createSpacer(6), ...totalBlocks]),
+      ...(notes ? layOutNotes(notes, options) : []),
+    ],
+    alignWithTotals(layOutSigning(document, options), width),
+  );
   const blocks = [
     ...layOutLetterhead(document, options),
     createSpacer(SECTION_GAP),
     ...tableBlocks.slice(0, -1),
-    // The last row accompanies the totals, so that they never stand alone on a page.
-    ...keepTogether([...tableBlocks.slice(-1), createSpacer(6), ...totalBlocks]),
-    ...(notes ? layOutNotes(notes, options) : []),
-    ...alignWithTotals(layOutSigning(document, options), width),
+    ...keepTogether(endBlocks),
   ];
   return renderPages(
     { title: [title, number, status].filter(Boolean).join(' · '), watermark: status, blocks },

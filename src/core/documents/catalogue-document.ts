@@ -28,7 +28,7 @@ const GRID_COLUMN_COUNT = 4;
 const GRID_GAP = 14;
 const PHOTO_HEIGHT = 96;
 
-/** Shows a category as a grid where it has photos, and otherwise as a list. */
+/** Shows each category's products with a photo in a grid, above a list of the others. */
 export function renderCatalogueHtml(
   { sections, currency, hasPrices, date, ...letterhead }: Catalogue,
   labels: CatalogueLabels,
@@ -49,9 +49,19 @@ export function renderCatalogueHtml(
   const sectionBlocks = sections.flatMap(({ name, products }) =>
     layOutSection(
       name ?? (sections.length > 1 ? labels.uncategorized : null),
-      products.some((product) => product.photoUri)
-        ? layOutGrid(products, priceFormatter, width)
-        : layOutList(products, priceFormatter, width, labels),
+      [
+        ...layOutGrid(
+          products.filter((product) => product.photoUri),
+          priceFormatter,
+          width,
+        ),
+        ...layOutList(
+          products.filter((product) => !product.photoUri),
+          priceFormatter,
+          width,
+          labels,
+        ),
+      ],
       width,
     ),
   );
@@ -80,6 +90,7 @@ function layOutList(
   width: number,
   labels: CatalogueLabels,
 ): Block[] {
+  if (products.length === 0) return [];
   return layOutTable<CatalogueProduct>(
     {
       rows: products,
@@ -97,10 +108,8 @@ function layOutGrid(products: CatalogueProduct[], formatPrice: PriceFormatter, w
   const cellWidth = (width - (GRID_COLUMN_COUNT - 1) * GRID_GAP) / GRID_COLUMN_COUNT;
 
   function createCell(product: CatalogueProduct | undefined): Cell {
-    if (!product) return { width: cellWidth, blocks: [] };
-    const photo = product.photoUri
-      ? createImage(product.photoUri, PHOTO_HEIGHT)
-      : createSpacer(PHOTO_HEIGHT, 'tinted');
+    if (!product?.photoUri) return { width: cellWidth, blocks: [] };
+    const photo = createImage(product.photoUri, PHOTO_HEIGHT);
     const texts = layOutText(cellWidth, [
       ['body', product.name],
       ['caption', product.sku],

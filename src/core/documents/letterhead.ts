@@ -1,5 +1,14 @@
 import type { OrderSnapshot } from '../orders';
-import { type Block, type StyledText, createImage, createSpacer, createTextCell, layOutRow } from './blocks';
+import {
+  type Block,
+  type Cell,
+  type StyledText,
+  createImage,
+  createSpacer,
+  createTextCell,
+  layOutRow,
+  layOutText,
+} from './blocks';
 import { type DocumentOptions, getContentWidth } from './model';
 
 export interface LabelledValue {
@@ -24,6 +33,7 @@ export const SECTION_GAP = 20;
 const LOGO_WIDTH = 180;
 const LOGO_HEIGHT = 56;
 const FACTS_WIDTH = 110;
+const FACT_GAP = 6;
 
 /** Returns the logo and the title, above the sender, the recipient and the facts. */
 export function layOutLetterhead(
@@ -50,19 +60,25 @@ export function layOutLetterhead(
     recipient && listAddressTexts(recipient.label, [recipient.name, recipient.company], recipient, options),
   ].filter((texts) => Array.isArray(texts));
   const addressWidth = (width - FACTS_WIDTH) / addresses.length - SECTION_GAP;
-  const factTexts = facts.flatMap(({ label, value }): StyledText[] => [
-    ['label', label],
-    ['body', value],
-  ]);
+  const factsCell: Cell = {
+    width: FACTS_WIDTH,
+    alignment: addresses.length > 0 ? 'end' : 'start',
+    blocks: facts
+      .flatMap(({ label, value }) => [
+        createSpacer(FACT_GAP),
+        ...layOutText(FACTS_WIDTH, [
+          ['label', label],
+          ['body', value],
+        ]),
+      ])
+      .slice(1),
+  };
 
   return [
     ...layOutRow([brandCell, titleCell]),
     createSpacer(14, 'ruled'),
     createSpacer(16),
-    ...layOutRow([
-      ...addresses.map((texts) => createTextCell(addressWidth, texts)),
-      createTextCell(FACTS_WIDTH, factTexts, addresses.length > 0 ? 'end' : 'start'),
-    ]),
+    ...layOutRow([...addresses.map((texts) => createTextCell(addressWidth, texts)), factsCell]),
   ];
 }
 

@@ -20,7 +20,7 @@ interface PagedContent {
 /** Left free on each page: WebKit follows a full page with a blank one, and a line may wrap unexpectedly. */
 const RESERVED_HEIGHT = 14;
 const PAGE_NUMBER_WIDTH = 120;
-const MAX_WATERMARK_FONT_SIZE = 110;
+const MAX_WATERMARK_FONT_SIZE = 90;
 
 const DOCUMENT_TEMPLATE = `<!doctype html>
 <html lang="{{language}}" dir="{{direction}}">

@@ -28,8 +28,8 @@ export interface Table<Row> {
 export const TABLE_PADDING = 8;
 const COLUMN_GAP = 8;
 const FITTED_COLUMN_SLACK = 6;
-const MAX_FITTED_COLUMN_WIDTH = 115;
-const MIN_FLEXIBLE_COLUMN_WIDTH = 110;
+const MAX_FITTED_COLUMN_WIDTH = 125;
+const MIN_FLEXIBLE_COLUMN_WIDTH = 80;
 
 export function createFigureColumn<Row>(
   label: string,
@@ -52,20 +52,18 @@ export function layOutTable<Row>({ columns, rows }: Table<Row>, width: number): 
       return { ...column, headerTexts, textsByRow, fittedWidth };
     });
   const availableWidth = width - 2 * TABLE_PADDING - (visibleColumns.length - 1) * COLUMN_GAP;
-  const totalFittedWidth = sumBy(visibleColumns, (column) => column.fittedWidth);
-  const flexibleWidth = Math.max(MIN_FLEXIBLE_COLUMN_WIDTH, availableWidth - totalFittedWidth);
-  const shrinkFactor = (availableWidth - flexibleWidth) / totalFittedWidth;
+  const fittedWidths = limitWidths(
+    visibleColumns.map((column) => column.fittedWidth),
+    availableWidth - MIN_FLEXIBLE_COLUMN_WIDTH,
+  );
+  const flexibleWidth = availableWidth - sumBy(fittedWidths, (fittedWidth) => fittedWidth);
 
   function layOutTableRow(
     decoration: 'ruled' | 'tinted',
     getTexts: (column: (typeof visibleColumns)[number]) => StyledText[],
   ): Block[] {
-    const cells = visibleColumns.map((column) =>
-      createTextCell(
-        column.isFlexible ? flexibleWidth : column.fittedWidth * shrinkFactor,
-        getTexts(column),
-        column.alignment,
-      ),
+    const cells = visibleColumns.map((column, columnIndex) =>
+      createTextCell(fittedWidths[columnIndex] || flexibleWidth, getTexts(column), column.alignment),
     );
     return layOutRow(cells, { decoration, paddingBlock: 4, paddingInline: TABLE_PADDING });
   }
@@ -85,5 +83,12 @@ function calculateFittedWidth(texts: StyledText[]): number {
     (maxWidth, [style, text]) => Math.max(maxWidth, estimateTextWidth(text || '', TEXT_STYLES[style])),
     0,
   );
-  return Math.min(MAX_FITTED_COLUMN_WIDTH, Math.ceil(contentWidth) + FITTED_COLUMN_SLACK);
+  return Math.ceil(contentWidth) + FITTED_COLUMN_SLACK;
+}
+
+/** Narrows only the widest columns until all fit `maxTotalWidth`, so that short figures stay on one line. */
+function limitWidths(widths: number[], maxTotalWidth: number): number[] {
+  let maxWidth = MAX_FITTED_COLUMN_WIDTH;
+  while (sumBy(widths, (width) => Math.min(width, maxWidth)) > maxTotalWidth) maxWidth--;
+  return widths.map((width) => Math.min(width, maxWidth));
 }

@@ -30,7 +30,7 @@ export default function PdfViewer({ colors, labels, readBase64, onError }: PdfVi
     <>
       <div
         ref={scrollerRef}
-        role="document"
+        role="region"
         aria-label={labels.title}
         tabIndex={0}
         dir="ltr"

@@ -9,18 +9,17 @@ import {
   getOrder,
   toDecimalLine,
 } from '../../../../core/orders';
-import { Button, ButtonRow, Card, QueryScreen, Screen, Text } from '../../../components';
+import { Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
-import { useAppNavigation, useDatabaseQuery, useOrderPdf, useStore } from '../../../hooks';
+import { useAppNavigation, useDatabaseQuery, useStore } from '../../../hooks';
 import type { ScreenProps } from '../../../routes';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { useCancelAction } from '../useCancelAction';
-import { CompleteButton } from './CompleteButton';
+import { OrderButtons } from './OrderButtons';
 import { OrderDocumentCard } from './OrderDocumentCard';
 import { OrderLineRow } from './OrderLineRow';
-import { SignButton } from './SignButton';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +35,6 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
-  const { previewOrder } = useOrderPdf();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateOrderTotals(lines.map(toDecimalLine), currency), [lines, currency]);
   const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
@@ -49,17 +47,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       footer={
         <>
           <OrderTotalsView totals={totals} currency={currency} />
-          <ButtonRow>
-            <Button
-              variant="tonal"
-              grow={1}
-              icon="file-document-outline"
-              label={t('documents.pdf')}
-              onPress={() => previewOrder(order.id)}
-            />
-            {canApplyAction(order, 'sign') && <SignButton orderId={order.id} />}
-            {canApplyAction(order, 'complete') && <CompleteButton order={order} />}
-          </ButtonRow>
+          <OrderButtons order={order} />
         </>
       }
     >

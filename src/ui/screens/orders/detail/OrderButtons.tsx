@@ -1,0 +1,53 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Order, canApplyAction, completeOrder } from '../../../../core/orders';
+import { Button, ButtonRow } from '../../../components';
+import { useFeedback, useOrderPdf, useShortageConfirmation, useStore } from '../../../hooks';
+import { SignButton } from './SignButton';
+
+/** The buttons appear where Confirm or Complete was, so they must not take the second tap of a double tap. */
+const ENABLE_DELAY_MS = 400;
+
+export function OrderButtons({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { showMessage } = useFeedback();
+  const { previewOrder } = useOrderPdf();
+  const runStockChange = useShortageConfirmation();
+  const [settledStatus, setSettledStatus] = useState<Order['status']>();
+  const isDisabled = settledStatus !== order.status;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStatus(order.status), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [order.status]);
+
+  async function submitCompletion(): Promise<void> {
+    await runStockChange((options) => store.runCommand(completeOrder, order.id, options));
+    setSettledStatus(undefined);
+    showMessage(t('orders.completedMessage', { number: order.number ?? '' }));
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="tonal"
+        grow={1}
+        icon="file-document-outline"
+        label={t('documents.pdf')}
+        isDisabled={isDisabled}
+        onPress={() => previewOrder(order.id)}
+      />
+      {canApplyAction(order, 'sign') && <SignButton orderId={order.id} isDisabled={isDisabled} />}
+      {canApplyAction(order, 'complete') && (
+        <Button
+          grow={1}
+          icon="check"
+          label={t('orders.complete')}
+          isDisabled={isDisabled}
+          onPress={submitCompletion}
+        />
+      )}
+    </ButtonRow>
+  );
+}
