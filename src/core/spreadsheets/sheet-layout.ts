@@ -7,7 +7,7 @@ const FROZEN_HEADER_XML = '<pane ySplit="1" topLeftCell="A2" activePane="bottomL
 
 /**
  * Adds what SheetJS cannot write to its uncompressed `archive` of `tables`, and compresses the result:
- * a frozen header row, and the text format on whole columns, so that a code typed in any row keeps its leading zeros.
+ * a frozen header row, and the text format on whole `code` columns, so that new rows keep their leading zeros.
  */
 export async function applySheetLayout(
   archive: Uint8Array,
@@ -43,8 +43,7 @@ function patchHeadXml(xml: string, columns: readonly TableColumn[]): string {
   const textStyleIndex = /<c r="[A-Z]+1" s="(\d+)"/.exec(xml)?.[1] ?? '0';
   return xml
     .replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_HEADER_XML}</sheetView>`)
-    .replace(/<col min="(\d+)"/g, (tag, columnNumber: string) => {
-      const type = columns[Number(columnNumber) - 1]?.type;
-      return type === 'text' || type === 'code' ? `${tag} style="${textStyleIndex}"` : tag;
-    });
+    .replace(/<col min="(\d+)"/g, (tag, columnNumber: string) =>
+      columns[Number(columnNumber) - 1]?.type === 'code' ? `${tag} style="${textStyleIndex}"` : tag,
+    );
 }

@@ -54,7 +54,7 @@ function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
   return {
     '!data': [
-      columns.map(({ header }) => createTextCell(header)),
+      columns.map(({ header }) => createTextCell(header, TEXT_FORMAT)),
       ...rows.map((row) =>
         columns.map((column, columnIndex) => createCell(row[columnIndex] ?? null, column)),
       ),
@@ -68,8 +68,10 @@ function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
 function createCell(value: CellValue, column: TableColumn): CellObject | undefined {
   const { type, scale } = column;
   if (value === null || value === '') return undefined;
-  if (typeof value === 'string')
-    return type === 'date' ? createDateCell(Date.parse(value), DATE_FORMAT) : createTextCell(value);
+  if (typeof value === 'string') {
+    if (type === 'date') return createDateCell(Date.parse(value), DATE_FORMAT);
+    return createTextCell(value, type === 'code' ? TEXT_FORMAT : undefined);
+  }
   if (type === 'instant') return createDateCell(shiftToLocalTime(value), INSTANT_FORMAT);
   return {
     t: 'n',
@@ -78,8 +80,8 @@ function createCell(value: CellValue, column: TableColumn): CellObject | undefin
   };
 }
 
-function createTextCell(text: string): CellObject {
-  return { t: 's', v: text.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_'), z: TEXT_FORMAT };
+function createTextCell(text: string, format?: string): CellObject {
+  return { t: 's', v: text.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_'), z: format };
 }
 
 function createDateCell(utcTime: number, format: string): CellObject {

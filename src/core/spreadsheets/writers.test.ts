@@ -67,7 +67,7 @@ describe('writeWorkbook', () => {
     expect(sheet['!cols'][1].wch).toBeGreaterThan(ROWS[0][1].length);
   });
 
-  test('compresses, freezes the header and formats whole text columns, on every sheet', async () => {
+  test('compresses, freezes the header and formats whole code columns, on every sheet', async () => {
     const rows = Array.from({ length: 500 }, () => ROWS[0]);
     const bytes = await writeWorkbook([
       { name: 'First', columns: TEXT_COLUMNS, rows: [] },
@@ -75,9 +75,7 @@ describe('writeWorkbook', () => {
     ]);
     const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet2.xml']);
     const [, textStyleIndex] = /<c r="A501" s="(\d+)"/.exec(xml);
-    expect(xml.match(/<col min="\d+" style="\d+"/g)).toEqual(
-      [1, 2].map((columnNumber) => `<col min="${columnNumber}" style="${textStyleIndex}"`),
-    );
+    expect(xml.match(/<col min="\d+" style="\d+"/g)).toEqual([`<col min="1" style="${textStyleIndex}"`]);
     expect(xml).toContain('state="frozen"');
     expect(bytes.length).toBeLessThan(xml.length / 4);
   });

@@ -33,7 +33,8 @@ export async function getMovement(database: Database, id: string): Promise<Movem
   );
 }
 
-function filterMovements(
+/** Starts a query on the movements that match `filter`. A `page` must be read newest first. */
+export function filterMovements(
   database: Database,
   { productId, type, dateRange }: MovementFilter,
   page?: PageRequest,

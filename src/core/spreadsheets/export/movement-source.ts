@@ -1,4 +1,5 @@
-import type { Store } from '../../database';
+import { sql } from 'kysely';
+import { type Database, type Page, type PageRequest, type Store, selectPage } from '../../database';
 import { QUANTITY_SCALE } from '../../lib';
 import {
   type Movement,
@@ -6,10 +7,17 @@ import {
   type MovementSource,
   type MovementType,
   countMovements,
+  filterMovements,
   getSignedQuantity,
-  listMovements,
 } from '../../stock';
 import { type TableSource, createPagedSource } from './table-source';
+
+interface ExportedMovement extends Pick<
+  Movement,
+  'date' | 'productSku' | 'productName' | 'type' | 'qty' | 'unit' | 'orderNumber' | 'note'
+> {
+  source: MovementSource | 'reversal';
+}
 
 export interface MovementExportLabels {
   sheetName: string;
@@ -18,7 +26,7 @@ export interface MovementExportLabels {
     string
   >;
   types: Record<MovementType, string>;
-  sources: Record<MovementSource | 'reversal', string>;
+  sources: Record<ExportedMovement['source'], string>;
 }
 
 /** Returns the movements that match `filter`, newest first. */
@@ -27,10 +35,10 @@ export async function createMovementSource(
   filter: MovementFilter,
   { sheetName, headers, types, sources }: MovementExportLabels,
 ): Promise<TableSource> {
-  return createPagedSource<Movement>({
+  return createPagedSource<ExportedMovement>({
     name: sheetName,
     rowCount: await store.runQuery(countMovements, filter),
-    readPage: (page) => store.runQuery(listMovements, filter, page),
+    readPage: (page) => store.runQuery(listExportedMovements, filter, page),
     columns: [
       { header: headers.date, type: 'instant', getValue: (row) => row.date },
       { header: headers.sku, type: 'code', getValue: (row) => row.productSku },
@@ -42,10 +50,28 @@ export async function createMovementSource(
       {
         header: headers.source,
         type: 'text',
-        getValue: (row) => sources[row.reversedMovementId ? 'reversal' : row.source],
+        getValue: (row) => sources[row.source],
       },
       { header: headers.order, type: 'text', getValue: (row) => row.orderNumber },
       { header: headers.note, type: 'text', getValue: (row) => row.note },
     ],
   });
+}
+
+/** Selects fewer columns than `listMovements`; their transfer dominates the time of a long export. */
+function listExportedMovements(
+  database: Database,
+  filter: MovementFilter,
+  page: PageRequest,
+): Promise<Page<ExportedMovement>> {
+  const query = filterMovements(database, filter, page)
+    .innerJoin('products', 'products.id', 'movements.productId')
+    .leftJoin('orders', 'orders.id', 'movements.orderId')
+    .select(['movements.id', 'movements.date', 'movements.type', 'movements.qty', 'movements.note'])
+    .select(['products.sku as productSku', 'products.name as productName', 'products.unit'])
+    .select('orders.number as orderNumber')
+    .select(
+      sql<ExportedMovement['source']>`iif(reversedMovementId is null, source, 'reversal')`.as('source'),
+    );
+  return selectPage(query, { table: 'movements', columns: ['date', 'id'], direction: 'desc' }, page);
 }

@@ -4,7 +4,13 @@ import { decodeChunks, parseCsvRows, readSheetRecords } from '../../../../test/s
 import { createI18n } from '../../../ui/i18n';
 import { getMovementExportLabels, getOrderExportLabels } from '../../../ui/i18n/export-labels';
 import { AppError } from '../../lib';
-import { createMovementSource, createOrderLineSource, createOrderSource, exportCsv, exportWorkbook } from '..';
+import {
+  createMovementSource,
+  createOrderLineSource,
+  createOrderSource,
+  exportCsv,
+  exportWorkbook,
+} from '..';
 
 const { t } = createI18n();
 
@@ -20,7 +26,11 @@ function loadMovements(filter = {}) {
 }
 
 function loadOrdersAndLines(filter) {
-  return Promise.all([createOrderSource, createOrderLineSource].map((createSource) => createSource(store, filter, getOrderExportLabels(t))));
+  return Promise.all(
+    [createOrderSource, createOrderLineSource].map((createSource) =>
+      createSource(store, filter, getOrderExportLabels(t)),
+    ),
+  );
 }
 
 /** Inserts movements at one instant, whose notes count from 1. */
@@ -28,7 +38,9 @@ function insertMovements(movementCount) {
   return store.runCommand(({ transaction, clock }) =>
     sql`with recursive numbers (n) as (select 1 union all select n + 1 from numbers where n < ${movementCount})
       insert into movements (id, productId, type, qty, date, note, source)
-      select format('%06d', n), ${productId}, 'input', 1000, ${clock.getTime()}, n, 'manual' from numbers`.execute(transaction),
+      select format('%06d', n), ${productId}, 'input', 1000, ${clock.getTime()}, n, 'manual' from numbers`.execute(
+      transaction,
+    ),
   );
 }
 
@@ -50,11 +62,16 @@ describe('movements', () => {
   test('refuses a workbook above 50,000 rows, and writes them all as CSV in batches', async () => {
     await insertMovements(50_001);
     const source = await loadMovements();
-    await expect(exportWorkbook([source])).rejects.toMatchObject({ code: 'workbookTooLarge', parameters: { rowCount: 50_001, maxRowCount: 50_000 } });
+    await expect(exportWorkbook([source])).rejects.toMatchObject({
+      code: 'workbookTooLarge',
+      parameters: { rowCount: 50_001, maxRowCount: 50_000 },
+    });
 
     const fractions = [];
     const text = await decodeChunks(exportCsv(source, async (fraction) => void fractions.push(fraction)));
-    expect(text.match(/\d+(?=\r\n)/g).join()).toBe(Array.from({ length: 50_001 }, (_, index) => 50_001 - index).join());
+    expect(text.match(/\d+(?=\r\n)/g).join()).toBe(
+      Array.from({ length: 50_001 }, (_, index) => 50_001 - index).join(),
+    );
     expect(fractions.length).toBeGreaterThan(20);
     expect(fractions.at(-1)).toBe(1);
   });
@@ -66,7 +83,9 @@ describe('movements', () => {
     await insertMovements(5_000);
     const source = await loadMovements();
     const runQuery = jest.spyOn(store, 'runQuery');
-    await expect(runExport(source, () => Promise.reject(new AppError('cancelled', {})))).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(
+      runExport(source, () => Promise.reject(new AppError('cancelled', {}))),
+    ).rejects.toMatchObject({ code: 'cancelled' });
     expect(runQuery).toHaveBeenCalledTimes(1);
   });
 });
@@ -76,13 +95,33 @@ describe('orders', () => {
     const line = { productId, qty: '0.5', unitPrice: '2.01', taxPct: '20' };
     await createOrder(store, { status: 'completed', date: '2026-03-01', lines: [line, line] });
     await createOrder(store, { kind: 'purchase', lines: [line] });
-    await store.runCommand(({ transaction }) => transaction.updateTable('settings').set({ currency: 'TND' }).execute());
-    const draftId = await createOrder(store, { partyId: null, lines: [{ productId, qty: '7', unitPrice: '0.655' }] });
+    await store.runCommand(({ transaction }) =>
+      transaction.updateTable('settings').set({ currency: 'TND' }).execute(),
+    );
+    const draftId = await createOrder(store, {
+      partyId: null,
+      lines: [{ productId, qty: '7', unitPrice: '0.655' }],
+    });
 
     const bytes = await exportWorkbook(await loadOrdersAndLines({ kind: 'sale' }));
     expect(readSheetRecords(bytes, 0)).toMatchObject([
-      { Number: null, Status: 'Draft', 'Customer or supplier': null, Currency: 'TND', Total: 4.585, 'Order ID': draftId },
-      { Number: 'SO-00001', Type: 'Sale', 'Customer or supplier': 'Corner Café', Currency: 'EUR', Subtotal: 2.01, Tax: 0.4, Total: 2.41 },
+      {
+        Number: null,
+        Status: 'Draft',
+        'Customer or supplier': null,
+        Currency: 'TND',
+        Total: 4.585,
+        'Order ID': draftId,
+      },
+      {
+        Number: 'SO-00001',
+        Type: 'Sale',
+        'Customer or supplier': 'Corner Café',
+        Currency: 'EUR',
+        Subtotal: 2.01,
+        Tax: 0.4,
+        Total: 2.41,
+      },
     ]);
     expect(readSheetRecords(bytes, 1)).toMatchObject([
       { SKU: '007', Quantity: 7, 'Unit price': 0.655, Total: 4.585, 'Order ID': draftId },
@@ -95,8 +134,18 @@ describe('orders', () => {
     const quantities = Array.from({ length: 1_500 }, (_, index) => index + 1);
     const lines = quantities.map((quantity) => ({ productId, qty: String(quantity) }));
     for (const date of ['2026-03-01', TEST_DATE, TEST_DATE]) await createOrder(store, { date, lines });
-    const [, lineSource] = await loadOrdersAndLines({ kind: 'sale', searchText: 'cafe', productId, dateRange: { from: '2026-03-01', to: '2026-03-31' } });
+    const [, lineSource] = await loadOrdersAndLines({
+      kind: 'sale',
+      searchText: 'cafe',
+      productId,
+      dateRange: { from: '2026-03-01', to: '2026-03-31' },
+    });
     expect(lineSource.rowCount).toBe(4_500);
-    expect(readSheetRecords(await exportWorkbook([lineSource])).map((record) => record.Quantity)).toEqual([...quantities, ...quantities, ...quantities]);
+    const [headers, ...rows] = parseCsvRows(await decodeChunks(exportCsv(lineSource)));
+    expect(rows.map((row) => Number(row[headers.indexOf('Quantity')]))).toEqual([
+      ...quantities,
+      ...quantities,
+      ...quantities,
+    ]);
   });
 });

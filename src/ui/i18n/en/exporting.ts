@@ -19,7 +19,7 @@ export const exporting = {
   preparing: 'Preparing your file',
   partsTitle: 'An import takes up to {{maxRowCount, number}} rows, so this list comes in parts',
   part: 'Part {{partNumber}}: {{firstRecordNumber, number}} to {{lastRecordNumber, number}}',
-  partTitle: '{{name}} part {{partNumber}} of {{partCount}}',
+  partTitle: '{{name}} (part {{partNumber}} of {{partCount}})',
   allInOneFile: 'All in one file, too long to import back',
   exportToExcel: 'Export to Excel',
   exportStockState: 'Export stock state',
