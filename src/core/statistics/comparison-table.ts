@@ -23,7 +23,7 @@ function buildMonthTable(
     const amounts = periods.map((period) => (hasBegun(period) ? period.amount : null));
     return {
       label,
-      detail: periods.some(({ dateRange }) => containsDate(dateRange, request.today))
+      note: periods.some(({ dateRange }) => containsDate(dateRange, request.today))
         ? labels.unfinished
         : null,
       values: amounts.flatMap((amount, index) =>
@@ -72,7 +72,7 @@ function buildYearTable({ scope, request, years }: ComparisonReport, { labels }:
       const { id, dateRange, orderCount, amount } = requireRow(sums[yearIndex]);
       return {
         label: id,
-        detail: containsDate(dateRange, request.today) ? labels.unfinished : null,
+        note: containsDate(dateRange, request.today) ? labels.unfinished : null,
         values: [orderCount, amount, compareAmounts(amount, sums[yearIndex - 1]?.amount)],
         links: [{ filter: toOrderFilter({ ...scope, dateRange }) }],
       };

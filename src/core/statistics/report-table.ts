@@ -78,9 +78,9 @@ function buildSumTable<Sum extends OrderSum>(
     rowCount: rows.length,
     getRow(rowIndex) {
       const sum = requireRow(rows[rowIndex]);
-      const { label, detail, values, filter, filterLabel } = describeRow(sum);
+      const { values, filter, filterLabel, ...texts } = describeRow(sum);
       const link = { filter: { ...scopeFilter, ...filter }, label: filterLabel };
-      return { label, detail, values: [...values, sum.orderCount, sum.amount], links: [link] };
+      return { ...texts, values: [...values, sum.orderCount, sum.amount], links: [link] };
     },
     totalRow: {
       label: labels.total,
@@ -103,10 +103,10 @@ function describePeriods(
     describeRow({ dateRange }) {
       const label = formatters.formatDateRange(getPeriodRange(dateRange.from, unit));
       const coveredDays = formatters.formatDateRange(dateRange);
-      const unfinishedLabel = containsDate(dateRange, request.today) ? labels.unfinished : null;
       return {
         label,
-        detail: coveredDays === label ? unfinishedLabel : coveredDays,
+        detail: coveredDays === label ? null : coveredDays,
+        note: containsDate(dateRange, request.today) ? labels.unfinished : null,
         values: [dateRange.from, dateRange.to],
         filter: { dateRange },
       };

@@ -17,7 +17,10 @@ import { type TaxRateSum, sumByTaxRate } from './tax-summary';
 export const GROUPINGS = ['day', 'month', 'year', 'party', 'product', 'category', 'taxRate'] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
-/** `currency` gives way to another where only that one has orders. */
+/** A ranking loads this many rows, and the rest once the trader scrolls to their end. */
+export const INITIAL_ROW_LIMIT = 200;
+
+/** Where `currency` has no orders, the report falls back to one that has. */
 export interface ReportRequest extends StatisticsScope {
   grouping: Grouping;
   today: CalendarDate;

@@ -44,8 +44,8 @@ function listRows(report) {
 }
 
 function listCells(report) {
-  return listRows(report).map(({ label, detail, values }) => [
-    detail ? `${label} (${detail})` : label,
+  return listRows(report).map(({ label, detail, note, values }) => [
+    detail || note ? `${label} (${detail ?? note})` : label,
     ...values,
   ]);
 }

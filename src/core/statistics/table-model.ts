@@ -20,7 +20,10 @@ export interface OrderLink {
 
 export interface ReportRow {
   label: string;
+  /** Shown below the label. An export leaves it out, and has columns for its facts. */
   detail?: string | null;
+  /** Qualifies the figures, on the screen and in an export. */
+  note?: string | null;
   /** One for each column. */
   values: ReportValue[];
   links: OrderLink[];

@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { createOrder, createProduct, createTestStore } from '../../../test/core';
 
 const MARCH = { total: 244 + 487, firstExportedDay: ['1 Mar 2026', '2026-03-01', '2026-03-01', '1', '2.44'] };
-const APRIL = { total: 730 + 972, firstExportedDay: ['1 Apr 2026', '2026-04-01', '2026-04-01', '1', '7.30'] };
+const APRIL = {
+  total: 730 + 972,
+  firstExportedDay: ['1 Apr 2026 (So far)', '2026-04-01', '2026-04-01', '1', '7.30'],
+};
 
 // Each instant falls in the other month in UTC, so a child process that ignored TZ would fail.
 test.each([

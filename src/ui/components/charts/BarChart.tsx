@@ -29,6 +29,7 @@ const HEIGHT = 184;
 const PLOT_TOP = SPACING.sm;
 const PLOT_BOTTOM = HEIGHT - 20;
 const TICK_COUNT = 4;
+const UNSELECTED_OPACITY = 0.5;
 const SERIES_COLORS: ColorName[] = ['primary', 'series2', 'series3', 'series4', 'series5', 'series6'];
 
 /** Vertical bars, which may be negative. A tap, or a slide along the bars, shows their values. */
@@ -49,6 +50,18 @@ export function BarChart({ label, currency, series, getAxisLabel, getTitle }: Ba
 
   function getColor(seriesIndex: number): string {
     return colors[SERIES_COLORS[(series.length - 1 - seriesIndex) % SERIES_COLORS.length] ?? 'primary'];
+  }
+
+  function renderBars(startIndex: number, endIndex: number, opacity: number): ReactNode {
+    const sliceLayout = { ...layout, left: left + startIndex * layout.bandWidth };
+    return series.map(({ values }, seriesIndex) => (
+      <Path
+        key={seriesIndex}
+        d={buildSeriesPath(values.slice(startIndex, endIndex), sliceLayout, seriesIndex, series.length)}
+        fill={getColor(seriesIndex)}
+        fillOpacity={opacity}
+      />
+    ));
   }
 
   function trackTouch({ nativeEvent }: GestureResponderEvent): void {
@@ -80,13 +93,8 @@ export function BarChart({ label, currency, series, getAxisLabel, getTitle }: Ba
               />
             )}
             <ValueAxis ticks={ticks} layout={layout} width={width} />
-            {series.map(({ values }, seriesIndex) => (
-              <Path
-                key={seriesIndex}
-                d={buildSeriesPath(values, layout, seriesIndex, series.length)}
-                fill={getColor(seriesIndex)}
-              />
-            ))}
+            {renderBars(0, bandCount, selectedIndex === null ? 1 : UNSELECTED_OPACITY)}
+            {selectedIndex !== null && renderBars(selectedIndex, selectedIndex + 1, 1)}
             <BandAxis
               layout={layout}
               width={width}

@@ -25,7 +25,8 @@ export function RankingChart({ label, currency, entries }: RankingChartProps): R
   return (
     <Column role="group" aria-label={label} gap="sm" onLayout={onLayout}>
       {entries.map(({ label: entryLabel, value }, entryIndex) => {
-        const length = Math.max(MIN_BAR_LENGTH, Math.abs(valueScale(value) - valueScale(0)));
+        const length =
+          value === 0 ? 0 : Math.max(MIN_BAR_LENGTH, Math.abs(valueScale(value) - valueScale(0)));
         return (
           <Column key={entryIndex} gap="xxs">
             <Row>

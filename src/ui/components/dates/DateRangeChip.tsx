@@ -24,8 +24,8 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps): ReactNod
     onPress: () => onChange(dateRange),
   }));
   const actions = [
-    ...presetActions,
     { label: t('common.period.custom'), onPress: () => setIsCalendarOpen(true) },
+    ...presetActions,
   ];
   const rangeLabel = value ? formatDateRange(value) : t('common.period.all');
 

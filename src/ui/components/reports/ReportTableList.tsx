@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ReportTable } from '../../../core/statistics';
 import { useFormatters, useLayoutWidth } from '../../hooks';
 import { SPACING } from '../../theme';
+import { joinDetails } from '../base';
 import { CardList, type CardListProps } from '../lists';
 import { ReportTableRow } from './ReportTableRow';
 import { formatCells } from './table-cells';
@@ -52,7 +53,7 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
         <ReportTableRow
           variant={row === table.totalRow ? 'total' : 'body'}
           label={row.label}
-          detail={row.detail}
+          detail={joinDetails(row.detail, row.note)}
           cells={formatCells(table, row.values, formatters)}
           layout={layout}
           onPress={row.links.length > 0 ? () => openOrders(row.links) : undefined}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../theme';
-import { Text, Touchable } from '../base';
+import { Text, Touchable, ValueRow, joinDetails } from '../base';
 import type { Cell } from './table-cells';
 import { ROW_PADDING, type TableLayout } from './table-layout';
 
@@ -23,10 +23,10 @@ export function ReportTableRow({
   onPress,
 }: ReportTableRowProps): ReactNode {
   const color = variant === 'header' ? 'neutral' : 'text';
-  const rowStyle = [styles.row, layout.isStacked && styles.stackedRow];
+  const rowStyle = [styles.row, layout.mode !== 'row' && styles.stackedRow];
   const content = (
     <>
-      <View style={!layout.isStacked && styles.label}>
+      <View style={layout.mode === 'row' && styles.label}>
         <Text color={color} numberOfLines={2} style={styles[variant]}>
           {label}
         </Text>
@@ -36,22 +36,34 @@ export function ReportTableRow({
           </Text>
         ) : null}
       </View>
-      <View style={[styles.cells, layout.isStacked && styles.stackedCells]}>
-        {cells.map((lines, cellIndex) => (
-          <View key={cellIndex} style={[styles.cell, { minWidth: layout.cellWidths[cellIndex] }]}>
-            {lines.map(({ text, tone }, lineIndex) => (
-              <Text
-                key={lineIndex}
-                variant="caption"
-                color={tone ?? color}
-                style={lineIndex === 0 && styles[variant]}
-              >
-                {text}
-              </Text>
-            ))}
-          </View>
-        ))}
-      </View>
+      {layout.mode === 'list' ? (
+        variant !== 'header' &&
+        cells.map((lines, cellIndex) => (
+          <ValueRow
+            key={cellIndex}
+            variant="caption"
+            label={lines[0]?.title ?? ''}
+            value={joinDetails(...lines.map((line) => line.text).reverse())}
+          />
+        ))
+      ) : (
+        <View style={styles.cells}>
+          {cells.map((lines, cellIndex) => (
+            <View key={cellIndex} style={[styles.cell, { minWidth: layout.cellWidths[cellIndex] }]}>
+              {lines.map(({ text, tone }, lineIndex) => (
+                <Text
+                  key={lineIndex}
+                  variant="caption"
+                  color={tone ?? color}
+                  style={lineIndex === 0 && styles[variant]}
+                >
+                  {text}
+                </Text>
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;
@@ -79,7 +91,6 @@ const styles = StyleSheet.create({
   stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   label: { flex: 1 },
   cells: { flexDirection: 'row', justifyContent: 'flex-end' },
-  stackedCells: { flexWrap: 'wrap' },
   cell: { alignItems: 'flex-end' },
   header: { fontSize: 13, lineHeight: 20 },
   body: { fontSize: 14, lineHeight: 20 },

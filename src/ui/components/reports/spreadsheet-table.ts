@@ -11,7 +11,7 @@ export function toSpreadsheetTable(name: string, table: ReportTable): Table {
       { header: table.labelTitle, type: 'text' },
       ...table.columns.map((column) => toSpreadsheetColumn(column, table.currency)),
     ],
-    rows: rows.map(({ label, values }) => [label, ...values]),
+    rows: rows.map(({ label, note, values }) => [note ? `${label} (${note})` : label, ...values]),
   };
 }
 

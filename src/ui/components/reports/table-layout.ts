@@ -1,12 +1,12 @@
 import { type Formatters, sumBy } from '../../../core/lib';
 import type { ReportTable } from '../../../core/statistics';
-import { SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme';
 import { formatCells } from './table-cells';
 
 export interface TableLayout {
   cellWidths: number[];
-  /** The label has a line of its own, and the cells wrap below it. */
-  isStacked: boolean;
+  /** Where a row does not fit, `stacked` moves its cells below its label, and `list` gives each a titled line. */
+  mode: 'row' | 'stacked' | 'list';
 }
 
 export const ROW_PADDING = SPACING.md;
@@ -46,8 +46,13 @@ export function calculateTableLayout(
   );
   return {
     cellWidths: minCellWidths.map((width) => width + Math.floor(extraWidth)),
-    isStacked: freeWidth < Math.min(labelWidth, MAX_RESERVED_LABEL_WIDTH * fontScale),
+    mode: chooseMode(freeWidth, Math.min(labelWidth, MAX_RESERVED_LABEL_WIDTH * fontScale)),
   };
+}
+
+function chooseMode(freeWidth: number, labelWidth: number): TableLayout['mode'] {
+  if (freeWidth < 0) return 'list';
+  return freeWidth < labelWidth ? 'stacked' : 'row';
 }
 
 function measureText(text: string): number {

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { type CalendarDate, type DateRange, getPeriodRange } from '../../../core/lib';
-import { type Grouping, type ReportRequest, getLastTwelveMonths } from '../../../core/statistics';
+import {
+  type Grouping,
+  INITIAL_ROW_LIMIT,
+  type ReportRequest,
+  getLastTwelveMonths,
+} from '../../../core/statistics';
 import { useSettings, useToday } from '../../hooks';
 
 export type RequestUpdater = (changes: Partial<ReportRequest>) => void;
-
-/** A ranking loads this many rows, and the rest once the trader scrolls to their end. */
-const INITIAL_ROW_LIMIT = 200;
 
 /** Holds the trader's choices. The period follows the grouping until the trader chooses one. */
 export function useReportRequest(): [ReportRequest, RequestUpdater] {
