@@ -2,6 +2,7 @@ import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createBackup } from '../../src/core/backup';
 import { MIGRATIONS } from '../../src/core/database';
+import { exportEntity } from '../../src/core/spreadsheets';
 import { openStore } from '../../src/core/workflows';
 import { createNodePorts } from '../node-ports';
 import { createScratchDirectory, runScript } from '../run-script';
@@ -16,6 +17,7 @@ runScript(async () => {
   const store = await openStore(ports, { currencyCode: 'EUR', regionCode: 'IE' });
   try {
     await store.runCommand(createFixtureRecords);
+    await exportEntity(store, { entity: 'products', sheetName: 'Products' });
     copyFileSync((await createBackup(store)).uri, outputPath);
   } finally {
     await store.close();

@@ -1,5 +1,7 @@
+import { copyFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { createBackup } from '../../src/core/backup';
 import { openStore } from '../../src/core/workflows';
 import { createNodePorts } from '../node-ports';
 import { createScratchDirectory, runScript } from '../run-script';
@@ -7,9 +9,13 @@ import { replayOrders } from './replay';
 import { createReport } from './report';
 
 runScript(async () => {
-  const { positionals } = parseArgs({ allowPositionals: true });
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { backup: { type: 'string' } },
+  });
   const [inputDirectory] = positionals;
-  if (!inputDirectory || positionals.length > 1) throw new Error('usage: replay-orders DIRECTORY');
+  if (!inputDirectory || positionals.length > 1)
+    throw new Error('usage: replay-orders DIRECTORY [--backup FILE]');
 
   const store = await openStore(createNodePorts(createScratchDirectory()), {
     currencyCode: 'USD',
@@ -17,6 +23,7 @@ runScript(async () => {
   });
   try {
     const ids = await store.runCommand(replayOrders, resolveArgumentPath(inputDirectory));
+    if (values.backup) copyFileSync((await createBackup(store)).uri, resolveArgumentPath(values.backup));
     console.log(JSON.stringify(await store.runQuery(createReport, ids), null, 2));
   } finally {
     await store.close();

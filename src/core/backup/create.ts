@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { type Store, isCorruptionError, listGenerations, runOnFile } from '../database';
-import { AppError, type Instant, type NoParameters } from '../lib';
+import { AppError, type NoParameters } from '../lib';
 import { runWithStagingFile, writeSnapshot } from './staging';
-import { getBackupState, updateBackupState } from './status';
+import { type BackupVersion, getBackupState, updateBackupState } from './status';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
@@ -10,21 +10,18 @@ declare module '../lib/errors' {
   }
 }
 
-export interface BackupFile {
+export interface BackupFile extends BackupVersion {
   uri: string;
   name: string;
   mimeType: string;
   byteCount: number;
-  /** The file holds every change up to this instant. */
-  createdAt: Instant;
 }
 
 /** Writes the whole database to one verified file. The app stays usable meanwhile. */
 export async function createBackup(store: Store, namePrefix = 'stock-orders-backup-'): Promise<BackupFile> {
   const { databaseFiles, clock } = store.ports;
-  const createdAt = await store.runQuery(async (database) =>
-    Math.max(clock.getTime(), (await getBackupState(database)).lastChangeAt ?? 0),
-  );
+  const { revision } = await store.runQuery(getBackupState);
+  const createdAt = clock.getTime();
   const name = `${namePrefix}${dayjs(createdAt).format('YYYY-MM-DD-HHmmss')}.db`;
 
   async function writeBackup(fileName: string): Promise<BackupFile> {
@@ -32,14 +29,14 @@ export async function createBackup(store: Store, namePrefix = 'stock-orders-back
     await runOnFile(databaseFiles, fileName, async (transaction, connection) => {
       await updateBackupState(
         { transaction },
-        { lastBackupAt: createdAt, directoryUri: null, directoryName: null },
+        { lastBackupAt: createdAt, lastBackupRevision: revision, directoryUri: null, directoryName: null },
       );
       const [result] = await connection.executeStatement('PRAGMA quick_check(1)', []);
       if (result?.quick_check !== 'ok') throw new AppError('databaseDamaged', {});
     });
     const byteCount = await databaseFiles.getByteCount(fileName);
     const uri = await databaseFiles.exportFile(fileName, name);
-    return { uri, name, mimeType: 'application/octet-stream', byteCount, createdAt };
+    return { uri, name, mimeType: 'application/octet-stream', byteCount, createdAt, revision };
   }
 
   try {

@@ -27,7 +27,7 @@ test('creates one restore point on each day that follows a change', async () => 
     [-30, true],
   ]) {
     if (hasChange) await createParty(store);
-    store.clock.time += dayCount * DAY_MS + 1;
+    store.clock.time += dayCount * DAY_MS + 1_000;
     await createDailyRestorePoint(store);
     counts.push((await listReasons(store)).length);
   }

@@ -3,11 +3,19 @@ import { type CalendarDate, type Instant, addToDate, toCalendarDate } from '../l
 
 export type BackupState = Omit<TableRow<'backupState'>, 'id'>;
 
+export interface BackupVersion {
+  createdAt: Instant;
+  /** The backup holds every change up to this revision. */
+  revision: number;
+}
+
 const REMINDER_DAY_COUNT = 7;
 const INITIAL_STATE: BackupState = {
+  revision: 0,
   firstChangeAt: null,
   lastChangeAt: null,
   lastBackupAt: null,
+  lastBackupRevision: 0,
   directoryUri: null,
   directoryName: null,
 };
@@ -27,13 +35,16 @@ export async function updateBackupState(
     .execute();
 }
 
-/** Notes that the backup made at `createdAt` is stored outside the app. */
-export function confirmBackup(store: Store, { createdAt }: { createdAt: Instant }): Promise<void> {
-  return store.runUntrackedCommand(updateBackupState, { lastBackupAt: createdAt });
+/** Notes that a backup is stored outside the app. */
+export function confirmBackup(store: Store, { createdAt, revision }: BackupVersion): Promise<void> {
+  return store.runUntrackedCommand(updateBackupState, {
+    lastBackupAt: createdAt,
+    lastBackupRevision: revision,
+  });
 }
 
-export function hasUnsavedChanges({ lastChangeAt, lastBackupAt }: BackupState): boolean {
-  return (lastChangeAt ?? 0) > (lastBackupAt ?? 0);
+export function hasUnsavedChanges({ revision, lastBackupRevision }: BackupState): boolean {
+  return revision !== lastBackupRevision;
 }
 
 /** True where there are changes and no backup for seven days, or a backup dated after `today`. */

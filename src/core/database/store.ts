@@ -133,12 +133,12 @@ async function openCurrentFile(
   return connection;
 }
 
-/** The change is dated after the last backup even if the clock has been set back. */
 async function recordChange({ transaction, clock }: CommandContext): Promise<void> {
   const now = clock.getTime();
   await sql`
-    insert into backupState (id, firstChangeAt, lastChangeAt) values (1, ${now}, ${now})
+    insert into backupState (id, revision, firstChangeAt, lastChangeAt) values (1, 1, ${now}, ${now})
     on conflict do update set
+      revision = revision + 1,
       firstChangeAt = coalesce(firstChangeAt, excluded.firstChangeAt),
-      lastChangeAt = max(excluded.lastChangeAt, coalesce(lastBackupAt + 1, 0))`.execute(transaction);
+      lastChangeAt = excluded.lastChangeAt`.execute(transaction);
 }
