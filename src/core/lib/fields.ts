@@ -10,6 +10,7 @@ import {
   parseDecimal,
 } from './decimal';
 import { AppError } from './errors';
+import { isPrintableAscii } from './text';
 import { AMBIGUOUS_NUMBER } from './typed-number';
 import { createField } from './validation';
 
@@ -86,6 +87,7 @@ export function parsePercent(text: string): Percent {
 }
 
 function cleanText(text: string): string {
+  if (isPrintableAscii(text)) return text;
   return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTER_PATTERN, '').trim();
 }
 

@@ -16,6 +16,10 @@ const LETTER_FOLDS: Record<string, string> = {
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 const PRINTABLE_ASCII_PATTERN = /^[\t\n -~]*$/;
 
+export function isPrintableAscii(text: string): boolean {
+  return PRINTABLE_ASCII_PATTERN.test(text);
+}
+
 /** Replaces Arabic-Indic and Persian digits with ASCII digits. */
 export function normalizeDigits(text: string): string {
   return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
@@ -23,7 +27,7 @@ export function normalizeDigits(text: string): string {
 
 /** Folds case, accents and digit scripts. SQLite on the phone folds ASCII only. */
 export function normalizeText(text: string): string {
-  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (isPrintableAscii(text)) return text.toLowerCase();
   return normalizeDigits(text)
     .normalize('NFKD')
     .toLowerCase()

@@ -31,28 +31,30 @@ export async function saveProduct(context: CommandContext, input: ProductInput):
 
 /**
  * Creates or updates any number of products with a constant number of statements.
- * The caller has validated them and found their SKUs and barcodes unused.
+ * The caller has validated them and found their SKUs and barcodes unused. No generated SKU is one of `reservedSkus`.
  */
 export async function writeProducts(
   { transaction, clock }: CommandContext,
   products: readonly ProductWrite[],
+  reservedSkus: readonly string[] = [],
 ): Promise<void> {
   const { defaultTaxPct } = await getSettings(transaction);
-  const generateSku = await createSkuGenerator(transaction, products);
+  const generateSku = await createSkuGenerator(transaction, products, reservedSkus);
   const updatedAt = clock.getTime();
   const rows = products.map((product) => {
     const sku = product.sku ?? generateSku();
     const barcodeKey = product.barcode === null ? null : createBarcodeKey(product.barcode);
     // The key contains the digits of every barcode except a UPC-E.
     const shortBarcode = barcodeKey?.includes(product.barcode ?? '') ? null : product.barcode;
+    const searchKey = createSearchKey(product.name, sku, barcodeKey, shortBarcode);
     return {
-      ...product,
-      sku,
       skuKey: createCaseKey(sku),
       barcodeKey,
-      taxPct: product.taxPct ?? defaultTaxPct,
-      searchKey: createSearchKey(product.name, sku, barcodeKey, shortBarcode),
+      searchKey,
       updatedAt,
+      ...product,
+      sku,
+      taxPct: product.taxPct ?? defaultTaxPct,
     };
   });
   await upsertRows(transaction, 'products', rows);
@@ -93,6 +95,7 @@ async function assertUniqueCodes(database: Database, { id, sku, barcode }: Produ
 async function createSkuGenerator(
   database: Database,
   products: readonly ProductWrite[],
+  reservedSkus: readonly string[],
 ): Promise<() => string> {
   const usedKeys = new Set(products.map(({ sku }) => sku && createCaseKey(sku)));
   let counter = 0;
@@ -104,6 +107,7 @@ async function createSkuGenerator(
       .where(sql<SqlBool>`skuKey glob ${prefixPattern}`)
       .execute();
     for (const { skuKey } of rows) usedKeys.add(skuKey);
+    for (const sku of reservedSkus) usedKeys.add(createCaseKey(sku));
     counter = rows.length;
   }
   return () => {

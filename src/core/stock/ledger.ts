@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type CommandContext, type NewTableRow, insertRows } from '../database';
+import { type CommandContext, type NewTableRow, type TableRow, insertRows } from '../database';
 import { AppError, type Instant, type Quantity, assertStorable } from '../lib';
 import { type StockOptions, type StockShortage, getSignedQuantity } from './model';
 
@@ -39,13 +39,18 @@ export async function postMovements(
   }
   if (shortages.length > 0 && !allowNegativeStock) throw new AppError('stockShortage', { shortages });
 
-  const defaults = { note: null, orderId: null, orderLineId: null, reversedMovementId: null };
   const currentTime = clock.getTime();
-  const rows = movements.map((movement) => ({
-    ...defaults,
-    ...movement,
+  const rows = movements.map((movement): TableRow<'movements'> => ({
     id: generateId(),
+    productId: movement.productId,
+    type: movement.type,
+    qty: movement.qty,
     date: movement.date ?? currentTime,
+    note: movement.note ?? null,
+    source: movement.source,
+    orderId: movement.orderId ?? null,
+    orderLineId: movement.orderLineId ?? null,
+    reversedMovementId: movement.reversedMovementId ?? null,
   }));
   await insertRows(transaction, 'movements', rows);
 }

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../database';
 import { AppError, type ProgressReporter } from '../../lib';
 import { NO_HEADER_ROW } from './columns/locate-table';
+import { listCellTexts } from './columns/mapping';
 import { rememberMapping } from './columns/remembered-mappings';
 import { commitParties, loadPartyState } from './parties/plan-parties';
 import { rememberAppliedEdits } from './planning/known-export';
@@ -27,7 +28,10 @@ export async function commitImport(
   if (JSON.stringify(state) !== JSON.stringify(plan.state)) throw new AppError('previewOutdated', {});
 
   if (plan.recordType === 'party') await commitParties(context, plan);
-  else await commitProducts(context, plan, reportProgress);
+  else {
+    const fileSkus = table.bodyRows.flatMap((row) => listCellTexts(row, table.mapping.sku));
+    await commitProducts(context, plan, fileSkus, reportProgress);
+  }
 
   if (options.mapping && table.headerRowNumber !== NO_HEADER_ROW) {
     await rememberMapping(context, entity, table.headers, options.mapping);

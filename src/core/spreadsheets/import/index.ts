@@ -11,7 +11,7 @@ export {
 export * from './commit';
 export { createRejectedRowTable, getColumnName } from './issues';
 export type { FieldTexts, ImportIssue } from './model';
-export type { PlannedRow } from './planning/plan-rows';
+export type { PlannedRow } from './planning/model';
 export * from './preview';
 export { getStockDifference } from './products/commit-products';
 export * from './reading/read-spreadsheet';

@@ -51,6 +51,8 @@ export type FieldTexts = Partial<Record<EntityField, string>>;
 export interface ImportRow {
   rowNumber: number;
   values: FieldTexts;
+  /** A row with an unreadable cell is skipped, but its other values still identify a record. */
+  hasErrors: boolean;
 }
 
 export interface ImportIssue {

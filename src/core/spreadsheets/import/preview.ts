@@ -9,7 +9,7 @@ import { mergeIssues } from './issues';
 import { type ImportIssues, isPartyEntity } from './model';
 import { type PartyPlan, loadPartyState, planParties } from './parties/plan-parties';
 import { findKnownExport } from './planning/known-export';
-import type { PlanRequest } from './planning/plan-rows';
+import type { PlanRequest } from './planning/model';
 import { type ProductPlan, planProducts } from './products/plan-products';
 import { loadProductState } from './products/stored-products';
 import { MAX_SHEET_ROW_COUNT, type Spreadsheet } from './reading/sheet';
@@ -82,8 +82,7 @@ export async function previewImport(
     entity === 'products' &&
     !mapping.name &&
     plan.recordType === 'product' &&
-    plan.state.products.length === 0 &&
-    !conversion.ambiguousNumber
+    plan.state.products.length === 0
   ) {
     return { ...request, table, refusal: new AppError('nameColumnMissing', {}) };
   }

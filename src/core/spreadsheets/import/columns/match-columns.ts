@@ -124,7 +124,7 @@ function listWarnings(
   const [best] = chosen;
   const column = ENTITY_COLUMNS[entity].find(({ field }) => field === best?.target);
   if (!best || column?.scale === undefined) return [];
-  const rival = rivals.find((other) => !chosen.includes(other) && other.rank - best.rank < VAGUE_RANK / 4);
+  const rival = rivals.find((other) => !chosen.includes(other) && other.isGross === best.isGross);
   const reasons = [
     rival && new AppError('columnAmbiguous', { otherHeader: rival.header }),
     best.isGross && new AppError('priceIncludesTax', {}),

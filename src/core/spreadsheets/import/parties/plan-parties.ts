@@ -4,7 +4,8 @@ import { type Party, type PartyValues, partySchema, toPartyInput, writeParties }
 import { PARTY_COLUMNS } from '../../entities';
 import type { FieldTexts } from '../model';
 import type { MatchRule } from '../planning/match-rows';
-import { type PlanRequest, type RowPlan, planRows } from '../planning/plan-rows';
+import type { PlanRequest, RowPlan } from '../planning/model';
+import { planRows } from '../planning/plan-rows';
 
 /** Everything in the database that the plan of a customer or supplier import depends on. */
 export interface PartyState {
@@ -24,15 +25,19 @@ const CLEARED_VALUES = { company: '', email: '', phone: '', address: '', taxId: 
 const MATCH_RULES: readonly MatchRule[] = [
   { getRowKey: (values) => values.email !== undefined && createIdentityKey(values) },
   { getRowKey: (values) => !values.email && createNameKey(values), getRecordKey: createNameKey },
-  { getRowKey: createNameKey, getRecordKey: (values) => !values.email && createNameKey(values) },
+  {
+    getRowKey: createNameKey,
+    getRecordKey: (values) => !values.email && createNameKey(values),
+    isExclusive: true,
+  },
 ];
 
 /** Unedited rows pair off first. Of the exported rows that remain, one with the same name or email was edited. */
 const EXPORT_MATCH_RULES: readonly MatchRule[] = [
   { getRowKey: (values) => JSON.stringify(FIELDS.map((field) => values[field])), isInterchangeable: true },
   { getRowKey: createIdentityKey },
-  { getRowKey: createNameKey },
-  { getRowKey: ({ email = '' }) => createCaseKey(email) },
+  { getRowKey: createNameKey, isExclusive: true },
+  { getRowKey: ({ email = '' }) => createCaseKey(email), isExclusive: true },
 ];
 
 export async function loadPartyState(database: Database): Promise<PartyState> {
@@ -69,7 +74,10 @@ export async function planParties(
       clearedValues: CLEARED_VALUES,
       matchRules: MATCH_RULES,
       exportMatchRules: EXPORT_MATCH_RULES,
-      listUniqueKeys: (values) => [{ field: 'name', key: values.name && createIdentityKey(values) }],
+      // A known export tells namesakes apart.
+      listUniqueKeys: (values, isExported) => [
+        { field: 'name', key: values.name && createIdentityKey(values), isShared: isExported },
+      ],
       reviseChanges(changes, { id, values: { kind, name } }, { row, exported }) {
         // Only the Kind cell of a known export can take a role away.
         if (!exported || !row.values.kind) {

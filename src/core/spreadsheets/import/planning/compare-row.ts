@@ -42,6 +42,7 @@ export function compareRow(
 
     const value = text || (wasExported ? clearedValues[field] : undefined);
     if (value === undefined || isSameValue(field, value, stored[field])) continue;
+    if (!exported && hasLostPrefix(field, value, stored[field])) continue;
     if (useFileValues || (isEdited && !isSameValue(field, text, applied?.[field])))
       comparison.changes[field] = value;
     if (!isEdited || isSameValue(field, text, applied?.[field])) comparison.isStale = true;
@@ -53,6 +54,11 @@ export function compareRow(
 export function createValueKey(field: EntityField, text = ''): string {
   if (field === 'barcode') return createBarcodeKey(text);
   return field === 'sku' || field === 'category' ? createCaseKey(text) : text.normalize('NFC');
+}
+
+/** A spreadsheet that takes a code for a number drops its leading zeros and plus sign. */
+function hasLostPrefix(field: EntityField, text: string, storedText = ''): boolean {
+  return (field === 'barcode' || field === 'phone') && storedText.replace(/^[+0]+/, '') === text;
 }
 
 function isSameValue(field: EntityField, text: string, otherText: string | undefined): boolean {

@@ -15,6 +15,8 @@ export interface MatchRule {
   getRecordKey?: KeyFunction;
   /** Set where equal keys mean equal records, so that each row can take the next one. */
   isInterchangeable?: boolean;
+  /** Set where rows with one key can be distinct records, so that only the first one matches. */
+  isExclusive?: boolean;
 }
 
 /**
@@ -28,13 +30,14 @@ export function matchRows<Item extends TextRecord>(
 ): Map<ImportRow, Item[]> {
   const matches = new Map<ImportRow, Item[]>();
   const unmatchedRecords = new Set(records);
-  for (const { getRowKey, getRecordKey = getRowKey, isInterchangeable } of rules) {
+  for (const { getRowKey, getRecordKey = getRowKey, isInterchangeable, isExclusive } of rules) {
     if (unmatchedRecords.size === 0 || matches.size === rows.length) break;
     const recordsByKey = groupBy(unmatchedRecords, ({ values }) => getRecordKey(values));
     for (const row of rows) {
       const key = !matches.has(row) && getRowKey(row.values);
       const group = (key && recordsByKey.get(key)) || [];
-      const candidates = isInterchangeable ? group.splice(0, 1) : group;
+      const candidates =
+        isInterchangeable || (isExclusive && group.length === 1) ? group.splice(0, 1) : group;
       if (!candidates[0]) continue;
       matches.set(row, candidates);
       if (candidates.length === 1) unmatchedRecords.delete(candidates[0]);

@@ -1,62 +1,10 @@
-import type { z } from 'zod';
 import { AppError, type ProgressReporter, listFieldErrors } from '../../../lib';
-import type { EntityField, SpreadsheetEntity } from '../../entities';
-import { BATCH_ROW_COUNT, type FieldTexts, type ImportIssues, type ImportRow } from '../model';
-import { type ComparisonOptions, compareRow } from './compare-row';
-import type { KnownExport } from './known-export';
-import type { TextRecord } from './match-rows';
-import { type PairingRules, type RowPairing, pairRows } from './pair-rows';
-
-export interface PlanRequest {
-  entity: SpreadsheetEntity;
-  rows: readonly ImportRow[];
-  knownExport: KnownExport | null;
-  /** Applies the cells of a known export that were not edited, too. */
-  useFileValues: boolean;
-  /** Leaves the stock of existing products as it is. */
-  keepStock: boolean;
-}
-
-export interface StoredRecord<Values extends FieldTexts = FieldTexts> extends TextRecord<Values> {
-  isArchived: boolean;
-}
-
-/** A row that creates a record, or changes `record`. */
-export interface PlannedRow<Parsed = unknown> {
-  rowNumber: number;
-  record: StoredRecord | undefined;
-  isExported: boolean;
-  changes: FieldTexts;
-  /** All of the record's values after the import. */
-  values: FieldTexts;
-  /** The output of the entity's schema for `values`. */
-  parsed: Parsed;
-}
-
-export interface RowPlan<Parsed = unknown> extends ImportIssues {
-  rows: PlannedRow<Parsed>[];
-  unchangedRowCount: number;
-  /** The rows of a known export whose record has changed since, in a field that the file does not edit. */
-  staleRowCount: number;
-  exportEdits: { rowNumber: number; recordId: string; edits: FieldTexts }[];
-}
-
-/** A value that only one row may have. With `isShared`, the row claims it but tolerates an earlier claim. */
-export interface UniqueKey {
-  field: EntityField;
-  key: string | undefined;
-  isShared?: boolean;
-}
-
-export interface EntityRules<Item extends StoredRecord, Parsed>
-  extends PairingRules, Omit<ComparisonOptions, 'useFileValues'> {
-  schema: z.ZodType<Parsed>;
-  /** The values of a new record, or null where the import creates none. */
-  defaults: Item['values'] | null;
-  listUniqueKeys: (values: FieldTexts) => UniqueKey[];
-  /** Amends `changes` to a stored record in place, and returns an error where they are not allowed. */
-  reviseChanges: (changes: FieldTexts, record: Item, pairing: RowPairing<Item>) => AppError | undefined;
-}
+import type { EntityField } from '../../entities';
+import { BATCH_ROW_COUNT, type ImportRow } from '../model';
+import { compareRow } from './compare-row';
+import type { EntityRules, PlanRequest, RowPlan, StoredRecord } from './model';
+import { type RowPairing, pairRows } from './pair-rows';
+import { createKeyClaimer } from './repeats';
 
 /** Decides what each row does to `records`, and writes nothing. */
 export async function planRows<Item extends StoredRecord, Parsed>(
@@ -74,90 +22,67 @@ export async function planRows<Item extends StoredRecord, Parsed>(
     exportEdits: [],
   };
   const comparisonOptions = { ...rules, useFileValues };
-  const firstRowNumbers = new Map<string, number>();
+  const claimKeys = createKeyClaimer();
 
-  /** Adds the row to `plan`, or returns the errors that reject it. */
-  function planRow(pairing: RowPairing<Item>): AppError[] {
+  function addIssue(type: 'errors' | 'warnings', { rowNumber }: ImportRow, reason: AppError): void {
+    plan[type].push({ rowNumber, field: (reason.field as EntityField | undefined) ?? null, reason });
+  }
+
+  /** Returns why the row does not stand for exactly one record of its own. */
+  function findIdentityError({ row, exported, candidates }: RowPairing<Item>): AppError | undefined {
+    const { sku, barcode, name } = row.values;
+    const field = sku ? 'sku' : name ? 'name' : barcode ? 'barcode' : 'sku';
+    const text = row.values[field] ?? '';
+    const repeatError = claimKeys(row, rules.listUniqueKeys(row.values, Boolean(exported)));
+    if (repeatError) return repeatError;
+    if (candidates.length > 1) return new AppError('matchAmbiguous', { text }, field);
+    if (candidates[0] || rules.defaults) return claimKeys(row, [{ field, key: candidates[0]?.id }]);
+    return text ? new AppError('productUnknown', { text }, field) : new AppError('required', {}, field);
+  }
+
+  function planRow(pairing: RowPairing<Item>): void {
     const {
-      row: { rowNumber, values: file },
+      row,
       exported,
-      candidates,
+      candidates: [record],
     } = pairing;
-    const [record] = candidates;
-    const identityField = file.sku ? 'sku' : file.barcode && !file.name ? 'barcode' : 'name';
-    const text = file[identityField] ?? '';
-    if (candidates.length > 1) return [new AppError('matchAmbiguous', { text }, identityField)];
+    const { rowNumber, values: file } = row;
     if (exported && !record) {
       plan.staleRowCount++;
-      if (!useFileValues) {
-        plan.warnings.push({
-          rowNumber,
-          field: null,
-          reason: new AppError('recordDeleted', { name: file.name ?? text }),
-        });
-        return [];
-      }
-    }
-    const stored = record?.values ?? rules.defaults;
-    if (!stored)
-      return [
-        text ? new AppError('productUnknown', { text }, identityField) : new AppError('required', {}, 'sku'),
-      ];
-
-    const uniqueKeys: UniqueKey[] = [
-      ...rules.listUniqueKeys(file),
-      { field: identityField, key: record?.id },
-    ];
-    for (const { field, key, isShared } of uniqueKeys) {
-      // Records with one name are distinct where their export tells them apart.
-      if (!key || isShared || (exported && field === 'name' && key !== record?.id)) continue;
-      const firstRowNumber = firstRowNumbers.get(key);
-      if (firstRowNumber)
-        return [new AppError('rowRepeated', { text: file[field] ?? '', firstRowNumber }, field)];
+      if (!useFileValues)
+        return addIssue('warnings', row, new AppError('recordDeleted', { name: exported.values.name ?? '' }));
     }
 
+    const stored = record?.values ?? rules.defaults ?? {};
     const applied = exported && knownExport?.appliedEdits[exported.id];
     const { changes, edits, isStale } = compareRow(
       { file, stored, exported: exported?.values, applied },
       comparisonOptions,
     );
     const revisionError = record && rules.reviseChanges(changes, record, pairing);
-    if (revisionError) return [revisionError];
+    if (revisionError) return addIssue('errors', row, revisionError);
+
     if (record && Object.keys(changes).length === 0) plan.unchangedRowCount++;
     else {
       const values = { ...stored, ...changes };
       const result = rules.schema.safeParse(values);
-      if (!result.success) return listFieldErrors(result.error);
-      plan.rows.push({
-        rowNumber,
-        record,
-        isExported: Boolean(exported),
-        changes,
-        values,
-        parsed: result.data,
-      });
-      if (record?.isArchived) {
-        plan.warnings.push({
-          rowNumber,
-          field: null,
-          reason: new AppError('recordArchived', { name: values.name ?? '' }),
-        });
-      }
+      if (!result.success)
+        return listFieldErrors(result.error).forEach((reason) => addIssue('errors', row, reason));
+      plan.rows.push({ rowNumber, record, changes, values, parsed: result.data });
+      if (record?.isArchived)
+        addIssue('warnings', row, new AppError('recordArchived', { name: values.name ?? '' }));
     }
-
-    for (const { key } of uniqueKeys)
-      if (key && !firstRowNumbers.has(key)) firstRowNumbers.set(key, rowNumber);
     if (record && isStale) plan.staleRowCount++;
     if (exported && Object.keys(edits).length > 0)
       plan.exportEdits.push({ rowNumber, recordId: exported.id, edits });
-    return [];
   }
 
   for (const [rowIndex, pairing] of pairRows(rows, records, knownExport?.records ?? [], rules).entries()) {
     if (rowIndex % BATCH_ROW_COUNT === 0) await reportProgress(rowIndex / rows.length);
-    for (const reason of planRow(pairing)) {
-      plan.errors.push({ rowNumber: pairing.row.rowNumber, field: reason.field as EntityField, reason });
-    }
+    const identityError = findIdentityError(pairing);
+    if (pairing.row.hasErrors) continue;
+    if (identityError) addIssue('errors', pairing.row, identityError);
+    else planRow(pairing);
   }
   return plan;
 }

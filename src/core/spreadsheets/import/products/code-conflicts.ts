@@ -1,6 +1,6 @@
 import { AppError, indexBy } from '../../../lib';
 import { createValueKey } from '../planning/compare-row';
-import type { PlannedRow, RowPlan, StoredRecord } from '../planning/plan-rows';
+import type { PlannedRow, RowPlan, StoredRecord } from '../planning/model';
 
 /**
  * Moves each row of `plan` that takes another product's SKU or barcode to its errors. A barcode is free

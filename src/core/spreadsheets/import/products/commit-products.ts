@@ -9,7 +9,7 @@ import {
 } from '../../../lib';
 import { type ProductWrite, insertCategories, writeProducts } from '../../../products';
 import { type NewMovement, postMovements, splitSignedQuantity } from '../../../stock';
-import type { PlannedRow } from '../planning/plan-rows';
+import type { PlannedRow } from '../planning/model';
 import type { ProductPlan } from './plan-products';
 
 /** Returns the signed quantity of the movement that `row` records. */
@@ -20,9 +20,11 @@ export function getStockDifference({ record, changes: { stockQty } }: PlannedRow
   );
 }
 
+/** `fileSkus` includes those of skipped rows, which must not match a generated SKU once they are corrected. */
 export async function commitProducts(
   context: CommandContext,
   { rows, state, newCategoryNames }: ProductPlan,
+  fileSkus: readonly string[],
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const newCategories = newCategoryNames.map((name) => ({ id: context.generateId(), name }));
@@ -34,11 +36,30 @@ export async function commitProducts(
   const barcodeReleases: ProductWrite[] = [];
   const movements: NewMovement[] = [];
   for (const row of rows) {
-    const { photo, datasheet, id = context.generateId(), ...values } = row.parsed;
+    const {
+      id = context.generateId(),
+      name,
+      sku,
+      barcode,
+      unit,
+      purchasePrice,
+      salePrice,
+      taxPct,
+      minStock,
+      maxStock,
+    } = row.parsed;
     const stored = storedProducts.get(id);
     const product = {
-      ...values,
       id,
+      name,
+      sku,
+      barcode,
+      unit,
+      purchasePrice,
+      salePrice,
+      taxPct,
+      minStock,
+      maxStock,
       categoryId: categories.get(createCaseKey(row.values.category ?? ''))?.id ?? null,
       photoId: stored?.photoId ?? null,
       datasheetId: stored?.datasheetId ?? null,
@@ -54,7 +75,7 @@ export async function commitProducts(
   await reportProgress(0.2);
   // SQLite checks uniqueness row by row, so a barcode must be free before another product takes it.
   await writeProducts(context, barcodeReleases);
-  await writeProducts(context, products);
+  await writeProducts(context, products, fileSkus);
   await reportProgress(0.6);
   await postMovements(context, movements, { allowNegativeStock: true });
 }

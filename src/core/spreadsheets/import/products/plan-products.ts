@@ -11,13 +11,8 @@ import { PRODUCT_COLUMNS } from '../../entities';
 import type { FieldTexts } from '../model';
 import { createValueKey } from '../planning/compare-row';
 import type { MatchRule } from '../planning/match-rows';
-import {
-  type PlanRequest,
-  type PlannedRow,
-  type RowPlan,
-  type UniqueKey,
-  planRows,
-} from '../planning/plan-rows';
+import type { PlanRequest, PlannedRow, RowPlan, UniqueKey } from '../planning/model';
+import { planRows } from '../planning/plan-rows';
 import { rejectTakenCodes } from './code-conflicts';
 import type { ProductState } from './stored-products';
 

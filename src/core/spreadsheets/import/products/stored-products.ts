@@ -3,7 +3,7 @@ import type { Percent } from '../../../lib';
 import type { Category, Product } from '../../../products';
 import { getSettings } from '../../../settings';
 import { createValueKey } from '../planning/compare-row';
-import type { PlanRequest } from '../planning/plan-rows';
+import type { PlanRequest } from '../planning/model';
 
 /** Everything in the database that the plan of a product or stock import depends on. */
 export interface ProductState {

@@ -77,7 +77,9 @@ function readRows(sheetJs: SheetJs, worksheet: WorkSheet | undefined): SheetRow[
 function toCell({ utils }: SheetJs, cellObject: CellObject | undefined): Cell {
   if (!cellObject) return '';
   const { t: type, v: value, f: formula, z: format = 'General' } = cellObject;
-  if (type === 'e') return { type: 'error', text: utils.format_cell(cellObject) || '#ERROR!' };
+  // SheetJS has no value for newer errors such as #SPILL!.
+  if (type === 'e')
+    return { type: 'error', text: value === undefined ? '#ERROR!' : utils.format_cell(cellObject) };
   if (type === 'z' || value === undefined) return formula ? { type: 'formula', text: `=${formula}` } : '';
   if (typeof value !== 'number') return String(value).trim();
   if (!Number.isFinite(value)) return { type: 'error', text: '#NUM!' };

@@ -22,7 +22,6 @@ export interface ConversionOptions {
 }
 
 export interface ConvertedRows extends ImportIssues {
-  /** The rows without errors. */
   rows: ImportRow[];
   ambiguousNumber: AmbiguousNumber | null;
 }
@@ -115,7 +114,7 @@ export async function convertRows(
         addError(error, row.rowNumber, column.field);
       }
     }
-    if (result.errors.length === errorCount) result.rows.push({ rowNumber: row.rowNumber, values });
+    result.rows.push({ rowNumber: row.rowNumber, values, hasErrors: result.errors.length > errorCount });
   }
   return result;
 }

@@ -1,4 +1,10 @@
-import { type DecimalSeparator, interpretTypedNumber, normalizeDigits, normalizeText } from '../../../lib';
+import {
+  type DecimalSeparator,
+  interpretTypedNumber,
+  isPrintableAscii,
+  normalizeDigits,
+  normalizeText,
+} from '../../../lib';
 
 export interface NumberText {
   /** The value under each decimal separator, as big.js reads it. They differ only for text like `1,234`. */
@@ -51,7 +57,7 @@ export function parseNumberText(text: string): NumberText | null {
 
 /** Replaces full-width and Arabic characters and typographic dashes with ASCII, and drops direction marks. */
 function normalizeSymbols(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text;
+  if (isPrintableAscii(text)) return text;
   return normalizeDigits(text)
     .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')

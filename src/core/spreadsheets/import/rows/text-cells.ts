@@ -14,7 +14,7 @@ const EMPTY_MARKERS = splitPhrases(EMPTY_TEXT_MARKERS);
 const CODE_TARGETS: readonly ColumnTarget[] = ['sku', 'barcode', 'phone', 'taxId'];
 /** As spreadsheets display a long number. `12E3` has no plus sign, and is a code. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
-/** A fraction, more digits than a spreadsheet keeps, or scientific notation saved as a number again. */
+/** A code taken for a subtraction, more digits than a spreadsheet keeps, or scientific notation saved as a number again. */
 const DAMAGED_NUMBER_PATTERN = /^-|^\d{16,}$|^\d{6}0{6,}$/;
 /** Google Contacts puts several values in one cell. */
 const VALUE_LIST_SEPARATOR = ' ::: ';

@@ -12,7 +12,7 @@ import {
   previewImport,
   readSpreadsheet,
 } from '../../../../core/spreadsheets';
-import { useAppNavigation, useFeedback, usePlatform, useStore } from '../../../hooks';
+import { useAppNavigation, useFeedback, usePlatform, useRestorePoint, useStore } from '../../../hooks';
 import type { Routes } from '../../../routes';
 
 export interface ImportSession {
@@ -36,6 +36,7 @@ export function useImportSession({ entity, file }: Routes['ImportPreview']): Imp
   const navigation = useAppNavigation();
   const { fileCache } = usePlatform();
   const { runWithProgress, showMessage } = useFeedback();
+  const saveRestorePoint = useRestorePoint();
   const [preview, setPreview] = useState<ImportSession['preview']>(null);
   const [readError, setReadError] = useState<unknown>(null);
   const [encoding, setEncoding] = useState<TextEncoding>();
@@ -82,6 +83,7 @@ export function useImportSession({ entity, file }: Routes['ImportPreview']): Imp
       setEncoding(nextEncoding);
     },
     async confirmImport(confirmedPreview) {
+      await saveRestorePoint('import');
       try {
         await runWithProgress(t('importing.saving'), (reportProgress) =>
           store.runCommand(commitImport, confirmedPreview, reportProgress),

@@ -1,0 +1,180 @@
+import { createTestStore } from '../../../../../test/core';
+import { formatIssues, importFile, listValues, previewFile } from '../../../../../test/imports';
+import { createWorkbook } from '../../../../../test/spreadsheets';
+import { PARTY_ALIASES } from '../aliases/parties';
+import { PRODUCT_ALIASES } from '../aliases/products';
+import { splitPhrases } from '../aliases/types';
+import { NO_HEADER_ROW } from './locate-table';
+import { assignColumn } from './mapping';
+import { createColumnMatcher } from './match-columns';
+
+let store;
+beforeEach(async () => {
+  store = await createTestStore();
+});
+
+test.each([
+  ['products', PRODUCT_ALIASES],
+  ['customers', PARTY_ALIASES],
+])('no alias of %s hides another', (entity, aliases) => {
+  const matchColumns = createColumnMatcher(entity);
+  const hiddenPhrases = Object.entries(aliases).flatMap(([target, phraseLists]) =>
+    splitPhrases(...Object.values(phraseLists)).filter((phrase) => !matchColumns([phrase]).mapping[target]),
+  );
+  expect(hiddenPhrases).toEqual([]);
+});
+
+test.each([
+  'sku;NAME *;purchase_price;Sale-Price;STOCK',
+  'Item #;Item;Price (cost);Price (EUR);QtyOnHand',
+  'Réf.;Désignation;Prix achat H.T.;Prix de vente HT (€);Qté',
+  'Código;Descripción;Costo;Precio venta;Existencias',
+  'Art.-Nr.;Bezeichnung;EK netto;VK in EUR;Bestand [Stk]',
+  'كود الصنف;إسم الصنف;سعر شراء;سعر البيع;الكميه',
+])('matches the headers %s', async (headerLine) => {
+  const preview = await previewFile(store, `${headerLine}\nA1;Mug;2;5;7\n`);
+  expect(listValues(preview)).toMatchObject([
+    { sku: 'A1', name: 'Mug', purchasePrice: '2', salePrice: '5', stockQty: '7' },
+  ]);
+  expect(preview.warnings).toEqual([]);
+});
+
+test.each([
+  [
+    'Shopify',
+    `Handle,Title,Type,Option1 Value,Option2 Value,Variant SKU,Variant Price,Variant Barcode,Image Src
+     tee,Tee,Shirts,S,Red,T-S,9.50,'036000291452,a.png
+     tee,,,M,Red,T-M,10,,
+     tee,,,,,,,,b.png
+     cap,Cap,,Default Title,,C,4,,`,
+    [
+      { name: 'Tee - S / Red', barcode: '036000291452' },
+      { name: 'Tee - M / Red', category: 'Shirts', salePrice: '10' },
+      { name: 'Cap', category: '' },
+    ],
+  ],
+  [
+    'WooCommerce',
+    `ID,SKU,Name,In stock?,Stock,Sale price,Regular price,Categories,Parent,Attribute 1 value(s)
+     1,,Tee,1,,,,Shirts,,"Red, Blue"
+     2,T-R,Tee - Red,1,,8,10,,id:1,Red
+     3,T-B,Tee,1,4,,11,,id:1,Blue`,
+    [
+      { name: 'Tee' },
+      { name: 'Tee - Red', category: 'Shirts', salePrice: '10', stockQty: '0' },
+      { name: 'Tee - Blue', stockQty: '4' },
+    ],
+  ],
+  [
+    'Square',
+    `Item Name,Variation Name,Option Value 1,Price,Current Quantity Shop,New Quantity Shop,Tax (8%)
+     Tea,Regular,,3,5,,Y
+     Tee,Small,Small,9,5,8,Y`,
+    [
+      { name: 'Tea', stockQty: '5' },
+      { name: 'Tee - Small', stockQty: '8' },
+    ],
+  ],
+  [
+    'Loyverse',
+    'Handle,Name,Sold by weight,Cost,Price [Shop],In stock [Shop],Low stock [Shop]\nrice,Rice,Y,2,variable,-1.5,3',
+    [{ purchasePrice: '2', salePrice: '0', stockQty: '-1.5', minStock: '3' }],
+  ],
+  [
+    'Zoho',
+    'Item ID,Item Name,Rate,Purchase Rate,Purchase Account,Intra State Tax Rate,Opening Stock,Stock On Hand\n71,Switch,INR 16.60,INR 15.45,Goods,18,4,',
+    [{ sku: '', salePrice: '16.6', purchasePrice: '15.45', taxPct: '18', stockQty: '4' }],
+  ],
+  [
+    'Odoo',
+    'name,default_code,list_price,standard_price\nDesk,D1,90,60',
+    [{ sku: 'D1', salePrice: '90', purchasePrice: '60' }],
+  ],
+  [
+    'PrestaShop',
+    'Product ID;Name *;Price tax excluded;Tax rules ID;Wholesale price;Reference #;Quantity;Minimal quantity;Unit price\n1;Desk;90;1;60;D1;3;1;7',
+    [{ sku: 'D1', salePrice: '90', purchasePrice: '60', taxPct: '0', stockQty: '3', minStock: '' }],
+  ],
+  [
+    'a list whose Item column holds numbers',
+    'Item,Description,Qty\n1,Blue Mug,3',
+    [{ name: 'Blue Mug', sku: '' }],
+  ],
+])('reads the products of %s', async (_, text, expectedValues) => {
+  const preview = await previewFile(store, text);
+  expect(listValues(preview)).toMatchObject(expectedValues);
+  expect(preview.errors).toEqual([]);
+});
+
+test.each([
+  [
+    'Last Name;First Name;Address 1;Address2;City;State;Zip',
+    'Lee;Ann;1 Quay St;Apt 4;Troy;NY;012',
+    { name: 'Ann Lee', address: '1 Quay St\nApt 4\nTroy NY 012' },
+  ],
+  ['Nom;Prénom;Tél;Portable', 'Roux;Léa;;06 12', { name: 'Léa Roux', phone: '06 12' }],
+  ['Nombre;Apellidos;NIF', 'Ana;Gil Paz;B12', { name: 'Ana Gil Paz', taxId: 'B12' }],
+  [
+    'Firma;Straße;Hausnummer;PLZ;Ort',
+    'Holz AG;Ring;5;01067;Dresden',
+    { name: 'Holz AG', address: 'Ring 5\n01067 Dresden' },
+  ],
+  ['اسم العميل;رقم الجوال', 'سعاد;0501', { name: 'سعاد', phone: '0501' }],
+  [
+    'Display Name;First Name;Last Name;Billing City;Billing Code',
+    'Acme;Bo;Li;Pune;411',
+    { name: 'Acme', address: 'Pune 411' },
+  ],
+  [
+    'First Name;Last Name;E-mail 1 - Label;E-mail 1 - Value',
+    'Bo;Li;* Home;a@example.com ::: b@example.com',
+    { name: 'Bo Li', email: 'a@example.com' },
+  ],
+])('reads a party under %s', async (headerLine, line, expectedValues) => {
+  expect(
+    listValues(await previewFile(store, `${headerLine}\n${line}`, { entity: 'customers' })),
+  ).toMatchObject([expectedValues]);
+});
+
+test.each([
+  ['Nom;Prix de vente TTC;Prix HT', '2', []],
+  ['Nom;Prix TTC;Poids', '1', ['1 salePrice priceIncludesTax']],
+  ['Name;Price [North];Price [South]', '1', ['1 salePrice columnAmbiguous']],
+  ['Name;Price;Sale price', '2', ['1 salePrice columnAmbiguous']],
+])('chooses among the prices of %s', async (headerLine, salePrice, expectedWarnings) => {
+  const preview = await previewFile(store, `${headerLine}\nMug;1;2`);
+  expect(listValues(preview)).toMatchObject([{ salePrice }]);
+  expect(formatIssues(preview.warnings)).toEqual(expectedWarnings);
+});
+
+test('picks the sheet that is named after the entity, unless another is chosen', async () => {
+  const bytes = createWorkbook({ Clients: [['Nom', 'Tél'], ['Léa']], Fournisseurs: [['Nom'], ['Bois SA']] });
+  expect(listValues(await previewFile(store, bytes, { entity: 'suppliers' }))).toMatchObject([
+    { name: 'Bois SA' },
+  ]);
+  expect(
+    listValues(await previewFile(store, bytes, { entity: 'suppliers', sheetName: 'Clients' })),
+  ).toMatchObject([{ name: 'Léa' }]);
+});
+
+test('does not take a data row with one known word for the header', async () => {
+  await expect(previewFile(store, 'Nazwa;Rodzaj\nKubek;Product\nTalerz;Service\n')).rejects.toMatchObject({
+    code: 'nameColumnMissing',
+  });
+});
+
+test('remembers a mapping for the same headers in any order', async () => {
+  const mapping = assignColumn(assignColumn({ name: [1] }, 0, 'name'), 1, 'salePrice');
+  await importFile(store, 'Nazwa;Cena\nKubek;4\n', { mapping });
+  expect(listValues(await previewFile(store, 'Cennik\nCENA;Nazwa\n6;Talerz\n'))).toMatchObject([
+    { name: 'Talerz', salePrice: '6' },
+  ]);
+});
+
+test('imports the first row of a file without headers', async () => {
+  const preview = await previewFile(store, 'Mug;4\nCup;3\n', {
+    headerRowNumber: NO_HEADER_ROW,
+    mapping: { name: [0] },
+  });
+  expect(listValues(preview)).toMatchObject([{ name: 'Mug' }, { name: 'Cup' }]);
+});
