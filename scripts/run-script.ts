@@ -1,13 +1,14 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { constants, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const INTERRUPTED_EXIT_CODE = 130;
+const SIGNAL_EXIT_CODE_OFFSET = 128;
 
 /** Runs a command-line tool. An error prints its message and sets the exit code to 1. */
 export function runScript(main: () => Promise<void>): void {
   // The default handler would skip the `exit` listeners.
-  process.once('SIGINT', () => process.exit(INTERRUPTED_EXIT_CODE));
+  for (const signal of ['SIGINT', 'SIGTERM'] as const)
+    process.once(signal, () => process.exit(SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal]));
   main().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
     process.exitCode = 1;
