@@ -13,6 +13,8 @@ export interface PartyTables {
     taxId: string | null;
     notes: string | null;
     isArchived: Generated<boolean>;
+    /** Marks the one customer that sales without a chosen customer are issued to. */
+    isWalkIn: Generated<boolean>;
     searchKey: string;
     updatedAt: Instant;
   };
@@ -30,8 +32,11 @@ export const PARTY_TABLES_SQL = `
     taxId TEXT,
     notes TEXT,
     isArchived INTEGER NOT NULL DEFAULT 0 CHECK (isArchived IN (0, 1)),
+    isWalkIn INTEGER NOT NULL DEFAULT 0 CHECK (isWalkIn IN (0, 1)),
     searchKey TEXT NOT NULL,
-    updatedAt INTEGER NOT NULL
+    updatedAt INTEGER NOT NULL,
+    CHECK (isWalkIn = 0 OR (kind = 'customer' AND isArchived = 0))
   ) STRICT;
-  CREATE INDEX partiesByName ON parties (isArchived, searchKey, id, kind);
+  CREATE INDEX partiesByName ON parties (isArchived, searchKey, id, kind, isWalkIn);
+  CREATE UNIQUE INDEX walkInCustomer ON parties (isWalkIn) WHERE isWalkIn = 1;
 `;
