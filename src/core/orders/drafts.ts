@@ -49,6 +49,7 @@ export async function saveDraft(context: CommandContext, input: OrderInput): Pro
       productName: name,
       productSku: sku,
       unit,
+      baseQty: line.qty,
       netShare,
       taxShare,
     };

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Amount, CalendarDate, Instant, Percent, Price, Quantity } from '../../lib';
 
 export interface OrderTables {
@@ -11,12 +12,16 @@ export interface OrderTables {
     partyId: string | null;
     date: CalendarDate;
     currency: string;
+    /** Whether the unit prices of the lines include tax. */
+    isTaxInclusive: Generated<boolean>;
     subtotal: Amount;
     taxTotal: Amount;
     total: Amount;
     notes: string | null;
     /** When the order was last handed to the mail app. */
     sentAt: Instant | null;
+    /** The cancelled order that this one replaces. */
+    revisedOrderId: string | null;
     searchKey: string;
     updatedAt: Instant;
   };
@@ -27,8 +32,16 @@ export interface OrderTables {
     productId: string;
     productName: string;
     productSku: string;
+    /** The product's base unit, also where the line is in packs. */
     unit: string;
+    packName: string | null;
+    /** The base units in one pack. Where set, `qty` counts packs and `unitPrice` is the price of one. */
+    packSize: Quantity | null;
     qty: Quantity;
+    /** `qty` in base units. */
+    baseQty: Quantity;
+    /** The base units received or delivered so far. */
+    deliveredQty: Generated<Quantity>;
     unitPrice: Price;
     discountPct: Percent;
     taxPct: Percent;
@@ -64,11 +77,13 @@ export const ORDER_TABLES_SQL = `
     partyId TEXT REFERENCES parties,
     date TEXT NOT NULL CHECK (date IS date(date)),
     currency TEXT NOT NULL,
+    isTaxInclusive INTEGER NOT NULL DEFAULT 0 CHECK (isTaxInclusive IN (0, kind = 'sale')),
     subtotal INTEGER NOT NULL,
     taxTotal INTEGER NOT NULL,
     total INTEGER NOT NULL CHECK (total = subtotal + taxTotal),
     notes TEXT,
     sentAt INTEGER,
+    revisedOrderId TEXT REFERENCES orders ON DELETE SET NULL,
     searchKey TEXT NOT NULL,
     updatedAt INTEGER NOT NULL,
     CHECK (status <> 'draft' OR number IS NULL),
@@ -78,6 +93,7 @@ export const ORDER_TABLES_SQL = `
   CREATE INDEX ordersByStatus ON orders (status, kind, date, id, currency, partyId, subtotal, total);
   CREATE INDEX ordersByParty ON orders (partyId, date, id);
   CREATE INDEX ordersByUpdate ON orders (updatedAt, id);
+  CREATE INDEX ordersByRevisedOrder ON orders (revisedOrderId) WHERE revisedOrderId IS NOT NULL;
 
   CREATE TABLE orderLines (
     id TEXT NOT NULL UNIQUE,
@@ -87,7 +103,11 @@ export const ORDER_TABLES_SQL = `
     productName TEXT NOT NULL,
     productSku TEXT NOT NULL,
     unit TEXT NOT NULL,
+    packName TEXT,
+    packSize INTEGER CHECK ((packSize IS NULL) = (packName IS NULL)),
     qty INTEGER NOT NULL CHECK (qty > 0),
+    baseQty INTEGER NOT NULL CHECK (baseQty > 0 AND baseQty * 1000 = qty * coalesce(packSize, 1000)),
+    deliveredQty INTEGER NOT NULL DEFAULT 0 CHECK (deliveredQty BETWEEN 0 AND baseQty),
     unitPrice INTEGER NOT NULL CHECK (unitPrice >= 0),
     discountPct INTEGER NOT NULL CHECK (discountPct BETWEEN 0 AND 100000),
     taxPct INTEGER NOT NULL CHECK (taxPct BETWEEN 0 AND 100000),

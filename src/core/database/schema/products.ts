@@ -21,6 +21,15 @@ export interface ProductTables {
     purchasePrice: Price;
     salePrice: Price;
     taxPct: Percent;
+    packName: string | null;
+    /** The base units in one pack. */
+    packSize: Quantity | null;
+    /** Where null, a pack costs as much as its contents; likewise `packSalePrice`. */
+    packPurchasePrice: Price | null;
+    packSalePrice: Price | null;
+    packBarcode: string | null;
+    packBarcodeKey: string | null;
+    preferredSupplierId: string | null;
     stockQty: Generated<Quantity>;
     minStock: Quantity | null;
     maxStock: Quantity | null;
@@ -55,6 +64,13 @@ export const PRODUCT_TABLES_SQL = `
     purchasePrice INTEGER NOT NULL CHECK (purchasePrice >= 0),
     salePrice INTEGER NOT NULL CHECK (salePrice >= 0),
     taxPct INTEGER NOT NULL CHECK (taxPct BETWEEN 0 AND 100000),
+    packName TEXT CHECK ((packName IS NULL) = (packSize IS NULL)),
+    packSize INTEGER CHECK (packSize > 0),
+    packPurchasePrice INTEGER CHECK (packPurchasePrice >= 0),
+    packSalePrice INTEGER CHECK (packSalePrice >= 0),
+    packBarcode TEXT,
+    packBarcodeKey TEXT,
+    preferredSupplierId TEXT REFERENCES parties ON DELETE SET NULL,
     stockQty INTEGER NOT NULL DEFAULT 0,
     minStock INTEGER CHECK (minStock >= 0),
     maxStock INTEGER CHECK (maxStock >= 0),
@@ -69,6 +85,8 @@ export const PRODUCT_TABLES_SQL = `
   CREATE INDEX productsByName ON products (isArchived, searchKey, id);
   CREATE INDEX productsByCategory ON products (categoryId, isArchived, searchKey, id);
   CREATE INDEX productsWithAlert ON products (isArchived, searchKey, id) WHERE alert IS NOT NULL;
+  CREATE UNIQUE INDEX productsByPackBarcode ON products (packBarcodeKey) WHERE packBarcodeKey IS NOT NULL;
+  CREATE INDEX productsByPreferredSupplier ON products (preferredSupplierId) WHERE preferredSupplierId IS NOT NULL;
   CREATE INDEX productsByPhoto ON products (photoId) WHERE photoId IS NOT NULL;
   CREATE INDEX productsByDatasheet ON products (datasheetId) WHERE datasheetId IS NOT NULL;
 `;

@@ -15,6 +15,8 @@ export interface SettingsTables {
     stampId: string | null;
     currency: string;
     defaultTaxPct: Generated<Percent>;
+    /** Whether the sale prices of products, and of new sales orders, include tax. */
+    hasTaxInclusivePrices: Generated<boolean>;
     paperSize: 'a4' | 'letter';
     hasStockAlerts: Generated<boolean>;
   };
@@ -39,6 +41,7 @@ export const SETTINGS_TABLES_SQL = `
     stampId TEXT REFERENCES attachments,
     currency TEXT NOT NULL,
     defaultTaxPct INTEGER NOT NULL DEFAULT 0 CHECK (defaultTaxPct BETWEEN 0 AND 100000),
+    hasTaxInclusivePrices INTEGER NOT NULL DEFAULT 0 CHECK (hasTaxInclusivePrices IN (0, 1)),
     paperSize TEXT NOT NULL CHECK (paperSize IN ('a4', 'letter')),
     hasStockAlerts INTEGER NOT NULL DEFAULT 1 CHECK (hasStockAlerts IN (0, 1))
   ) STRICT;
