@@ -14,7 +14,7 @@ export async function countTaps(page, action) {
 
 function installTapCounter() {
   const MAX_TAP_DISTANCE_PX = 10;
-  const SYSTEM_UI_SELECTOR = 'dialog, aside';
+  const SYSTEM_UI_SELECTOR = '.dev-ui';
   const counter = { tapCount: 0, abortController: new AbortController() };
   const listenerOptions = { capture: true, signal: counter.abortController.signal };
   let pressEvent;

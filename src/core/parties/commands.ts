@@ -1,7 +1,8 @@
-import { type CommandContext, selectValues, upsertRows } from '../database';
+import { type CommandContext, type Database, selectValues, upsertRows } from '../database';
 import { AppError, createSearchKey, parseInput } from '../lib';
 import { type PartyInput, type PartyValues, partySchema } from './model';
 import { countPartyOrders, getParty } from './queries';
+import { findWalkInCustomer } from './walk-in';
 
 /** Creates the party, or updates it where `input.id` is set. Returns its ID. */
 export async function saveParty(context: CommandContext, input: PartyInput): Promise<string> {
@@ -16,6 +17,8 @@ export async function writeParties(
   context: CommandContext,
   parties: readonly (PartyValues & { id: string })[],
 ): Promise<void> {
+  const partyIds = parties.map((party) => party.id);
+  await assertEditable(context.transaction, partyIds);
   const updatedAt = context.clock.getTime();
   const rows = parties.map((party) => {
     const phoneDigits = party.phone?.replace(/\D/g, '') ?? null;
@@ -30,10 +33,7 @@ export async function writeParties(
     return { ...party, searchKey, updatedAt };
   });
   await upsertRows(context.transaction, 'parties', rows);
-  await assertOpenOrderRoles(
-    context,
-    parties.map((party) => party.id),
-  );
+  await assertOpenOrderRoles(context, partyIds);
 }
 
 export async function setPartyArchived(
@@ -41,6 +41,7 @@ export async function setPartyArchived(
   id: string,
   isArchived: boolean,
 ): Promise<void> {
+  await assertEditable(transaction, [id]);
   await transaction
     .updateTable('parties')
     .set({ isArchived, updatedAt: clock.getTime() })
@@ -49,9 +50,15 @@ export async function setPartyArchived(
 }
 
 export async function deleteParty({ transaction }: CommandContext, id: string): Promise<void> {
+  await assertEditable(transaction, [id]);
   const { name } = await getParty(transaction, id);
   if ((await countPartyOrders(transaction, id)) > 0) throw new AppError('partyHasOrders', { name });
   await transaction.deleteFrom('parties').where('id', '=', id).execute();
+}
+
+async function assertEditable(database: Database, partyIds: string[]): Promise<void> {
+  const walkInCustomer = await findWalkInCustomer(database);
+  if (walkInCustomer && partyIds.includes(walkInCustomer.id)) throw new AppError('walkInReadOnly', {});
 }
 
 /** Throws if one of `partyIds` lacks a role that one of its open orders needs. */

@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import type { TableRow } from '../database';
-import { createOptionalField, createRequiredField, parseEmail, parseLongText, parseText } from '../lib';
+import {
+  type NoParameters,
+  createOptionalField,
+  createRequiredField,
+  parseEmail,
+  parseLongText,
+  parseText,
+} from '../lib';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
     partyHasOrders: { name: string };
     customerRoleInUse: { name: string };
     supplierRoleInUse: { name: string };
+    walkInReadOnly: NoParameters;
   }
 }
 

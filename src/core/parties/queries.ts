@@ -17,6 +17,7 @@ export interface PartyFilter {
   isArchived?: boolean;
 }
 
+/** Lists parties by name, without the walk-in customer. */
 export function listParties(
   database: Database,
   filter: PartyFilter,
@@ -48,6 +49,7 @@ function filterParties(
   const query = database
     .selectFrom('parties')
     .where('isArchived', '=', isArchived)
+    .where('isWalkIn', '=', false)
     .where(matchesSearch('searchKey', searchText));
   return role ? query.where('kind', 'in', [role, 'both']) : query;
 }

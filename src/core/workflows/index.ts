@@ -1,4 +1,5 @@
 export { eraseAllData, listTableNames } from './erase-all-data';
 export * from './launch';
+export * from './quick-sale';
 export * from './sample-data/commands';
 export * from './sample-data/queries';

@@ -9,6 +9,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import type { Cursor, Page, PageRequest, Query } from '../../core/database';
+import { AppError } from '../../core/lib';
 import { useStore } from './contexts';
 
 export type PagedQueryResult<Row> = UseInfiniteQueryResult<Row[]>;
@@ -24,7 +25,7 @@ export function useDatabaseQuery<Arguments extends unknown[], Result>(
   const store = useStore();
   return useQuery({
     ...useScreenScope(query, args),
-    queryFn: () => store.runQuery(query, ...args),
+    queryFn: ({ signal }) => store.runQuery(createAbortableQuery(query, signal), ...args),
     placeholderData: keepPreviousData,
   });
 }
@@ -50,12 +51,22 @@ export function useInfiniteDatabaseQuery<Filter, Row>(
   const store = useStore();
   return useInfiniteQuery({
     ...useScreenScope(query, ['pages', filter]),
-    queryFn: ({ pageParam }) => store.runQuery(query, filter, { cursor: pageParam }),
+    queryFn: ({ pageParam, signal }) =>
+      store.runQuery(createAbortableQuery(query, signal), filter, { cursor: pageParam }),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
   });
+}
+
+/** Skips `query` where `signal` aborted while it waited for the connection, as a later keystroke or commit does. */
+function createAbortableQuery<Arguments extends unknown[], Result>(
+  query: Query<Arguments, Result>,
+  signal: AbortSignal,
+): Query<Arguments, Result> {
+  return (database, ...args) =>
+    signal.aborted ? Promise.reject(new AppError('cancelled', {})) : query(database, ...args);
 }
 
 /** Gives each screen its own cache entry, so a form never starts from another screen's stale result. */

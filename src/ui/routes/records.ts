@@ -5,6 +5,7 @@ import type { MovementType } from '../../core/stock';
 
 export type RecordRoutes = {
   Home: undefined;
+  Search: undefined;
   Settings: undefined;
   CurrencyPicker: object;
   CategoryList: undefined;
@@ -13,18 +14,19 @@ export type RecordRoutes = {
   ProductDetail: { productId: string };
   ProductEdit: { productId?: string; initialValues?: Partial<Product> };
   ProductPicker: object;
-  PartyList: { role: PartyRole };
+  PartyList: { role?: PartyRole; searchText?: string };
   PartyDetail: { partyId: string };
   PartyEdit:
     | { partyId: string }
     | { initialValues: Partial<Party> & Pick<Party, 'kind'>; isContactsAccessDenied?: boolean };
-  PartyPicker: { role?: PartyRole };
+  PartyPicker: { role?: PartyRole; canCreateWalkIn?: boolean };
   MovementList: undefined;
   MovementEntry: { type: MovementType; productId?: string };
   /** `subtitle` names the parts of `filter` that have no chip. */
   OrderList: { filter: OrderFilter; subtitle?: string };
   OrderEdit: { orderId: string } | { kind: OrderKind; partyId?: string };
-  OrderDetail: { orderId: string };
+  /** `isQuickSale` is set on arrival from the editor's Complete, and offers the next sale. */
+  OrderDetail: { orderId: string; isQuickSale?: boolean };
 };
 
 /** Each result is the ID of the record that was picked or saved. */

@@ -43,6 +43,7 @@ export function listPartRecords(
       .selectFrom('parties')
       .select('id')
       .where('isArchived', '=', false)
+      .where('isWalkIn', '=', false)
       .where('kind', 'in', [role, 'both']);
     return database
       .selectFrom('parties')

@@ -10,4 +10,15 @@ export const home = {
   recentOrders: 'Recent orders',
   stockIn: 'In',
   stockOut: 'Out',
+  search: {
+    label: 'Name, number or barcode',
+    title: 'Search all your records',
+    hint: 'Find a product by name, SKU or barcode, a customer or supplier by name, email or phone, or an order by its number.',
+    group: { products: 'Products', parties: 'Customers and suppliers', orders: 'Orders' },
+    showAll: {
+      products: 'Show all products',
+      parties: 'Show all customers and suppliers',
+      orders: 'Show all orders',
+    },
+  },
 } as const;

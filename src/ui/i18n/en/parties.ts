@@ -8,6 +8,7 @@ export const parties = {
     both: 'No customers or suppliers yet',
   },
   emptyHint: 'Add the people and companies you trade with.',
+  walkIn: 'Walk-in customer',
   editTitle: 'Edit details',
   search: 'Name, company, email or phone',
   kindLabel: 'Customer or supplier',
@@ -21,6 +22,7 @@ export const parties = {
 export const partyErrors = {
   partyHasOrders:
     '{{name}} has orders, which must keep their details. Archiving hides the name from your lists instead.',
+  walkInReadOnly: 'The walk-in customer cannot be changed or deleted.',
   customerRoleInUse:
     '{{name}} has open sales orders and must stay a customer. Choose Both, or finish those orders first.',
   supplierRoleInUse:

@@ -21,12 +21,14 @@ import { FeatureTiles } from './FeatureTiles';
 import { MonthCard } from './MonthCard';
 import { SampleDataControls } from './SampleDataControls';
 import { SetUpCard } from './SetUpCard';
+import { useWalkInTranslation } from './useWalkInTranslation';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
   const dashboardQuery = useDatabaseQuery(getDashboard, useToday());
   const scanAction = useScanAction(() => navigation.navigate('Scanner'));
+  useWalkInTranslation();
 
   const footer = (
     <ButtonRow>
@@ -54,7 +56,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   );
 
   return (
-    <Screen title={settings.companyName || t('common.appName')} actions={[scanAction]} footer={footer}>
+    <Screen
+      title={settings.companyName || t('common.appName')}
+      actions={[
+        { label: t('common.search'), icon: 'magnify', onPress: () => navigation.navigate('Search') },
+        scanAction,
+      ]}
+      footer={footer}
+    >
       <QueryView query={dashboardQuery}>
         {(dashboard) => (
           <ScrollContent>

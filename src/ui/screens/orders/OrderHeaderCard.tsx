@@ -15,13 +15,21 @@ export function OrderHeaderCard({ order, onPressParty, onPressDate }: OrderHeade
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const party = useRecord(getParty, order.partyId);
+  const isWalkIn = order.partyId ? party?.isWalkIn : order.kind === 'sale';
+  const partyName = order.partyId ? (party?.name ?? '') : t(`orders.noParty.${order.kind}`);
   const chevron = <Icon name="chevron-right" />;
   return (
     <RowGroup>
       <ListRow
-        title={order.partyId ? (party?.name ?? '') : t(`orders.noParty.${order.kind}`)}
+        title={isWalkIn ? t('parties.walkIn') : partyName}
         subtitle={t(`parties.kind.${PARTY_ROLES[order.kind]}`)}
-        leading={party ? <Avatar name={party.name} /> : <Avatar icon="account-outline" />}
+        leading={
+          party && !isWalkIn ? (
+            <Avatar name={party.name} />
+          ) : (
+            <Avatar icon={isWalkIn ? 'walk' : 'account-outline'} />
+          )
+        }
         trailing={onPressParty && chevron}
         onPress={onPressParty}
       />

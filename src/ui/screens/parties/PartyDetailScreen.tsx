@@ -55,13 +55,13 @@ function PartyDetail({ party }: { party: Party }): ReactNode {
     <Screen
       title={party.name}
       actions={[
-        {
+        !party.isWalkIn && {
           label: t('common.edit'),
           icon: 'pencil-outline',
           onPress: () => navigation.navigate('PartyEdit', { partyId }),
         },
       ]}
-      menuActions={partyActions}
+      menuActions={party.isWalkIn ? [] : partyActions}
       footer={
         !party.isArchived && (
           <ButtonRow>

@@ -19,17 +19,20 @@ import { useAddFromContactsAction } from './useAddFromContactsAction';
 export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>): ReactNode {
   const { t } = useTranslation();
   const { role } = route.params;
-  const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
+  const kind = role ?? 'both';
+  const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>({
+    searchText: route.params.searchText,
+  });
   const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
-  const contactsAction = useAddFromContactsAction(role, (params) => navigation.navigate('PartyEdit', params));
+  const contactsAction = useAddFromContactsAction(kind, (params) => navigation.navigate('PartyEdit', params));
 
   function addParty(): void {
-    navigation.navigate('PartyEdit', { initialValues: { kind: role } });
+    navigation.navigate('PartyEdit', { initialValues: { kind } });
   }
 
   return (
     <Screen
-      title={t(`parties.title.${role}`)}
+      title={t(`parties.title.${kind}`)}
       menuActions={[
         {
           label: t('common.showArchived'),
@@ -71,9 +74,9 @@ export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>)
         )}
         emptyState={{
           icon: 'account-group-outline',
-          title: t(`parties.empty.${role}`),
+          title: t(`parties.empty.${kind}`),
           message: t('parties.emptyHint'),
-          action: { label: t(`parties.newParty.${role}`), onPress: addParty },
+          action: { label: t(`parties.newParty.${kind}`), onPress: addParty },
         }}
         onClearFilter={clearFilter}
       />

@@ -6,10 +6,11 @@ import { PartyRow } from '../../components/parties/PartyRow';
 import { useCloseWithResult, useFilter, useInfiniteDatabaseQuery, useOpenForResult } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { useAddFromContactsAction } from './useAddFromContactsAction';
+import { WalkInRow } from './WalkInRow';
 
 export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactNode {
   const { t } = useTranslation();
-  const { role } = route.params;
+  const { role, canCreateWalkIn } = route.params;
   const kind = role ?? 'both';
   const openForResult = useOpenForResult();
   const closeWithResult = useCloseWithResult<'PartyPicker'>();
@@ -33,13 +34,22 @@ export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactN
       <PagedList
         query={parties}
         header={
-          <CreateRow
-            label={t(`parties.newParty.${kind}`)}
-            searchText={filter.searchText}
-            onCreate={(name) =>
-              openForResult('PartyEdit', { initialValues: { kind, name } }, closeWithResult)
-            }
-          />
+          <>
+            <CreateRow
+              label={t(`parties.newParty.${kind}`)}
+              searchText={filter.searchText}
+              onCreate={(name) =>
+                openForResult('PartyEdit', { initialValues: { kind, name } }, closeWithResult)
+              }
+            />
+            {role !== 'supplier' && (
+              <WalkInRow
+                searchText={filter.searchText}
+                canCreate={canCreateWalkIn}
+                onPick={closeWithResult}
+              />
+            )}
+          </>
         }
         renderRow={(party) => <PartyRow party={party} onPress={() => closeWithResult(party.id)} />}
         emptyState={{ icon: 'account-group-outline', title: t(`parties.empty.${kind}`) }}

@@ -42,7 +42,7 @@ const EXPORT_MATCH_RULES: readonly MatchRule[] = [
 
 export async function loadPartyState(database: Database): Promise<PartyState> {
   return {
-    parties: await database.selectFrom('parties').selectAll().execute(),
+    parties: await database.selectFrom('parties').selectAll().where('isWalkIn', '=', false).execute(),
     openOrders: await database
       .selectFrom('orders')
       .select(['partyId', 'kind'])

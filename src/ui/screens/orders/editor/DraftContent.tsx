@@ -27,8 +27,10 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
   const { currency } = draft;
 
   function chooseParty(): void {
-    openForResult('PartyPicker', { role: PARTY_ROLES[draft.kind] }, (partyId) =>
-      updateDraft((current) => ({ ...current, partyId })),
+    openForResult(
+      'PartyPicker',
+      { role: PARTY_ROLES[draft.kind], canCreateWalkIn: draft.partyId !== null },
+      (partyId) => updateDraft((current) => ({ ...current, partyId })),
     );
   }
 

@@ -20,7 +20,10 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
   const draft = formik.values;
   const { kind, lines, currency } = draft;
   const { totals, error } = useMemo(() => calculateDraftTotals(lines, currency), [lines, currency]);
-  const { saveAction, confirmOrderAction, menuActions, isClosing } = useDraftActions(draft, !error);
+  const { saveAction, confirmOrderAction, primaryAction, menuActions, isClosing } = useDraftActions(
+    draft,
+    !error,
+  );
   const [body, setBody] = useState<'order' | 'picker' | 'scanner'>('order');
   const isBlocked = isClosing || Boolean(error);
 
@@ -41,7 +44,8 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
       )}
       <ButtonRow>
         <Button {...saveAction} variant="tonal" grow={1} isDisabled={isBlocked} />
-        <Button {...confirmOrderAction} grow={3} isDisabled={isBlocked} />
+        <Button {...confirmOrderAction} variant="tonal" grow={1} isDisabled={isBlocked} />
+        <Button {...primaryAction} grow={6} isDisabled={isBlocked} />
       </ButtonRow>
     </>
   );

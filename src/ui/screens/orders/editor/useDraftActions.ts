@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../../../core/lib';
-import { type Draft, cancelOrder, confirmOrder, deleteDraft } from '../../../../core/orders';
+import { type Draft, type OrderInput, cancelOrder, deleteDraft } from '../../../../core/orders';
+import { completeDraft, confirmDraft } from '../../../../core/workflows';
 import {
   type Action,
   useAppNavigation,
@@ -9,14 +10,18 @@ import {
   useDiscardGuard,
   useFeedback,
   useOrderPdf,
+  useShortageConfirmation,
   useStore,
 } from '../../../hooks';
+import type { Routes } from '../../../routes';
 import { useCancelAction } from '../useCancelAction';
 import { useDraftAutosave } from './useDraftAutosave';
 
 interface DraftActions {
   saveAction: Action;
   confirmOrderAction: Action;
+  /** "Complete" for a sale, and "Confirm and email" for a purchase. The other one is in `menuActions`. */
+  primaryAction: Action;
   menuActions: Action[];
   /** Set while a footer action runs, and once any action has succeeded. The draft must not change then. */
   isClosing: boolean;
@@ -28,16 +33,19 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   const store = useStore();
   const navigation = useAppNavigation();
   const { confirmAction, showMessage } = useFeedback();
-  const { previewOrder } = useOrderPdf();
+  const { previewOrder, emailOrder } = useOrderPdf();
+  const runStockChange = useShortageConfirmation();
   const { flushDraft, discardChanges, hasSaveFailed } = useDraftAutosave(draft, isValid);
-  const [exit, setExit] = useState<{ issuedOrderId?: string }>();
+  const [exit, setExit] = useState<{ detailParams?: Routes['OrderDetail'] }>();
+  const walkInName = t('parties.walkIn');
+  const isSale = draft.kind === 'sale';
   const { runHandler: runFooterAction, isRunning } = useAsyncHandler((action: () => Promise<void>) =>
     action(),
   );
 
   useDiscardGuard((!isValid || hasSaveFailed) && !exit);
   useEffect(() => {
-    if (exit?.issuedOrderId) navigation.replace('OrderDetail', { orderId: exit.issuedOrderId });
+    if (exit?.detailParams) navigation.replace('OrderDetail', exit.detailParams);
     else if (exit) navigation.goBack();
   }, [exit, navigation]);
 
@@ -47,11 +55,26 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
     setExit({});
   }
 
-  async function confirmDraft(): Promise<void> {
+  /** Stores the draft first, so that it remains where the command that issues it rolls back. */
+  async function prepareInput(): Promise<OrderInput> {
     if (draft.lines.length === 0) throw new AppError('orderHasNoLines', {});
-    const orderId = await flushDraft();
-    showMessage(t('orders.confirmedMessage', { number: await store.runCommand(confirmOrder, orderId) }));
-    setExit({ issuedOrderId: orderId });
+    return { ...draft, id: await flushDraft() };
+  }
+
+  async function submitConfirmation(onConfirmed?: (orderId: string) => Promise<void>): Promise<void> {
+    const { orderId, number } = await store.runCommand(confirmDraft, await prepareInput(), { walkInName });
+    showMessage(t('orders.confirmedMessage', { number }));
+    setExit({ detailParams: { orderId } });
+    await onConfirmed?.(orderId);
+  }
+
+  async function submitCompletion(): Promise<void> {
+    const input = await prepareInput();
+    const { orderId, number } = await runStockChange((options) =>
+      store.runCommand(completeDraft, input, { ...options, walkInName }),
+    );
+    showMessage(t('orders.completedMessage', { number }));
+    setExit({ detailParams: { orderId, isQuickSale: isSale } });
   }
 
   async function requestDeletion(): Promise<void> {
@@ -73,10 +96,18 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
     setExit({});
   });
 
+  const completeAction = { label: t('orders.complete'), onPress: () => runFooterAction(submitCompletion) };
+  const emailAction = {
+    label: t('orders.confirmAndEmail'),
+    onPress: () => runFooterAction(() => submitConfirmation(emailOrder)),
+  };
+
   return {
     saveAction: { label: t('common.save'), onPress: () => runFooterAction(saveAndClose) },
-    confirmOrderAction: { label: t('orders.confirm'), onPress: () => runFooterAction(confirmDraft) },
+    confirmOrderAction: { label: t('orders.confirm'), onPress: () => runFooterAction(submitConfirmation) },
+    primaryAction: isSale ? completeAction : emailAction,
     menuActions: [
+      isSale ? { ...emailAction, icon: 'email-outline' } : { ...completeAction, icon: 'check' },
       {
         label: t('documents.viewPdf'),
         icon: 'file-document-outline',

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { searchEntities } from '../../../../core/search';
+import { EmptyState, ListToolbar, QueryView, Screen, ScrollContent, SearchField } from '../../../components';
+import { useScanAction } from '../../../components/scanner';
+import { useDatabaseQuery } from '../../../hooks';
+import type { ScreenProps } from '../../../routes';
+import { SearchResultList } from './SearchResultList';
+
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const resultsQuery = useDatabaseQuery(searchEntities, searchText);
+  const scanAction = useScanAction(() => navigation.navigate('Scanner'));
+  return (
+    <Screen title={t('common.search')}>
+      <ListToolbar
+        searchField={
+          <SearchField
+            autoFocus
+            label={t('home.search.label')}
+            value={searchText}
+            onChange={setSearchText}
+            action={scanAction}
+          />
+        }
+      />
+      <ScrollContent>
+        <QueryView query={resultsQuery}>
+          {(results) =>
+            results ? (
+              <SearchResultList results={results} searchText={searchText} />
+            ) : (
+              <EmptyState icon="magnify" title={t('home.search.title')} message={t('home.search.hint')} />
+            )
+          }
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}
