@@ -89,7 +89,7 @@ export const ORDER_TABLES_SQL = `
     CHECK (status <> 'draft' OR number IS NULL),
     CHECK (status IN ('draft', 'cancelled') OR (number IS NOT NULL AND partyId IS NOT NULL))
   ) STRICT;
-  CREATE INDEX ordersByDate ON orders (kind, date, id);
+  CREATE INDEX ordersByDate ON orders (date, id, kind, partyId, searchKey);
   CREATE INDEX ordersByStatus ON orders (status, kind, date, id, currency, partyId, subtotal, total);
   CREATE INDEX ordersByParty ON orders (partyId, date, id);
   CREATE INDEX ordersByUpdate ON orders (updatedAt, id);
