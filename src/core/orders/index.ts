@@ -1,3 +1,4 @@
+export * from './deliveries';
 export * from './draft-editing';
 export * from './draft-totals';
 export { deleteDraft, saveDraft } from './drafts';

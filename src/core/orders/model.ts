@@ -24,6 +24,7 @@ declare module '../lib/errors' {
   interface ErrorParameters {
     orderActionNotAllowed: { action: OrderAction; status: OrderStatus };
     orderHasNoLines: NoParameters;
+    orderPartlyDelivered: NoParameters;
     tooManyOrderLines: { maxLineCount: number };
     customerRequired: NoParameters;
     supplierRequired: NoParameters;
@@ -38,6 +39,8 @@ export type OrderLine = TableRow<'orderLines'>;
 
 export interface OrderSummary extends TableRow<'orders'> {
   partyName: string | null;
+  /** The order is confirmed and has a delivery. */
+  isPartlyDelivered: boolean;
 }
 
 export interface Order extends OrderSummary {
@@ -53,7 +56,8 @@ export interface OrderSnapshot extends Pick<Settings, 'logoId' | 'stampId'> {
 export const OPEN_STATUSES: readonly OrderStatus[] = ['draft', 'confirmed'];
 export const PARTY_ROLES: Record<OrderKind, PartyRole> = { sale: 'customer', purchase: 'supplier' };
 
-export type OrderAction = 'edit' | 'delete' | 'confirm' | 'complete' | 'cancel' | 'sign';
+export type OrderAction =
+  'edit' | 'delete' | 'confirm' | 'complete' | 'cancel' | 'sign' | 'return' | 'revise';
 
 const STATUSES_BY_ACTION: Record<OrderAction, readonly OrderStatus[]> = {
   edit: ['draft'],
@@ -62,6 +66,8 @@ const STATUSES_BY_ACTION: Record<OrderAction, readonly OrderStatus[]> = {
   complete: ['confirmed'],
   cancel: OPEN_STATUSES,
   sign: ['confirmed', 'completed'],
+  return: ['completed'],
+  revise: ['confirmed'],
 };
 
 export function canApplyAction({ status }: Pick<Order, 'status'>, action: OrderAction): boolean {

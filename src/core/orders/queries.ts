@@ -23,7 +23,7 @@ export interface OrderFilter {
   categoryId?: string | null;
   /** Orders with a line at this tax rate. */
   taxPct?: Percent;
-  /** Matches the number, the notes and the party. */
+  /** Matches the number, the notes, the party and the numbers of credit notes. */
   searchText?: string;
 }
 
@@ -145,5 +145,10 @@ function selectSummaryColumns(query: OrderQuery): OrderQuery<OrderSummary> {
         .select('name')
         .whereRef('parties.id', '=', 'orders.partyId')
         .as('partyName'),
+    )
+    .select(
+      sql<boolean>`orders.status = 'confirmed' and exists (select 1 from deliveries where orderId = orders.id)`.as(
+        'isPartlyDelivered',
+      ),
     );
 }

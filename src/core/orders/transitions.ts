@@ -1,14 +1,18 @@
 import type { Updateable } from 'kysely';
-import { type CommandContext, type Tables, countRows } from '../database';
+import type { CommandContext, Tables } from '../database';
 import { AppError, createSearchKey } from '../lib';
 import { issueDocumentNumber } from '../settings';
-import { type MovementType, type NewMovement, type StockOptions, postMovements } from '../stock';
+import type { StockOptions } from '../stock';
+import { getOpenQuantity, listLineQuantities, postDeliveredQuantities, storeDelivery } from './deliveries';
 import { assertPartyRole } from './drafts';
-import { type OrderKind, assertActionAllowed } from './model';
-import { getOrder, getOrderSummary } from './queries';
+import { type OrderStatus, type OrderSummary, assertActionAllowed } from './model';
+import { getOrder } from './queries';
 import { storeOrderSnapshot } from './snapshots';
 
-const MOVEMENT_TYPES: Record<OrderKind, MovementType> = { sale: 'output', purchase: 'input' };
+export interface CancelOptions extends StockOptions {
+  /** Set once the trader has agreed to reverse the order's deliveries. */
+  allowDeliveryReversal?: boolean;
+}
 
 /** Numbers the draft and freezes its party and company details. Returns the number. */
 export async function confirmOrder(context: CommandContext, id: string): Promise<string> {
@@ -16,7 +20,7 @@ export async function confirmOrder(context: CommandContext, id: string): Promise
   assertActionAllowed(order, 'confirm');
   if (order.lines.length === 0) throw new AppError('orderHasNoLines', {});
   await assertPartyRole(context.transaction, order);
-  const number = await issueOrderNumber(context, order.kind);
+  const number = await issueDocumentNumber(context, order.kind);
   await storeOrderSnapshot(context, order);
   await updateOrder(context, id, {
     status: 'confirmed',
@@ -26,7 +30,7 @@ export async function confirmOrder(context: CommandContext, id: string): Promise
   return number;
 }
 
-/** Posts one movement for each line, stamped with the current time. */
+/** Posts what is not yet delivered, stamped with the current time. After earlier deliveries, that is one more. */
 export async function completeOrder(
   context: CommandContext,
   id: string,
@@ -34,34 +38,45 @@ export async function completeOrder(
 ): Promise<void> {
   const order = await getOrder(context.transaction, id);
   assertActionAllowed(order, 'complete');
-  const movements = order.lines.map((line): NewMovement => ({
-    productId: line.productId,
-    type: MOVEMENT_TYPES[order.kind],
-    qty: line.qty,
-    source: 'order',
-    orderId: id,
-    orderLineId: line.id,
-  }));
-  await postMovements(context, movements, options);
-  await updateOrder(context, id, { status: 'completed' });
+  const quantities = listLineQuantities(order.lines, getOpenQuantity);
+  await postDeliveredQuantities(context, order.kind, quantities, options);
+  if (order.isPartlyDelivered) await storeDelivery(context, id, quantities);
+  await setOrderStatus(context, id, 'completed');
 }
 
-export async function cancelOrder(context: CommandContext, id: string): Promise<void> {
-  assertActionAllowed(await getOrderSummary(context.transaction, id), 'cancel');
-  await updateOrder(context, id, { status: 'cancelled' });
+/** Throws `orderPartlyDelivered` where it would reverse deliveries, unless allowed. */
+export async function cancelOrder(
+  context: CommandContext,
+  id: string,
+  options: CancelOptions = {},
+): Promise<void> {
+  const order = await getOrder(context.transaction, id);
+  assertActionAllowed(order, 'cancel');
+  if (order.isPartlyDelivered) {
+    if (!options.allowDeliveryReversal) throw new AppError('orderPartlyDelivered', {});
+    const quantities = listLineQuantities(order.lines, (line) => -line.deliveredQty);
+    await postDeliveredQuantities(context, order.kind, quantities, options);
+  }
+  await setOrderStatus(context, id, 'cancelled');
+}
+
+/** For a command that has checked the transition and posted its movements. */
+export function setOrderStatus(context: CommandContext, id: string, status: OrderStatus): Promise<void> {
+  return updateOrder(context, id, { status });
+}
+
+/** Makes a search for `text` find the order. */
+export function addOrderSearchText(
+  context: CommandContext,
+  order: OrderSummary,
+  text: string,
+): Promise<void> {
+  return updateOrder(context, order.id, { searchKey: createSearchKey(order.searchKey, text) });
 }
 
 /** Records that the order was handed to the mail app; no platform reports the delivery itself. */
 export async function markOrderSent(context: CommandContext, id: string): Promise<void> {
   await updateOrder(context, id, { sentAt: context.clock.getTime() });
-}
-
-/** Skips a number that an order already has, which happens when two series exchange prefixes. */
-async function issueOrderNumber(context: CommandContext, kind: OrderKind): Promise<string> {
-  let number: string;
-  do number = await issueDocumentNumber(context, kind);
-  while ((await countRows(context.transaction.selectFrom('orders').where('number', '=', number))) > 0);
-  return number;
 }
 
 async function updateOrder(

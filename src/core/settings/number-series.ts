@@ -26,6 +26,8 @@ const MIN_DIGIT_COUNT = 5;
 const DEFAULT_SERIES: Pick<NumberSeries, 'name' | 'prefix'>[] = [
   { name: 'sale', prefix: 'SO-' },
   { name: 'purchase', prefix: 'PO-' },
+  { name: 'saleCredit', prefix: 'CN-' },
+  { name: 'purchaseCredit', prefix: 'PC-' },
 ];
 
 const numberSeriesSchema = z.object({
@@ -82,11 +84,28 @@ export async function updateNumberSeries(
   }
 }
 
-/** Advances the counter of the series `name` and returns the formatted number. */
-export async function issueDocumentNumber(
-  { transaction }: CommandContext,
-  name: SeriesName,
-): Promise<string> {
+/**
+ * Advances the counter of the series `name` and returns the formatted number. Skips a number that
+ * a document already has, which happens when two series exchange prefixes.
+ */
+export async function issueDocumentNumber(context: CommandContext, name: SeriesName): Promise<string> {
+  let number: string;
+  do number = await advanceCounter(context, name);
+  while (await isNumberIssued(context.transaction, number));
+  return number;
+}
+
+async function isNumberIssued(database: Database, number: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('orders')
+    .select('number')
+    .where('number', '=', number)
+    .unionAll(database.selectFrom('creditNotes').select('number').where('number', '=', number))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+async function advanceCounter({ transaction }: CommandContext, name: SeriesName): Promise<string> {
   const { prefix, lastIssuedNumber } = await transaction
     .updateTable('numberSeries')
     .set({ lastIssuedNumber: sql`nextNumber`, nextNumber: sql`nextNumber + 1` })

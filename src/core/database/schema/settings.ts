@@ -21,7 +21,7 @@ export interface SettingsTables {
     hasStockAlerts: Generated<boolean>;
   };
   numberSeries: {
-    name: 'sale' | 'purchase';
+    name: 'sale' | 'purchase' | 'saleCredit' | 'purchaseCredit';
     prefix: string;
     nextNumber: Generated<number>;
     lastIssuedNumber: Generated<number>;

@@ -14,8 +14,18 @@ export const settings = {
   stockAlerts: 'Stock alerts',
   stockAlertsHint: 'Flag products at their minimum or maximum stock',
   numbering: 'Numbering',
-  prefix: { sale: 'Sales prefix', purchase: 'Purchase prefix' },
-  nextNumber: { sale: 'Next sales number', purchase: 'Next purchase number' },
+  prefix: {
+    sale: 'Sales prefix',
+    purchase: 'Purchase prefix',
+    saleCredit: 'Credit note prefix',
+    purchaseCredit: 'Supplier credit prefix',
+  },
+  nextNumber: {
+    sale: 'Next sales number',
+    purchase: 'Next purchase number',
+    saleCredit: 'Next credit note',
+    purchaseCredit: 'Next supplier credit',
+  },
 } as const;
 
 export const settingsErrors = {

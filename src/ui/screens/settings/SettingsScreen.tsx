@@ -17,6 +17,7 @@ import { ContactFields } from '../../components/parties/ContactFields';
 import { useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { CurrencyField } from './CurrencyField';
+import { NumberSeriesFields } from './NumberSeriesFields';
 import { PaperSizeField } from './PaperSizeField';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -72,21 +73,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <PaperSizeField />
 
           <SectionTitle>{t('settings.numbering')}</SectionTitle>
-          {initialValues.numberSeries.map(({ name }, index) => (
-            <FieldRow key={name}>
-              <TextField
-                name={`numberSeries.${index}.prefix`}
-                label={t(`settings.prefix.${name}`)}
-                autoCapitalize="characters"
-                autoCorrect={false}
-              />
-              <NumberField
-                name={`numberSeries.${index}.nextNumber`}
-                label={t(`settings.nextNumber.${name}`)}
-                inputMode="numeric"
-              />
-            </FieldRow>
-          ))}
+          <NumberSeriesFields />
         </FormScreen>
       )}
     </QueryScreen>

@@ -1,0 +1,55 @@
+import Big from 'big.js';
+import { type Amount, type Quantity, sumBy, toScaledInteger } from '../lib';
+import type { LineQuantity, Order, OrderLine } from '../orders';
+import type { CreditNote, FulfilmentLine } from './model';
+
+type Shares = Pick<OrderLine, 'netShare' | 'taxShare'>;
+
+export type CreditLine = LineQuantity & Shares;
+
+export interface CreditTotals extends Pick<CreditNote, 'subtotal' | 'taxTotal' | 'total'> {
+  lines: CreditLine[];
+}
+
+/**
+ * Credits each quantity with the growth of its line's cumulative credit. Rounding errors therefore
+ * never accumulate, and the credits of a whole line sum to its shares of the order's totals.
+ */
+export function calculateCreditTotals(
+  { isTaxInclusive }: Pick<Order, 'isTaxInclusive'>,
+  quantities: readonly LineQuantity<FulfilmentLine>[],
+): CreditTotals {
+  const lines = quantities.map(({ line, qty }): CreditLine => {
+    const previous = calculateCumulativeShares(line, line.creditedQty, isTaxInclusive);
+    const next = calculateCumulativeShares(line, line.creditedQty + qty, isTaxInclusive);
+    return {
+      line,
+      qty,
+      netShare: next.netShare - previous.netShare,
+      taxShare: next.taxShare - previous.taxShare,
+    };
+  });
+  const subtotal = sumBy(lines, (line) => line.netShare);
+  const taxTotal = sumBy(lines, (line) => line.taxShare);
+  return { lines, subtotal, taxTotal, total: subtotal + taxTotal };
+}
+
+function calculateCumulativeShares(
+  { baseQty, netShare, taxShare }: OrderLine,
+  qty: Quantity,
+  isTaxInclusive: boolean,
+): Shares {
+  if (!isTaxInclusive)
+    return {
+      netShare: prorateAmount(netShare, qty, baseQty),
+      taxShare: prorateAmount(taxShare, qty, baseQty),
+    };
+  // The tax follows the rounded gross amount rather than `qty`, so that the net amount never decreases.
+  const grossAmount = prorateAmount(netShare + taxShare, qty, baseQty);
+  const taxAmount = prorateAmount(taxShare, grossAmount, netShare + taxShare);
+  return { netShare: grossAmount - taxAmount, taxShare: taxAmount };
+}
+
+function prorateAmount(amount: Amount, numerator: number, denominator: number): Amount {
+  return numerator === 0 ? 0 : toScaledInteger(new Big(amount).times(numerator).div(denominator), 0);
+}

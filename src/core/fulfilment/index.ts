@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './credit-totals';
+export * from './model';
+export * from './queries';
