@@ -69,7 +69,7 @@ export function createOrderDocument({ lines, order = {}, ...content }) {
 }
 
 export function renderOrder(document, options = {}) {
-  return renderOrderHtml(document, createOrderLabels(t, document.order.kind), {
+  return renderOrderHtml(document, createOrderLabels(t, document.order), {
     ...DEFAULT_OPTIONS,
     ...options,
   });

@@ -1,6 +1,8 @@
+import { calculateContentsPrice, formatPack, getPack } from '../products';
 import {
   type Block,
   type Cell,
+  type StyledText,
   createImage,
   createSpacer,
   layOutRow,
@@ -12,17 +14,17 @@ import type { Catalogue, CatalogueProduct } from './catalogue-queries';
 import { SECTION_GAP, layOutLetterhead } from './letterhead';
 import { type DocumentOptions, type PrintableDocument, getContentWidth } from './model';
 import { renderPages } from './pages';
-import { createFigureColumn, layOutTable } from './table';
+import { layOutTable } from './table';
 
 export interface CatalogueLabels extends Record<
-  'title' | 'date' | 'prices' | 'taxExcluded' | 'uncategorized' | 'product' | 'sku' | 'price',
+  'title' | 'date' | 'prices' | 'taxExcluded' | 'taxIncluded' | 'uncategorized' | 'product' | 'sku' | 'price',
   string
 > {
   formatUnitPrice: (price: string, unit: string) => string;
 }
 
 /** Null where the catalogue shows no prices. */
-type PriceFormatter = ((product: CatalogueProduct) => string) | null;
+type PriceFormatter = ((product: CatalogueProduct) => StyledText[]) | null;
 
 const GRID_COLUMN_COUNT = 4;
 const GRID_GAP = 14;
@@ -30,7 +32,7 @@ const PHOTO_HEIGHT = 96;
 
 /** Shows each category's products with a photo in a grid, above a list of the others. */
 export function renderCatalogueHtml(
-  { sections, currency, hasPrices, date, ...letterhead }: Catalogue,
+  { sections, currency, hasPrices, hasTaxInclusivePrices, date, ...letterhead }: Catalogue,
   labels: CatalogueLabels,
   options: DocumentOptions,
 ): PrintableDocument {
@@ -38,11 +40,25 @@ export function renderCatalogueHtml(
   const width = getContentWidth(options);
   const facts = [{ label: labels.date, value: formatDate(date) }];
   if (hasPrices && sections.some(({ products }) => products.some((product) => product.taxPct > 0)))
-    facts.push({ label: labels.prices, value: labels.taxExcluded });
+    facts.push({
+      label: labels.prices,
+      value: labels[hasTaxInclusivePrices ? 'taxIncluded' : 'taxExcluded'],
+    });
 
-  function formatProductPrice({ salePrice, unit }: CatalogueProduct): string {
+  function formatProductPrice(product: CatalogueProduct): StyledText[] {
+    const { salePrice, packSalePrice, unit } = product;
     const price = formatPrice(salePrice, currency);
-    return unit ? labels.formatUnitPrice(price, unit) : price;
+    const pack = getPack(product);
+    const packText =
+      pack &&
+      labels.formatUnitPrice(
+        formatPrice(packSalePrice ?? calculateContentsPrice(pack, salePrice), currency),
+        formatPack(pack, unit, options.formatters),
+      );
+    return [
+      ['strong', unit ? labels.formatUnitPrice(price, unit) : price],
+      ['caption', packText],
+    ];
   }
 
   const priceFormatter = hasPrices ? formatProductPrice : null;
@@ -97,7 +113,7 @@ function layOutList(
       columns: [
         { label: labels.product, isFlexible: true, getTexts: (product) => [['body', product.name]] },
         { label: labels.sku, getTexts: (product) => [['caption', product.sku]] },
-        ...(formatPrice ? [createFigureColumn(labels.price, formatPrice, 'strong')] : []),
+        ...(formatPrice ? [{ label: labels.price, alignment: 'end' as const, getTexts: formatPrice }] : []),
       ],
     },
     width,
@@ -113,7 +129,7 @@ function layOutGrid(products: CatalogueProduct[], formatPrice: PriceFormatter, w
     const texts = layOutText(cellWidth, [
       ['body', product.name],
       ['caption', product.sku],
-      ['strong', formatPrice?.(product)],
+      ...(formatPrice?.(product) ?? []),
     ]);
     return { width: cellWidth, alignment: 'center', blocks: [photo, createSpacer(8), ...texts] };
   }

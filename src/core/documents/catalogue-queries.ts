@@ -32,7 +32,10 @@ export interface CatalogueRequest {
   hasPhotos: boolean;
 }
 
-export type CatalogueProduct = Pick<Product, 'name' | 'sku' | 'unit' | 'salePrice' | 'taxPct'> & {
+export type CatalogueProduct = Pick<
+  Product,
+  'name' | 'sku' | 'unit' | 'salePrice' | 'taxPct' | 'packName' | 'packSize' | 'packSalePrice'
+> & {
   photoUri?: string;
 };
 
@@ -45,6 +48,7 @@ export interface Catalogue extends Pick<CatalogueRequest, 'date' | 'hasPrices'> 
   company: OrderSnapshot['company'];
   logoUri?: string;
   currency: string;
+  hasTaxInclusivePrices: boolean;
   sections: CatalogueSection[];
 }
 
@@ -78,6 +82,7 @@ export async function getCatalogue(
 
   const products = await productQuery
     .select([CATEGORY_ID.as('categoryId'), 'name', 'sku', 'unit', 'salePrice', 'taxPct', 'photoId'])
+    .select(['packName', 'packSize', 'packSalePrice'])
     .orderBy('searchKey')
     .execute();
   const photoUris = await getImageUris(
@@ -98,7 +103,8 @@ export async function getCatalogue(
 
   const settings = await getSettings(database);
   const [logoUri] = Object.values(await getImageUris(database, [settings.logoId], 'content'));
-  return { company: settings, logoUri, currency: settings.currency, date, hasPrices, sections };
+  const { currency, hasTaxInclusivePrices } = settings;
+  return { company: settings, logoUri, currency, hasTaxInclusivePrices, date, hasPrices, sections };
 }
 
 async function assertPrintable(

@@ -7,13 +7,13 @@ import {
   type OrderSnapshot,
   type OrderTotals,
   type Signature,
-  calculateOrderTotals,
+  calculateStoredTotals,
   findSignature,
   getOrder,
   getOrderSnapshot,
-  toDecimalLine,
 } from '../orders';
 import { getParty } from '../parties';
+import { formatPack, getPack } from '../products';
 import { type TotalRow, renderBusinessDocument } from './business-document';
 import type { DocumentOptions, PrintableDocument } from './model';
 import { type TableColumn, createFigureColumn } from './table';
@@ -68,7 +68,7 @@ export function renderOrderHtml(
   options: DocumentOptions,
 ): PrintableDocument {
   const { formatters } = options;
-  const totals = calculateOrderTotals(order.lines.map(toDecimalLine), order.currency);
+  const totals = calculateStoredTotals(order);
   return renderBusinessDocument(
     {
       ...content,
@@ -89,19 +89,33 @@ function createColumns(
   { lines, currency }: Order,
   totals: OrderTotals,
   labels: OrderLabels,
-  { formatAmount, formatCount, formatPercent, formatPrice, formatQuantity }: Formatters,
+  formatters: Formatters,
 ): TableColumn<OrderLine>[] {
+  const { formatAmount, formatCount, formatPercent, formatPrice, formatQuantity } = formatters;
   return [
     { label: '#', getTexts: (line) => [['muted', formatCount(line.lineIndex + 1)]] },
     {
       label: labels.product,
       isFlexible: true,
+      getTexts: (line) => {
+        const pack = getPack(line);
+        return [
+          ['body', line.productName],
+          [
+            'caption',
+            pack ? `${line.productSku} · ${formatPack(pack, line.unit, formatters)}` : line.productSku,
+          ],
+        ];
+      },
+    },
+    {
+      label: labels.quantity,
+      alignment: 'end',
       getTexts: (line) => [
-        ['body', line.productName],
-        ['caption', line.productSku],
+        ['body', formatQuantity(line.qty, line.packName ?? line.unit)],
+        ['caption', line.packName && formatQuantity(line.baseQty, line.unit)],
       ],
     },
-    createFigureColumn(labels.quantity, (line) => formatQuantity(line.qty, line.unit)),
     createFigureColumn(labels.unitPrice, (line) => formatPrice(line.unitPrice, currency)),
     {
       ...createFigureColumn(
@@ -129,13 +143,17 @@ function listTotals(
     return { label, value: formatAmount(amount, currency) };
   }
 
-  return [
-    ...(totals.rounding === 0 ? [] : [createRow(labels.rounding, totals.rounding)]),
+  const totalRow = { ...createRow(labels.total, totals.total), isEmphasized: true };
+  const breakdownRows = [
     createRow(labels.subtotal, totals.subtotal),
     ...(hasTax(totals) ? totals.taxRates : []).map(({ taxPct, netAmount, taxAmount }) =>
       createRow(labels.formatTaxRate(formatPercent(taxPct), formatAmount(netAmount, currency)), taxAmount),
     ),
-    { ...createRow(labels.total, totals.total), isEmphasized: true },
+  ];
+  // The figure that the lines add up to comes first.
+  return [
+    ...(totals.rounding === 0 ? [] : [createRow(labels.rounding, totals.rounding)]),
+    ...(totals.isTaxInclusive ? [totalRow, ...breakdownRows] : [...breakdownRows, totalRow]),
   ];
 }
 

@@ -8,9 +8,16 @@ export type Percent = number;
 /** Ten-thousandths of the currency's major unit. */
 export type Price = number;
 
+/** An exact value whose decimals may not terminate. */
+export interface Quotient {
+  dividend: Big;
+  divisor: number;
+}
+
 export const QUANTITY_SCALE = 3;
 export const PERCENT_SCALE = 3;
 export const PRICE_SCALE = 4;
+export const FULL_PERCENT: Percent = 100 * 10 ** PERCENT_SCALE;
 
 /** Fifteen digits: below 2^53, and the most that a double reproduces exactly once divided for display. */
 export const MAX_STORED_INTEGER = 999_999_999_999_999;
@@ -52,6 +59,19 @@ export function toScaledInteger(value: BigSource, scale: number): number {
 
 export function sumDecimals(values: readonly Big[]): Big {
   return values.reduce((sum, value) => sum.plus(value), new Big(0));
+}
+
+/** Rounds the sum of non-negative `quotients` half-up. It divides last, so that 1/3 + 1/6 is a tie. */
+export function roundQuotientSum(quotients: readonly Quotient[]): number {
+  let numerator = new Big(0);
+  let denominator = new Big(1);
+  for (const { dividend, divisor } of quotients) {
+    numerator = numerator.times(divisor).plus(dividend.times(denominator));
+    denominator = denominator.times(divisor);
+  }
+  const remainder = numerator.mod(denominator);
+  const floor = numerator.minus(remainder).div(denominator).toNumber();
+  return assertStorable(remainder.times(2).gte(denominator) ? floor + 1 : floor);
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {

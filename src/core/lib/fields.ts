@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { type CalendarDate, isCalendarDate } from './dates';
 import {
+  FULL_PERCENT,
   PERCENT_SCALE,
   PRICE_SCALE,
   type Percent,
@@ -17,7 +18,6 @@ import { createField } from './validation';
 export const MAX_TEXT_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 5_000;
 
-const MAX_PERCENT: Percent = 100 * 10 ** PERCENT_SCALE;
 const EMAIL_PATTERN = /^[^\s@,;:<>"]+@[^\s@,;:<>".]+(\.[^\s@,;:<>".]+)+$/;
 /** Control characters, lone surrogates and non-characters, which XML or UTF-8 cannot carry. */
 const UNSTORABLE_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
@@ -82,7 +82,7 @@ export function parsePrice(text: string): Price {
 
 export function parsePercent(text: string): Percent {
   const percent = parseNonNegativeDecimal(text, PERCENT_SCALE);
-  if (percent > MAX_PERCENT) throw new AppError('percentOutOfRange', {});
+  if (percent > FULL_PERCENT) throw new AppError('percentOutOfRange', {});
   return percent;
 }
 

@@ -1,16 +1,30 @@
 import type { Database } from '../database';
-import { AppError, QUANTITY_SCALE, type Quantity, indexBy, requireRow, toDecimalText } from '../lib';
-import { type Product, getProducts } from '../products';
+import {
+  AppError,
+  PERCENT_SCALE,
+  PRICE_SCALE,
+  QUANTITY_SCALE,
+  type Quantity,
+  indexBy,
+  requireRow,
+  toDecimalText,
+} from '../lib';
+import { type Pack, type Product, convertPrice, getListPrice, getPack, getProducts } from '../products';
+import { type Settings, getSettings } from '../settings';
+import type { LastPrice } from './last-price';
 import {
   MAX_ORDER_LINE_COUNT,
   type OrderInput,
   type OrderLineInput,
   assertActionAllowed,
   createOrderLineInput,
+  getCurrentPricing,
   orderLineSchema,
+  toBaseQuantity,
   toOrderLineInput,
 } from './model';
 import { getOrder } from './queries';
+import type { OrderPricing } from './totals';
 
 export interface DraftLine extends OrderLineInput {
   /** Identifies the line while it is edited; not stored. */
@@ -19,9 +33,18 @@ export interface DraftLine extends OrderLineInput {
 }
 
 /** An order as the editor holds it. Its figures are text, and may be invalid while they are typed. */
-export interface Draft extends OrderInput {
-  currency: string;
+export interface Draft extends OrderInput, OrderPricing {
+  /** Differs from `isTaxInclusive` where the setting has changed since the draft was created. */
+  isListPriceTaxInclusive: boolean;
   lines: DraftLine[];
+}
+
+export function createEmptyDraft(
+  settings: Settings,
+  header: Pick<Draft, 'kind' | 'partyId' | 'date'>,
+): Draft {
+  const pricing = getCurrentPricing(settings, header.kind);
+  return { ...header, ...pricing, isListPriceTaxInclusive: pricing.isTaxInclusive, notes: '', lines: [] };
 }
 
 export async function getDraft(database: Database, id: string): Promise<Draft> {
@@ -35,7 +58,7 @@ export async function getDraft(database: Database, id: string): Promise<Draft> {
     (product) => product.id,
   );
   const lines = order.lines.map((line) => ({
-    ...toOrderLineInput(line),
+    ...toOrderLineInput(line, getPack(line)),
     id: line.id,
     product: requireRow(products.get(line.productId)),
   }));
@@ -45,6 +68,8 @@ export async function getDraft(database: Database, id: string): Promise<Draft> {
     partyId: order.partyId,
     date: order.date,
     currency: order.currency,
+    isTaxInclusive: order.isTaxInclusive,
+    isListPriceTaxInclusive: getCurrentPricing(await getSettings(database), order.kind).isTaxInclusive,
     notes: order.notes ?? '',
     lines,
   };
@@ -55,16 +80,45 @@ export function getLineQuantity(line: OrderLineInput): Quantity {
   return orderLineSchema.shape.qty.safeParse(line.qty).data ?? 0;
 }
 
-/** Adds one unit of `product`: to its last line where it has one, and otherwise as the new line `lineId`. */
-export function addDraftProduct(draft: Draft, product: Product, lineId: string): Draft {
-  const existingLine = draft.lines.findLast((line) => line.productId === product.id);
+/** Like `getLineQuantity`, in base units. */
+export function getLineBaseQuantity(line: OrderLineInput): Quantity {
+  const values = orderLineSchema.safeParse(line).data;
+  return values ? toBaseQuantity(values.qty, values.pack) : 0;
+}
+
+/** Returns the last line that has the product in a pack of that size, or in base units where `pack` is null. */
+export function findDraftLine(draft: Draft, productId: string, pack: Pack | null): DraftLine | undefined {
+  return draft.lines.findLast((line) => line.productId === productId && line.pack?.size === pack?.size);
+}
+
+/** Adds one `pack` or base unit of `product`: to its last line where it has one, and otherwise as the new line `lineId`. */
+export function addDraftProduct(
+  draft: Draft,
+  product: Product,
+  lineId: string,
+  pack: Pack | null = null,
+): Draft {
+  const existingLine = findDraftLine(draft, product.id, pack);
   if (existingLine) return stepDraftLine(draft, existingLine, 1);
   if (draft.lines.length >= MAX_ORDER_LINE_COUNT)
     throw new AppError('tooManyOrderLines', { maxLineCount: MAX_ORDER_LINE_COUNT });
+  const unitPrice = getDraftPrice(draft, product, pack);
   return {
     ...draft,
-    lines: [...draft.lines, { ...createOrderLineInput(product, draft.kind), id: lineId, product }],
+    lines: [
+      ...draft.lines,
+      { ...createOrderLineInput(product, draft.kind), pack, unitPrice, id: lineId, product },
+    ],
   };
+}
+
+/** Returns the list price of one `pack` or base unit as a line's text, in the draft's tax mode. */
+export function getDraftPrice(draft: Draft, product: Product, pack: Pack | null): string {
+  const listPrice = getListPrice(product, `${draft.kind}Price`, pack);
+  return toDecimalText(
+    convertPrice(listPrice, product.taxPct, draft.isListPriceTaxInclusive, draft.isTaxInclusive),
+    PRICE_SCALE,
+  );
 }
 
 /** Changes the quantity by `unitCount` whole units, and removes a line that has none left. */
@@ -72,6 +126,13 @@ export function stepDraftLine(draft: Draft, line: DraftLine, unitCount: number):
   const quantity = getLineQuantity(line) + unitCount * 10 ** QUANTITY_SCALE;
   if (quantity <= 0) return removeDraftLine(draft, line.id);
   return updateDraftLine(draft, line.id, { qty: toDecimalText(quantity, QUANTITY_SCALE) });
+}
+
+export function applyLastPrice(draft: Draft, lineId: string, { unitPrice, discountPct }: LastPrice): Draft {
+  return updateDraftLine(draft, lineId, {
+    unitPrice: toDecimalText(unitPrice, PRICE_SCALE),
+    discountPct: toDecimalText(discountPct, PERCENT_SCALE),
+  });
 }
 
 export function updateDraftLine(draft: Draft, lineId: string, changes: Partial<OrderLineInput>): Draft {

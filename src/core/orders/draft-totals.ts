@@ -1,21 +1,41 @@
 import { type AppError, isAppError, parseInput } from '../lib';
 import { type OrderLineInput, orderLineSchema } from './model';
-import { type OrderTotals, calculateOrderTotals, toDecimalLine } from './totals';
+import {
+  type LineAmount,
+  type OrderPricing,
+  type OrderSums,
+  calculateLineAmount,
+  sumLineAmounts,
+  toDecimalLine,
+} from './totals';
 
-export type DraftTotals =
-  { totals: OrderTotals; error?: undefined } | { totals?: undefined; error: AppError };
+export type DraftTotals = { totals: OrderSums; error?: undefined } | { totals?: undefined; error: AppError };
 
-/** Returns the totals of lines that are being typed, or the first reason why they have none. */
-export function calculateDraftTotals(lines: readonly OrderLineInput[], currency: string): DraftTotals {
-  try {
-    return {
-      totals: calculateOrderTotals(
-        lines.map((line) => toDecimalLine(parseInput(orderLineSchema, line))),
-        currency,
-      ),
-    };
-  } catch (error) {
-    if (!isAppError(error)) throw error;
-    return { error };
+/**
+ * Returns a function that totals lines while they are typed, or gives the first reason why they have no total.
+ * It parses and multiplies each line object once, so an edit must replace the line rather than mutate it.
+ */
+export function createDraftCalculator({
+  currency,
+  isTaxInclusive,
+}: OrderPricing): (lines: readonly OrderLineInput[]) => DraftTotals {
+  const amountsByLine = new WeakMap<OrderLineInput, LineAmount>();
+
+  function getLineAmount(line: OrderLineInput): LineAmount {
+    let lineAmount = amountsByLine.get(line);
+    if (!lineAmount) {
+      lineAmount = calculateLineAmount(toDecimalLine(parseInput(orderLineSchema, line)), currency);
+      amountsByLine.set(line, lineAmount);
+    }
+    return lineAmount;
   }
+
+  return (lines) => {
+    try {
+      return { totals: sumLineAmounts(lines.map(getLineAmount), isTaxInclusive) };
+    } catch (error) {
+      if (!isAppError(error)) throw error;
+      return { error };
+    }
+  };
 }

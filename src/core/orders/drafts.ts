@@ -9,13 +9,22 @@ import {
   type OrderInput,
   PARTY_ROLES,
   assertActionAllowed,
+  getCurrentPricing,
   orderSchema,
+  toBaseQuantity,
 } from './model';
 import { getOrderSummary } from './queries';
-import { calculateOrderTotals, toDecimalLine } from './totals';
+import { type OrderPricing, calculateStoredTotals } from './totals';
 
-/** Creates a draft, or replaces the contents of the draft `input.id`. Returns its ID. */
-export async function saveDraft(context: CommandContext, input: OrderInput): Promise<string> {
+/**
+ * Creates a draft, priced as the settings say unless `newPricing` is given, or replaces the contents of the
+ * draft `input.id`. Returns its ID.
+ */
+export async function saveDraft(
+  context: CommandContext,
+  input: OrderInput,
+  newPricing?: OrderPricing,
+): Promise<string> {
   const { transaction, clock, generateId } = context;
   if (input.lines.length > MAX_ORDER_LINE_COUNT)
     throw new AppError('tooManyOrderLines', { maxLineCount: MAX_ORDER_LINE_COUNT });
@@ -24,13 +33,14 @@ export async function saveDraft(context: CommandContext, input: OrderInput): Pro
   if (previous) assertActionAllowed(previous, 'edit');
   if (header.partyId) await assertPartyRole(transaction, header);
 
-  const { currency } = previous ?? (await getSettings(transaction));
+  const { currency, isTaxInclusive } =
+    previous ?? newPricing ?? getCurrentPricing(await getSettings(transaction), header.kind);
   const {
     subtotal,
     taxTotal,
     total,
     lines: lineTotals,
-  } = calculateOrderTotals(lines.map(toDecimalLine), currency);
+  } = calculateStoredTotals({ lines, currency, isTaxInclusive });
   const products = indexBy(
     await getProducts(
       transaction,
@@ -38,7 +48,7 @@ export async function saveDraft(context: CommandContext, input: OrderInput): Pro
     ),
     (product) => product.id,
   );
-  const lineRows = lines.map((line, lineIndex) => {
+  const lineRows = lines.map(({ pack, ...line }, lineIndex) => {
     const { name, sku, unit } = requireRow(products.get(line.productId));
     const { netShare, taxShare } = requireRow(lineTotals[lineIndex]);
     return {
@@ -49,7 +59,9 @@ export async function saveDraft(context: CommandContext, input: OrderInput): Pro
       productName: name,
       productSku: sku,
       unit,
-      baseQty: line.qty,
+      packName: pack?.name ?? null,
+      packSize: pack?.size ?? null,
+      baseQty: toBaseQuantity(line.qty, pack),
       netShare,
       taxShare,
     };

@@ -1,7 +1,9 @@
 export * from './deliveries';
+export * from './copying';
 export * from './draft-editing';
 export * from './draft-totals';
 export { deleteDraft, saveDraft } from './drafts';
+export * from './last-price';
 export * from './model';
 export * from './queries';
 export * from './signature-drawing';

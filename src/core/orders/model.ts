@@ -6,19 +6,24 @@ import {
   PERCENT_SCALE,
   PRICE_SCALE,
   QUANTITY_SCALE,
+  type Quantity,
+  addErrorIssue,
+  assertStorable,
   createOptionalField,
   createRequiredField,
+  isAppError,
   parseCalendarDate,
   parseLongText,
   parsePercent,
   parsePositiveQuantity,
   parsePrice,
+  toDecimal,
   toDecimalText,
 } from '../lib';
 import type { Party, PartyRole } from '../parties';
-import type { Product } from '../products';
+import type { Pack, Product } from '../products';
 import type { Settings } from '../settings';
-import type { LineFigures } from './totals';
+import type { LineFigures, OrderPricing } from './totals';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
@@ -26,6 +31,7 @@ declare module '../lib/errors' {
     orderHasNoLines: NoParameters;
     orderPartlyDelivered: NoParameters;
     tooManyOrderLines: { maxLineCount: number };
+    packQuantityTooPrecise: NoParameters;
     customerRequired: NoParameters;
     supplierRequired: NoParameters;
   }
@@ -81,13 +87,24 @@ export function assertActionAllowed(order: Pick<Order, 'status'>, action: OrderA
 
 const optionalPercentField = createOptionalField(parsePercent).transform((percent) => percent ?? 0);
 
-export const orderLineSchema = z.object({
-  productId: z.string(),
-  qty: createRequiredField(parsePositiveQuantity),
-  unitPrice: createRequiredField(parsePrice),
-  discountPct: optionalPercentField,
-  taxPct: optionalPercentField,
-});
+export const orderLineSchema = z
+  .object({
+    productId: z.string(),
+    /** A copy of the product's pack, which `qty` and `unitPrice` then refer to. */
+    pack: z.object({ name: z.string(), size: z.int().positive() }).nullish(),
+    qty: createRequiredField(parsePositiveQuantity),
+    unitPrice: createRequiredField(parsePrice),
+    discountPct: optionalPercentField,
+    taxPct: optionalPercentField,
+  })
+  .superRefine(({ qty, pack }, context) => {
+    try {
+      toBaseQuantity(qty, pack);
+    } catch (error) {
+      if (!isAppError(error)) throw error;
+      addErrorIssue(context, new AppError(error.code, error.parameters, 'qty'));
+    }
+  });
 
 export const orderSchema = z.object({
   id: z.string().optional(),
@@ -101,9 +118,29 @@ export const orderSchema = z.object({
 export type OrderLineInput = z.input<typeof orderLineSchema>;
 export type OrderInput = z.input<typeof orderSchema>;
 
-export function toOrderLineInput(line: LineFigures & Pick<OrderLine, 'productId'>): OrderLineInput {
+/** Returns how a new order of `kind` is priced. Purchase prices never include tax. */
+export function getCurrentPricing(
+  { currency, hasTaxInclusivePrices }: Settings,
+  kind: OrderKind,
+): OrderPricing {
+  return { currency, isTaxInclusive: hasTaxInclusivePrices && kind === 'sale' };
+}
+
+/** Throws where `qty` packs are no storable quantity, since rounding would falsify the stock. */
+export function toBaseQuantity(qty: Quantity, pack: Pack | null | undefined): Quantity {
+  if (!pack) return qty;
+  const baseQty = toDecimal(pack.size, QUANTITY_SCALE).times(qty);
+  if (!baseQty.round().eq(baseQty)) throw new AppError('packQuantityTooPrecise', {});
+  return assertStorable(baseQty.toNumber());
+}
+
+export function toOrderLineInput(
+  line: LineFigures & Pick<OrderLine, 'productId'>,
+  pack: Pack | null = null,
+): OrderLineInput {
   return {
     productId: line.productId,
+    pack,
     qty: toDecimalText(line.qty, QUANTITY_SCALE),
     unitPrice: toDecimalText(line.unitPrice, PRICE_SCALE),
     discountPct: toDecimalText(line.discountPct, PERCENT_SCALE),

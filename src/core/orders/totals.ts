@@ -1,16 +1,20 @@
 import Big, { type BigSource } from 'big.js';
 import {
   type Amount,
+  FULL_PERCENT,
   PERCENT_SCALE,
   PRICE_SCALE,
   type Percent,
   type Price,
   QUANTITY_SCALE,
   type Quantity,
+  type Quotient,
   apportionTotal,
   assertStorable,
   getCurrencyScale,
   groupBy,
+  requireRow,
+  roundQuotientSum,
   sumBy,
   sumDecimals,
   toDecimal,
@@ -28,12 +32,27 @@ export interface LineFigures {
 /** A line's figures as decimals of any precision. */
 export type DecimalLine = Record<keyof LineFigures, Exclude<BigSource, number>>;
 
-export interface LineTotals {
-  /** The line's own rounded amount, as printed. */
+/** How an order's prices are stated. An order keeps both values from its creation. */
+export interface OrderPricing {
+  currency: string;
+  isTaxInclusive: boolean;
+}
+
+/** What a line's own figures determine. Its amounts include tax where its price does. */
+export interface LineAmount {
+  taxPct: Percent;
+  /** Unrounded, in minor units. */
+  exactAmount: Big;
+  /** Rounded, as printed. */
   amount: Amount;
+}
+
+interface Shares {
   netShare: Amount;
   taxShare: Amount;
 }
+
+export type LineTotals = Shares & Pick<LineAmount, 'amount'>;
 
 export interface TaxRateTotals {
   taxPct: Percent;
@@ -41,24 +60,24 @@ export interface TaxRateTotals {
   taxAmount: Amount;
 }
 
-export interface OrderTotals {
+export interface OrderSums extends Pick<OrderPricing, 'isTaxInclusive'> {
   subtotal: Amount;
   taxTotal: Amount;
   total: Amount;
-  /** The subtotal less the sum of the printed line amounts. */
+  /** What the printed line amounts lack to reach the subtotal, or the total where they include tax. */
   rounding: Amount;
-  lines: LineTotals[];
   /** In ascending order of rate. */
   taxRates: TaxRateTotals[];
 }
 
-/** A line's totals together with their unrounded values, in minor units. */
-interface ExactLine extends LineTotals {
-  taxPct: Percent;
-  exactNet: Big;
-  exactTax: Big;
+export interface OrderTotals extends OrderSums {
+  lines: LineTotals[];
 }
 
+/** One line, or all lines at one rate. */
+type TaxedAmount = Omit<LineAmount, 'amount'>;
+
+const ZERO = new Big(0);
 const ONE = new Big(1);
 const ONE_PERCENT = new Big('0.01');
 
@@ -71,64 +90,102 @@ export function toDecimalLine({ qty, unitPrice, discountPct, taxPct }: LineFigur
   };
 }
 
-/**
- * Sums exact lines and rounds each sum once, half-up, to the minor unit of `currency`. The rounded
- * sums are then apportioned to the tax rates, and within each rate to its lines, so all of them add up.
- */
-export function calculateOrderTotals(decimalLines: readonly DecimalLine[], currency: string): OrderTotals {
-  const minorUnitsPerMajor = new Big(10).pow(getCurrencyScale(currency));
-  const lines = decimalLines.map((line) => calculateExactLine(line, minorUnitsPerMajor));
-  const linesByRate = [...groupBy(lines, (line) => line.taxPct)].sort(([a], [b]) => a - b);
-  const rateGroups = linesByRate.map(([, rateLines]) => rateLines);
-  const subtotal = assignShares(rateGroups, 'exactNet', 'netShare');
-  const taxTotal = assignShares(rateGroups, 'exactTax', 'taxShare');
+export function calculateStoredTotals({
+  lines,
+  currency,
+  isTaxInclusive,
+}: OrderPricing & { lines: readonly LineFigures[] }): OrderTotals {
+  return calculateOrderTotals(lines.map(toDecimalLine), currency, isTaxInclusive);
+}
+
+/** Returns the sums of `sumLineAmounts`, with those of each rate apportioned to its lines. */
+export function calculateOrderTotals(
+  decimalLines: readonly DecimalLine[],
+  currency: string,
+  isTaxInclusive = false,
+): OrderTotals {
+  const lines = decimalLines.map((line) => ({
+    ...calculateLineAmount(line, currency),
+    netShare: 0,
+    taxShare: 0,
+  }));
+  const sums = sumLineAmounts(lines, isTaxInclusive);
+  const linesByRate = groupBy(lines, (line) => line.taxPct);
+  for (const { taxPct, netAmount, taxAmount } of sums.taxRates) {
+    const rateLines = requireRow(linesByRate.get(taxPct));
+    const shares = apportionShares(netAmount, taxAmount, rateLines, isTaxInclusive);
+    rateLines.forEach((line, index) => Object.assign(line, shares[index]));
+  }
+  return { ...sums, lines: lines.map(({ amount, netShare, taxShare }) => ({ amount, netShare, taxShare })) };
+}
+
+export function calculateLineAmount(
+  { qty, unitPrice, discountPct, taxPct }: DecimalLine,
+  currency: string,
+): LineAmount {
+  const exactAmount = ONE.minus(ONE_PERCENT.times(discountPct))
+    .times(qty)
+    .times(unitPrice)
+    .times(10 ** getCurrencyScale(currency));
   return {
+    taxPct: toScaledInteger(taxPct, PERCENT_SCALE),
+    exactAmount,
+    amount: toScaledInteger(exactAmount, 0),
+  };
+}
+
+/**
+ * Sums the exact amounts, and the exact tax on or in them, and rounds each of the two sums once, half-up. The third
+ * figure is their sum or difference. The rounded sums are apportioned to the tax rates, so all of them add up.
+ */
+export function sumLineAmounts(lines: readonly LineAmount[], isTaxInclusive: boolean): OrderSums {
+  const rates = [...groupBy(lines, (line) => line.taxPct)]
+    .map(([taxPct, rateLines]) => ({ taxPct, exactAmount: sumExactAmounts(rateLines) }))
+    .sort((a, b) => a.taxPct - b.taxPct);
+  const amountSum = toScaledInteger(sumExactAmounts(rates), 0);
+  const taxTotal = roundQuotientSum(rates.map((rate) => calculateExactTax(rate, isTaxInclusive)));
+  const subtotal = isTaxInclusive ? amountSum - taxTotal : amountSum;
+  const shares = apportionShares(subtotal, taxTotal, rates, isTaxInclusive);
+  return {
+    isTaxInclusive,
     subtotal,
     taxTotal,
     total: assertStorable(subtotal + taxTotal),
-    rounding: subtotal - sumBy(lines, (line) => line.amount),
-    lines: lines.map(({ amount, netShare, taxShare }) => ({ amount, netShare, taxShare })),
-    taxRates: linesByRate.map(([taxPct, rateLines]) => ({
-      taxPct,
-      netAmount: sumBy(rateLines, (line) => line.netShare),
-      taxAmount: sumBy(rateLines, (line) => line.taxShare),
-    })),
+    rounding: amountSum - sumBy(lines, (line) => line.amount),
+    taxRates: rates.map(({ taxPct }, index) => {
+      const { netShare, taxShare } = requireRow(shares[index]);
+      return { taxPct, netAmount: netShare, taxAmount: taxShare };
+    }),
   };
 }
 
-function calculateExactLine(
-  { qty, unitPrice, discountPct, taxPct }: DecimalLine,
-  minorUnitsPerMajor: Big,
-): ExactLine {
-  const exactNet = minorUnitsPerMajor
-    .times(qty)
-    .times(unitPrice)
-    .times(ONE.minus(ONE_PERCENT.times(discountPct)));
-  return {
-    taxPct: toScaledInteger(taxPct, PERCENT_SCALE),
-    exactNet,
-    exactTax: exactNet.times(ONE_PERCENT.times(taxPct)),
-    amount: toScaledInteger(exactNet, 0),
-    netShare: 0,
-    taxShare: 0,
-  };
+function sumExactAmounts(parts: readonly TaxedAmount[]): Big {
+  return sumDecimals(parts.map((part) => part.exactAmount));
 }
 
-/** Returns the rounded sum of `exactKey`, and writes each line's part of it to `shareKey`. */
-function assignShares(
-  rateGroups: ExactLine[][],
-  exactKey: 'exactNet' | 'exactTax',
-  shareKey: 'netShare' | 'taxShare',
-): Amount {
-  const exactGroupSums = rateGroups.map((lines) => sumDecimals(lines.map((line) => line[exactKey])));
-  const total = toScaledInteger(sumDecimals(exactGroupSums), 0);
-  const groupShares = apportionTotal(total, exactGroupSums);
-  rateGroups.forEach((lines, groupIndex) => {
-    const lineShares = apportionTotal(
-      groupShares[groupIndex] ?? 0,
-      lines.map((line) => line[exactKey]),
-    );
-    lines.forEach((line, lineIndex) => (line[shareKey] = lineShares[lineIndex] ?? 0));
+function calculateExactTax({ exactAmount, taxPct }: TaxedAmount, isTaxInclusive: boolean): Quotient {
+  return { dividend: exactAmount.times(taxPct), divisor: FULL_PERCENT + (isTaxInclusive ? taxPct : 0) };
+}
+
+/** Apportions the two figures that were rounded, so a part that includes tax keeps its share of the gross. */
+function apportionShares(
+  netAmount: Amount,
+  taxAmount: Amount,
+  parts: readonly TaxedAmount[],
+  isTaxInclusive: boolean,
+): Shares[] {
+  const amountShares = apportionTotal(
+    isTaxInclusive ? netAmount + taxAmount : netAmount,
+    parts.map((part) => part.exactAmount),
+  );
+  const exactTaxes = parts.map((part, index) => {
+    // A gross share of 0 contains no tax; its net share would be negative otherwise.
+    if (isTaxInclusive && amountShares[index] === 0) return ZERO;
+    const { dividend, divisor } = calculateExactTax(part, isTaxInclusive);
+    return dividend.div(divisor);
   });
-  return total;
+  return apportionTotal(taxAmount, exactTaxes).map((taxShare, index) => ({
+    netShare: (amountShares[index] ?? 0) - (isTaxInclusive ? taxShare : 0),
+    taxShare,
+  }));
 }

@@ -5,7 +5,7 @@ import { AppError, createCaseKey, createSearchKey, parseInput } from '../lib';
 import { getSettings } from '../settings';
 import { createBarcodeKey } from './barcodes';
 import { type Product, type ProductInput, type ProductValues, productSchema } from './model';
-import { getProduct, getProductUsage } from './queries';
+import { findProductByBarcode, getProduct, getProductUsage } from './queries';
 
 export type ProductWrite = Omit<ProductValues, 'photo' | 'datasheet'> &
   Pick<Product, 'id' | 'photoId' | 'datasheetId'>;
@@ -43,13 +43,18 @@ export async function writeProducts(
   const updatedAt = clock.getTime();
   const rows = products.map((product) => {
     const sku = product.sku ?? generateSku();
-    const barcodeKey = product.barcode === null ? null : createBarcodeKey(product.barcode);
-    // The key contains the digits of every barcode except a UPC-E.
-    const shortBarcode = barcodeKey?.includes(product.barcode ?? '') ? null : product.barcode;
-    const searchKey = createSearchKey(product.name, sku, barcodeKey, shortBarcode);
+    const barcodeKey = product.barcode && createBarcodeKey(product.barcode);
+    const packBarcodeKey = product.packBarcode && createBarcodeKey(product.packBarcode);
+    const searchKey = createSearchKey(
+      product.name,
+      sku,
+      ...listBarcodeTerms(product.barcode, barcodeKey),
+      ...listBarcodeTerms(product.packBarcode, packBarcodeKey),
+    );
     return {
       skuKey: createCaseKey(sku),
       barcodeKey,
+      packBarcodeKey,
       searchKey,
       updatedAt,
       ...product,
@@ -82,13 +87,22 @@ export async function deleteProduct(context: CommandContext, id: string): Promis
   await deleteUnusedAttachments(context, [photoId, datasheetId]);
 }
 
-async function assertUniqueCodes(database: Database, { id, sku, barcode }: ProductWrite): Promise<void> {
+/** The key contains the digits of every barcode except a UPC-E. */
+function listBarcodeTerms(barcode: string | null, key: string | null): (string | null)[] {
+  return key?.includes(barcode ?? '') ? [key] : [key, barcode];
+}
+
+async function assertUniqueCodes(database: Database, product: ProductWrite): Promise<void> {
+  const { id, sku, barcode, packBarcode } = product;
   const otherProducts = database.selectFrom('products').select('name').where('id', '<>', id);
   const skuOwner = sku && (await otherProducts.where('skuKey', '=', createCaseKey(sku)).executeTakeFirst());
   if (skuOwner) throw new AppError('skuTaken', skuOwner, 'sku');
-  const barcodeOwner =
-    barcode && (await otherProducts.where('barcodeKey', '=', createBarcodeKey(barcode)).executeTakeFirst());
-  if (barcodeOwner) throw new AppError('barcodeTaken', barcodeOwner, 'barcode');
+  for (const field of ['barcode', 'packBarcode'] as const) {
+    const owner = product[field] && (await findProductByBarcode(database, product[field]));
+    if (owner && owner.id !== id) throw new AppError('barcodeTaken', { name: owner.name }, field);
+  }
+  if (barcode && packBarcode && createBarcodeKey(barcode) === createBarcodeKey(packBarcode))
+    throw new AppError('packBarcodeSameAsProduct', {}, 'packBarcode');
 }
 
 /** Returns a generator of SKUs that neither the database nor `products` uses. */

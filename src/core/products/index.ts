@@ -2,4 +2,6 @@ export * from './barcodes';
 export * from './categories';
 export * from './commands';
 export * from './model';
+export * from './packs';
+export * from './prices';
 export * from './queries';

@@ -17,11 +17,13 @@ import {
   toDecimalText,
 } from '../lib';
 import { parseBarcode } from './barcodes';
+import { packSchema, toPackInput, validatePack } from './packs';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
     skuTaken: { name: string };
     barcodeTaken: { name: string };
+    packBarcodeSameAsProduct: NoParameters;
     minStockAboveMax: NoParameters;
     productHasOrders: { name: string };
   }
@@ -44,9 +46,11 @@ export const productSchema = z
     taxPct: createOptionalField(parsePercent),
     minStock: createOptionalField(parseQuantity),
     maxStock: createOptionalField(parseQuantity),
+    ...packSchema.shape,
     photo: attachmentField,
     datasheet: attachmentField,
   })
+  .superRefine(validatePack)
   .superRefine(({ minStock, maxStock }, context) => {
     if (minStock !== null && maxStock !== null && minStock > maxStock) {
       addErrorIssue(context, new AppError('minStockAboveMax', {}, 'minStock'));
@@ -70,6 +74,7 @@ export function toProductInput(product: Partial<Product>): ProductInput {
     taxPct: toDecimalText(product.taxPct ?? null, PERCENT_SCALE),
     minStock: toDecimalText(product.minStock ?? null, QUANTITY_SCALE),
     maxStock: toDecimalText(product.maxStock ?? null, QUANTITY_SCALE),
+    ...toPackInput(product),
     photo: product.photoId ?? null,
     datasheet: product.datasheetId ?? null,
   };

@@ -40,6 +40,11 @@ export function countProducts(database: Database, filter: ProductFilter): Promis
   return countRows(filterProducts(database, filter));
 }
 
+/** Counts the products, archived ones too, whose sale prices depend on the tax mode. */
+export function countTaxedProducts(database: Database): Promise<number> {
+  return countRows(database.selectFrom('products').where('taxPct', '>', 0));
+}
+
 export async function getProduct(database: Database, id: string): Promise<Product> {
   return requireRow(
     await selectProductColumns(database.selectFrom('products')).where('id', '=', id).executeTakeFirst(),
@@ -50,10 +55,11 @@ export function getProducts(database: Database, ids: Iterable<string>): Promise<
   return selectProductColumns(database.selectFrom('products')).where('id', 'in', selectValues(ids)).execute();
 }
 
-/** Also finds an archived product, which keeps its barcode. */
+/** Matches a product's own barcode or its pack's. Also finds an archived product, which keeps both. */
 export async function findProductByBarcode(database: Database, barcode: string): Promise<Product | null> {
+  const key = createBarcodeKey(barcode);
   const product = await selectProductColumns(database.selectFrom('products'))
-    .where('barcodeKey', '=', createBarcodeKey(barcode))
+    .where((builder) => builder.or({ barcodeKey: key, packBarcodeKey: key }))
     .executeTakeFirst();
   return product ?? null;
 }

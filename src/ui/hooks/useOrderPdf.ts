@@ -30,7 +30,7 @@ export function useOrderPdf(): OrderPdfActions {
       partyMail: { recipient: recipientEmail, subject: title, body },
       // An emailed draft must not make the order that it later becomes look emailed.
       orderId: order.status === 'draft' ? undefined : orderId,
-      renderHtml: (options) => renderOrderHtml(document, createOrderLabels(t, order.kind), options),
+      renderHtml: (options) => renderOrderHtml(document, createOrderLabels(t, order), options),
     };
   }
 

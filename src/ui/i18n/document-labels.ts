@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { CatalogueLabels, DocumentOptions, OrderLabels } from '../../core/documents';
-import { type OrderKind, PARTY_ROLES } from '../../core/orders';
+import { type Order, PARTY_ROLES } from '../../core/orders';
 
 export function createDocumentLabels(t: TFunction): DocumentOptions['labels'] {
   return {
@@ -12,7 +12,10 @@ export function createDocumentLabels(t: TFunction): DocumentOptions['labels'] {
   };
 }
 
-export function createOrderLabels(t: TFunction, kind: OrderKind): OrderLabels {
+export function createOrderLabels(
+  t: TFunction,
+  { kind, isTaxInclusive }: Pick<Order, 'kind' | 'isTaxInclusive'>,
+): OrderLabels {
   return {
     title: t(`documents.order.title.${kind}`),
     recipient: t(`parties.kind.${PARTY_ROLES[kind]}`),
@@ -21,14 +24,18 @@ export function createOrderLabels(t: TFunction, kind: OrderKind): OrderLabels {
     cancelled: t('orders.status.cancelled'),
     product: t('products.product'),
     quantity: t('documents.order.quantity'),
-    unitPrice: t('orders.unitPrice'),
+    unitPrice: t(isTaxInclusive ? 'pricing.taxInclusive.unitPrice' : 'orders.unitPrice'),
     discount: t('documents.order.discount'),
     tax: t('products.tax'),
     amount: t('documents.order.amount'),
     rounding: t('orders.rounding'),
-    subtotal: t('orders.subtotal'),
+    subtotal: t(isTaxInclusive ? 'pricing.taxInclusive.subtotal' : 'orders.subtotal'),
     total: t('orders.total'),
-    formatTaxRate: (rate, netAmount) => t('documents.order.taxOnAmount', { rate, netAmount }),
+    formatTaxRate: (rate, netAmount) =>
+      t(isTaxInclusive ? 'pricing.taxInclusive.taxOnAmount' : 'documents.order.taxOnAmount', {
+        rate,
+        netAmount,
+      }),
   };
 }
 
@@ -38,6 +45,7 @@ export function createCatalogueLabels(t: TFunction): CatalogueLabels {
     date: t('common.date'),
     prices: t('products.prices'),
     taxExcluded: t('documents.catalogue.taxExcluded'),
+    taxIncluded: t('pricing.taxInclusive.included'),
     uncategorized: t('documents.catalogue.uncategorized'),
     product: t('products.product'),
     sku: t('products.sku'),

@@ -7,6 +7,11 @@ export function getOrderExportLabels(t: TFunction): OrderExportLabels {
   return {
     sheetNames: t('exporting.sheetNames', GROUP_OPTIONS),
     headers: t('exporting.headers', GROUP_OPTIONS),
+    pricingHeaders: t('pricing.exportHeaders', GROUP_OPTIONS),
+    taxModes: {
+      included: t('pricing.taxInclusive.included'),
+      excluded: t('documents.catalogue.taxExcluded'),
+    },
     kinds: t('orders.kind', GROUP_OPTIONS),
     statuses: t('orders.status', GROUP_OPTIONS),
   };

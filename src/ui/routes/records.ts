@@ -1,6 +1,6 @@
 import type { OrderFilter, OrderKind } from '../../core/orders';
 import type { Party, PartyRole } from '../../core/parties';
-import type { Product, ProductFilter } from '../../core/products';
+import type { Product, ProductChoice, ProductFilter } from '../../core/products';
 import type { MovementType } from '../../core/stock';
 
 export type RecordRoutes = {
@@ -29,12 +29,12 @@ export type RecordRoutes = {
   OrderDetail: { orderId: string; isQuickSale?: boolean };
 };
 
-/** Each result is the ID of the record that was picked or saved. */
+/** Each string is the ID of the record that was picked or saved. */
 export interface RecordRouteResults {
   CurrencyPicker: string;
   CategoryPicker: string;
   ProductEdit: string;
-  ProductPicker: string;
+  ProductPicker: ProductChoice;
   PartyEdit: string;
   PartyPicker: string;
 }

@@ -1,3 +1,5 @@
+import type { ProductChoice } from '../../core/products';
+
 export type ScannerRoutes = {
   /** Is replaced by the scanned product's detail screen. */
   Scanner: undefined;
@@ -6,8 +8,7 @@ export type ScannerRoutes = {
 };
 
 export interface ScannerRouteResults {
-  /** The product's ID. */
-  ProductScanner: string;
+  ProductScanner: ProductChoice;
   /** The barcode, whether or not a product has it. */
   BarcodeScanner: string;
 }

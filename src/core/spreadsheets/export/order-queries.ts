@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type Database, type Page, type PageRequest, countRows, selectPage } from '../../database';
+import { type Database, type Page, type PageRequest, selectPage } from '../../database';
 import type { CalendarDate } from '../../lib';
 import { type OrderFilter, type OrderLine, type OrderSummary, filterOrders } from '../../orders';
 import type { Party } from '../../parties';
@@ -11,6 +11,7 @@ const HEADER_COLUMNS = [
   'orders.date',
   'orders.status',
   'orders.currency',
+  'orders.isTaxInclusive',
   'parties.name as partyName',
 ] as const;
 const LINE_COLUMNS = [
@@ -18,6 +19,9 @@ const LINE_COLUMNS = [
   'productName',
   'qty',
   'unit',
+  'packName',
+  'packSize',
+  'baseQty',
   'unitPrice',
   'discountPct',
   'taxPct',
@@ -27,7 +31,7 @@ const LINE_COLUMNS = [
 
 export type ExportedOrderHeader = Pick<
   OrderSummary,
-  'id' | 'number' | 'kind' | 'date' | 'status' | 'currency' | 'partyName'
+  'id' | 'number' | 'kind' | 'date' | 'status' | 'currency' | 'isTaxInclusive' | 'partyName'
 >;
 export type ExportedOrder = ExportedOrderHeader &
   Pick<OrderSummary, 'subtotal' | 'taxTotal' | 'total' | 'notes'> &
@@ -66,8 +70,18 @@ export function listExportedOrderLines(
   );
 }
 
-export function countExportedOrderLines(database: Database, filter: OrderFilter): Promise<number> {
-  return countRows(filterOrders(database, filter).innerJoin('orderLines', 'orderLines.orderId', 'orders.id'));
+export function summarizeExportedOrderLines(
+  database: Database,
+  filter: OrderFilter,
+): Promise<{ rowCount: number; hasPacks: boolean; hasTaxInclusivePrices: boolean }> {
+  return filterOrders(database, filter)
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .select([
+      sql<number>`count(*)`.as('rowCount'),
+      sql<boolean>`count(packSize) > 0`.as('hasPacks'),
+      sql<boolean>`max(isTaxInclusive)`.as('hasTaxInclusivePrices'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 /** Ends the date range at the cursor. SQLite seeks by only one upper bound, and could pick the looser one. */

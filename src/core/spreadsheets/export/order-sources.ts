@@ -5,9 +5,9 @@ import {
   type ExportedOrder,
   type ExportedOrderHeader,
   type ExportedOrderLine,
-  countExportedOrderLines,
   listExportedOrderLines,
   listExportedOrders,
+  summarizeExportedOrderLines,
 } from './order-queries';
 import { type SourceColumn, type TableSource, createPagedSource } from './table-source';
 
@@ -18,6 +18,8 @@ type AmountHeaderKey = 'currency' | 'subtotal' | 'tax' | 'total';
 export interface OrderExportLabels {
   sheetNames: Record<'orders' | 'orderLines', string>;
   headers: Record<OrderHeaderKey | LineHeaderKey | AmountHeaderKey | 'orderId', string>;
+  pricingHeaders: Record<'packSize' | 'baseQuantity' | 'baseUnit' | 'taxMode', string>;
+  taxModes: Record<'included' | 'excluded', string>;
   kinds: Record<OrderKind, string>;
   statuses: Record<OrderStatus, string>;
 }
@@ -52,15 +54,19 @@ export async function createOrderLineSource(
   labels: OrderExportLabels,
 ): Promise<TableSource> {
   const { sheetNames, headers } = labels;
+  const { rowCount, hasPacks, hasTaxInclusivePrices } = await store.runQuery(
+    summarizeExportedOrderLines,
+    filter,
+  );
   return createPagedSource<ExportedOrderLine>({
     name: sheetNames.orderLines,
-    rowCount: await store.runQuery(countExportedOrderLines, filter),
+    rowCount,
     readPage: (page) => store.runQuery(listExportedOrderLines, filter, page),
-    columns: addOrderColumns(labels, [
+    columns: addOrderColumns<ExportedOrderLine>(labels, [
       { header: headers.sku, type: 'code', getValue: (row) => row.productSku },
       { header: headers.product, type: 'text', getValue: (row) => row.productName },
       { header: headers.quantity, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.qty },
-      { header: headers.unit, type: 'text', getValue: (row) => row.unit },
+      { header: headers.unit, type: 'text', getValue: (row) => row.packName ?? row.unit },
       { header: headers.unitPrice, type: 'money', scale: PRICE_SCALE, getValue: (row) => row.unitPrice },
       {
         header: headers.discountPct,
@@ -73,8 +79,32 @@ export async function createOrderLineSource(
       createAmountColumn(headers.subtotal, (row) => row.netShare),
       createAmountColumn(headers.tax, (row) => row.taxShare),
       createAmountColumn(headers.total, (row) => row.netShare + row.taxShare),
-    ]),
+    ]).concat(
+      hasPacks ? createPackColumns(labels) : [],
+      hasTaxInclusivePrices ? createTaxModeColumn(labels) : [],
+    ),
   });
+}
+
+function createPackColumns({
+  pricingHeaders: headers,
+}: OrderExportLabels): SourceColumn<ExportedOrderLine>[] {
+  return [
+    { header: headers.packSize, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.packSize },
+    { header: headers.baseQuantity, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.baseQty },
+    { header: headers.baseUnit, type: 'text', getValue: (row) => row.unit },
+  ];
+}
+
+function createTaxModeColumn({
+  pricingHeaders,
+  taxModes,
+}: OrderExportLabels): SourceColumn<ExportedOrderLine> {
+  return {
+    header: pricingHeaders.taxMode,
+    type: 'text',
+    getValue: (row) => taxModes[row.isTaxInclusive ? 'included' : 'excluded'],
+  };
 }
 
 /** Surrounds `columns` with those that identify the order. The ID links a draft, which has no number, to its lines. */

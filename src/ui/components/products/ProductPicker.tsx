@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
 import { CreateRow, ListToolbar, PagedList } from '../lists';
-import { ProductSearchField } from '../scanner';
+import { type ProductListener, ProductSearchField } from '../scanner';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
 interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
   renderLeading?: (product: Product) => ReactNode;
-  onPick: (product: Product) => unknown;
+  onPick: ProductListener;
   onOpenScanner: () => void;
 }
 
@@ -27,7 +27,7 @@ export function ProductPicker({
 
   function createProduct(name: string): void {
     openForResult('ProductEdit', { initialValues: { name } }, async (productId) =>
-      onPick(await store.runQuery(getProduct, productId)),
+      onPick(await store.runQuery(getProduct, productId), null),
     );
   }
 
@@ -57,7 +57,7 @@ export function ProductPicker({
             product={product}
             priceField={priceField}
             leading={renderLeading?.(product)}
-            onPress={() => onPick(product)}
+            onPress={() => onPick(product, null)}
           />
         )}
         emptyState={{ icon: 'package-variant-closed', title: t('products.empty') }}

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { normalizeDigits } from '../../../core/lib';
-import { type Product, countProducts } from '../../../core/products';
+import { countProducts } from '../../../core/products';
 import { useFeedback, useStore } from '../../hooks';
 import { SearchField, type SearchFieldProps } from '../lists';
 import { KEEP_FOCUS_ON_SUBMIT } from './input-props';
-import { useBarcodeResolver } from './useBarcodeResolver';
+import { type ProductListener, useBarcodeResolver } from './useBarcodeResolver';
 import { useScanAction } from './useScanAction';
 
 interface ProductSearchFieldProps extends Pick<SearchFieldProps, 'value' | 'onChange'> {
   onOpenScanner: () => void;
   /** Receives the product whose barcode was entered. */
-  onProduct: (product: Product) => unknown;
+  onProduct: ProductListener;
 }
 
 const NUMERIC_BARCODE_PATTERN = /^\d{8,}$/;

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import {
+  type Pack,
   type Product,
+  findPackByBarcode,
   findProductByBarcode,
   getProduct,
   parseScannedBarcode,
   setProductArchived,
 } from '../../../core/products';
 import { useFeedback, useOpenForResult, usePlatform, useStore } from '../../hooks';
+
+/** `pack` is set where the code was that of the product's pack. */
+export type ProductListener = (product: Product, pack: Pack | null) => unknown;
 
 interface BarcodeResolver {
   /** Offers to create the product of an unknown code. */
@@ -19,18 +24,19 @@ interface BarcodeResolver {
  * Turns a scanned or typed code into an active product, for every screen. `onProduct` is called at once for a
  * match, or after the trader has unarchived or created the product.
  */
-export function useBarcodeResolver(onProduct: (product: Product) => unknown): BarcodeResolver {
+export function useBarcodeResolver(onProduct: ProductListener): BarcodeResolver {
   const { t } = useTranslation();
   const store = useStore();
   const { playHaptic } = usePlatform();
   const { confirmAction } = useFeedback();
   const openForResult = useOpenForResult();
 
-  async function reportProduct(productId: string): Promise<void> {
-    await onProduct(await store.runQuery(getProduct, productId));
+  async function reportProduct(productId: string, barcode: string): Promise<void> {
+    const product = await store.runQuery(getProduct, productId);
+    await onProduct(product, findPackByBarcode(product, barcode));
   }
 
-  async function offerUnarchiving({ id, name }: Product): Promise<void> {
+  async function offerUnarchiving({ id, name }: Product, barcode: string): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('scanner.archivedTitle', { name }),
       message: t('scanner.archivedMessage'),
@@ -38,14 +44,17 @@ export function useBarcodeResolver(onProduct: (product: Product) => unknown): Ba
     });
     if (!isConfirmed) return;
     await store.runCommand(setProductArchived, id, false);
-    await reportProduct(id);
+    await reportProduct(id, barcode);
   }
 
   async function resolveKnownBarcode(text: string): Promise<boolean> {
-    const product = await store.runQuery(findProductByBarcode, parseScannedBarcode(text));
+    const barcode = parseScannedBarcode(text);
+    const product = await store.runQuery(findProductByBarcode, barcode);
     if (!product) return false;
     playHaptic(product.isArchived ? 'warning' : 'success');
-    await (product.isArchived ? offerUnarchiving(product) : onProduct(product));
+    await (product.isArchived
+      ? offerUnarchiving(product, barcode)
+      : onProduct(product, findPackByBarcode(product, barcode)));
     return true;
   }
 
@@ -58,7 +67,10 @@ export function useBarcodeResolver(onProduct: (product: Product) => unknown): Ba
       message: t('scanner.unknownMessage', { barcode }),
       confirmLabel: t('scanner.createProduct'),
     });
-    if (isConfirmed) openForResult('ProductEdit', { initialValues: { barcode } }, reportProduct);
+    if (isConfirmed)
+      openForResult('ProductEdit', { initialValues: { barcode } }, (productId) =>
+        reportProduct(productId, barcode),
+      );
   }
 
   return { resolveBarcode, resolveKnownBarcode };

@@ -1,16 +1,10 @@
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getProduct } from '../../../core/products';
+import { QUANTITY_SCALE, toDecimalText } from '../../../core/lib';
+import { type ProductChoice, getProduct } from '../../../core/products';
 import { type MovementInput, movementSchema, recordMovement } from '../../../core/stock';
-import {
-  DateField,
-  FormScreen,
-  NumberField,
-  PickerField,
-  SegmentedField,
-  TextField,
-  useFormField,
-} from '../../components';
+import { DateField, FormScreen, NumberField, PickerField, SegmentedField, TextField } from '../../components';
 import { useScanAction } from '../../components/scanner';
 import {
   useFeedback,
@@ -62,9 +56,21 @@ function ProductQuantityFields(): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const openForResult = useOpenForResult();
-  const { value: productId, setValue: setProductId } = useFormField<string>('productId');
+  const {
+    values: { productId },
+    setValues,
+  } = useFormikContext<MovementInput>();
   const product = useRecord(getProduct, productId);
-  const scanAction = useScanAction(() => openForResult('ProductScanner', {}, setProductId));
+  const scanAction = useScanAction(() => openForResult('ProductScanner', {}, chooseProduct));
+
+  function chooseProduct({ productId, pack }: ProductChoice): void {
+    void setValues((values) => ({
+      ...values,
+      productId,
+      qty: pack ? toDecimalText(pack.size, QUANTITY_SCALE) : values.qty,
+    }));
+  }
+
   return (
     <>
       <PickerField
@@ -73,7 +79,7 @@ function ProductQuantityFields(): ReactNode {
         text={product?.name}
         hint={product && t('movements.inStock', { quantity: formatQuantity(product.stockQty, product.unit) })}
         action={scanAction}
-        onPress={() => openForResult('ProductPicker', {}, setProductId)}
+        onPress={() => openForResult('ProductPicker', {}, chooseProduct)}
       />
       {/* The key remounts the field, so that it takes the focus once a product is chosen. */}
       <NumberField

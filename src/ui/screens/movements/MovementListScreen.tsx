@@ -32,7 +32,7 @@ export function MovementListScreen({ navigation }: ScreenProps<'MovementList'>):
         <Chip
           label={product?.name ?? t('products.all')}
           isSelected={Boolean(filter.productId)}
-          onPress={() => openForResult('ProductPicker', {}, (productId) => updateFilter({ productId }))}
+          onPress={() => openForResult('ProductPicker', {}, ({ productId }) => updateFilter({ productId }))}
           onClear={() => updateFilter({ productId: undefined })}
         />
         <OptionChip

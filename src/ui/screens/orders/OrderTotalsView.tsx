@@ -1,17 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderTotals } from '../../../core/orders';
+import type { OrderSums } from '../../../core/orders';
 import { Column, ValueRow } from '../../components';
 import { useFormatters } from '../../hooks';
 
-export function OrderTotalsView({ totals, currency }: { totals: OrderTotals; currency: string }): ReactNode {
+const LABEL_KEYS = {
+  exclusive: { subtotal: 'orders.subtotal', tax: 'products.tax', taxAtRate: 'orders.taxAtRate' },
+  inclusive: {
+    subtotal: 'pricing.taxInclusive.subtotal',
+    tax: 'pricing.taxInclusive.tax',
+    taxAtRate: 'pricing.taxInclusive.taxAtRate',
+  },
+} as const;
+
+/** The figure that the lines add up to comes first: the subtotal, or the total where prices include tax. */
+export function OrderTotalsView({ totals, currency }: { totals: OrderSums; currency: string }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatPercent } = useFormatters();
-  const [firstRate, ...otherRates] = totals.taxRates;
+  const {
+    isTaxInclusive,
+    taxRates: [firstRate, ...otherRates],
+  } = totals;
+  const labelKeys = LABEL_KEYS[isTaxInclusive ? 'inclusive' : 'exclusive'];
   const taxLabel =
     firstRate && otherRates.length === 0
-      ? t('orders.taxAtRate', { rate: formatPercent(firstRate.taxPct) })
-      : t('products.tax');
+      ? t(labelKeys.taxAtRate, { rate: formatPercent(firstRate.taxPct) })
+      : t(labelKeys.tax);
+  const totalRow = (
+    <ValueRow variant="headline" label={t('orders.total')} value={formatAmount(totals.total, currency)} />
+  );
   return (
     <Column gap="xxs">
       <ValueRow
@@ -19,13 +36,14 @@ export function OrderTotalsView({ totals, currency }: { totals: OrderTotals; cur
         label={t('orders.rounding')}
         value={totals.rounding !== 0 && formatAmount(totals.rounding, currency)}
       />
+      {isTaxInclusive && totalRow}
       <ValueRow
         variant="caption"
-        label={t('orders.subtotal')}
+        label={t(labelKeys.subtotal)}
         value={formatAmount(totals.subtotal, currency)}
       />
       <ValueRow variant="caption" label={taxLabel} value={formatAmount(totals.taxTotal, currency)} />
-      <ValueRow variant="headline" label={t('orders.total')} value={formatAmount(totals.total, currency)} />
+      {!isTaxInclusive && totalRow}
     </Column>
   );
 }

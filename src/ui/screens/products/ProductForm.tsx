@@ -7,6 +7,8 @@ import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } f
 import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
 import { DatasheetField } from './DatasheetRow';
+import { PackFields } from './PackFields';
+import { useSalePriceLabels } from './useSalePriceLabels';
 
 interface ProductFormProps {
   title: string;
@@ -18,6 +20,7 @@ export function ProductForm(props: ProductFormProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const { currency } = useSettings();
+  const salePriceLabels = useSalePriceLabels();
   const { showMessage } = useFeedback();
   const closeWithResult = useCloseWithResult<'ProductEdit'>();
 
@@ -45,10 +48,11 @@ export function ProductForm(props: ProductFormProps): ReactNode {
 
       <SectionTitle>{t('products.prices')}</SectionTitle>
       <FieldRow>
-        <NumberField name="salePrice" label={t('products.salePrice')} suffix={currency} />
+        <NumberField name="salePrice" label={salePriceLabels.unit} suffix={currency} />
         <NumberField name="purchasePrice" label={t('products.purchasePrice')} suffix={currency} />
       </FieldRow>
       <NumberField name="taxPct" label={t('products.taxPct')} />
+      <PackFields />
 
       <SectionTitle>{t('products.stock')}</SectionTitle>
       <FieldRow>

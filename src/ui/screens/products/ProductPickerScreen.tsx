@@ -11,7 +11,7 @@ export function ProductPickerScreen(): ReactNode {
   return (
     <Screen title={t('products.product')}>
       <ProductPicker
-        onPick={(product) => closeWithResult(product.id)}
+        onPick={({ id }, pack) => closeWithResult({ productId: id, pack })}
         onOpenScanner={() => openForResult('ProductScanner', {}, closeWithResult)}
       />
     </Screen>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../../core/products';
 import { Card, Divider, Row, Text, ValueRow } from '../../components';
 import { StockBadge } from '../../components/products/StockBadge';
-import { useFormatters, useSettings } from '../../hooks';
+import { useFormatters } from '../../hooks';
 import { ProductPhoto } from './ProductPhoto';
+import { ProductPriceRows } from './ProductPriceRows';
 
 export function ProductSummary({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
-  const { formatPercent, formatPrice, formatQuantity } = useFormatters();
-  const { currency } = useSettings();
+  const { formatPercent, formatQuantity } = useFormatters();
   const { stockQty, minStock, maxStock, unit } = product;
   return (
     <Card>
@@ -29,8 +29,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
         </View>
       </Row>
       <Divider />
-      <ValueRow label={t('products.salePrice')} value={formatPrice(product.salePrice, currency)} />
-      <ValueRow label={t('products.purchasePrice')} value={formatPrice(product.purchasePrice, currency)} />
+      <ProductPriceRows product={product} />
       <ValueRow label={t('products.tax')} value={formatPercent(product.taxPct)} />
       <ValueRow label={t('products.sku')} value={product.sku} />
       <ValueRow label={t('products.barcode')} value={product.barcode} />

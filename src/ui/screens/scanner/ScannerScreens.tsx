@@ -15,7 +15,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
 
 export function ProductScannerScreen(): ReactNode {
   const closeWithResult = useCloseWithResult<'ProductScanner'>();
-  const { resolveBarcode } = useBarcodeResolver(({ id }) => closeWithResult(id));
+  const { resolveBarcode } = useBarcodeResolver(({ id }, pack) => closeWithResult({ productId: id, pack }));
   return <FullScreenScanner onScan={resolveBarcode} />;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../../core/lib';
-import { countProducts } from '../../../core/products';
+import { countProducts, updateSettingsAndPrices } from '../../../core/products';
 import { type SettingsInput, getSettingsInput, settingsSchema, updateSettings } from '../../../core/settings';
 import {
   FieldRow,
@@ -19,12 +19,14 @@ import type { ScreenProps } from '../../routes';
 import { CurrencyField } from './CurrencyField';
 import { NumberSeriesFields } from './NumberSeriesFields';
 import { PaperSizeField } from './PaperSizeField';
+import { usePriceConversionQuestion } from './usePriceConversionQuestion';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const settings = useSettings();
   const { confirmAction, showMessage } = useFeedback();
+  const askToConvertPrices = usePriceConversionQuestion();
   const inputQuery = useDatabaseQuery(getSettingsInput);
 
   async function confirmCurrencyChange(currency: string): Promise<void> {
@@ -39,7 +41,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
   async function saveSettings(values: SettingsInput): Promise<void> {
     await confirmCurrencyChange(values.currency);
-    await store.runCommand(updateSettings, values);
+    const shouldConvertPrices = await askToConvertPrices(values);
+    await store.runCommand(shouldConvertPrices ? updateSettingsAndPrices : updateSettings, values);
     showMessage(t('settings.saved'));
   }
 
@@ -60,6 +63,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <CurrencyField />
             <NumberField name="defaultTaxPct" label={t('settings.defaultTaxPct')} />
           </FieldRow>
+          <SwitchField
+            name="hasTaxInclusivePrices"
+            label={t('pricing.taxInclusive.setting')}
+            hint={t('pricing.taxInclusive.settingHint')}
+          />
           <SwitchField
             name="hasStockAlerts"
             label={t('settings.stockAlerts')}

@@ -13,7 +13,7 @@ import {
   ScrollContent,
   SectionTitle,
 } from '../../components';
-import { useEntityExport, usePlatform, useSpreadsheetExport } from '../../hooks';
+import { useEntityExport, usePlatform, useSettings, useSpreadsheetExport } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { SPACING } from '../../theme';
 import { EntityPicker } from './EntityPicker';
@@ -22,6 +22,7 @@ export function ImportExportScreen({ navigation, route }: ScreenProps<'ImportExp
   const { t } = useTranslation();
   const { filePicker } = usePlatform();
   const { offerWorkbook } = useSpreadsheetExport();
+  const { hasTaxInclusivePrices } = useSettings();
   const exportEntity = useEntityExport();
   const [entity, setEntity] = useState<SpreadsheetEntity>(route.params?.entity ?? 'products');
 
@@ -56,6 +57,9 @@ export function ImportExportScreen({ navigation, route }: ScreenProps<'ImportExp
       <ScrollContent>
         <EntityPicker value={entity} onChange={setEntity} />
         <Notice tone="primary" text={t(`exporting.hint.${entity}`)} />
+        {hasTaxInclusivePrices && entity === 'products' && (
+          <Notice tone="primary" text={t('pricing.taxInclusive.spreadsheetHint')} />
+        )}
         <SectionTitle>{t('exporting.columnsLabel')}</SectionTitle>
         <Card style={styles.columnCard}>
           <Row style={styles.columnList}>

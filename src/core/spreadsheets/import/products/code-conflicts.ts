@@ -1,16 +1,25 @@
 import { AppError, indexBy } from '../../../lib';
+import type { PackInput } from '../../../products';
+import type { FieldTexts } from '../model';
 import { createValueKey } from '../planning/compare-row';
 import type { PlannedRow, RowPlan, StoredRecord } from '../planning/model';
 
 /**
- * Moves each row of `plan` that takes another product's SKU or barcode to its errors. A barcode is free
- * where an accepted row gives its owner another one, so that two products can swap theirs.
+ * Moves each row of `plan` that takes another product's SKU or barcode, or any pack's barcode, to its errors.
+ * A barcode is free where an accepted row gives its owner another one, so that two products can swap theirs.
  */
-export function rejectTakenCodes(plan: RowPlan, records: readonly StoredRecord[]): void {
+export function rejectTakenCodes(
+  plan: RowPlan,
+  records: readonly StoredRecord<FieldTexts & PackInput>[],
+): void {
   const owners = {
     sku: indexBy(records, ({ values }) => createValueKey('sku', values.sku)),
     barcode: indexBy(records, ({ values }) => createValueKey('barcode', values.barcode)),
   };
+  const packOwners = indexBy(
+    records.filter(({ values }) => values.packBarcode),
+    ({ values }) => createValueKey('barcode', values.packBarcode),
+  );
 
   function findOwner({ changes }: PlannedRow, field: 'sku' | 'barcode'): StoredRecord | undefined {
     return changes[field] && records.length > 0
@@ -25,7 +34,9 @@ export function rejectTakenCodes(plan: RowPlan, records: readonly StoredRecord[]
   for (const row of plan.rows) {
     const skuOwner = findOwner(row, 'sku');
     const owner = findOwner(row, 'barcode');
+    const packOwner = packOwners.size > 0 && packOwners.get(createValueKey('barcode', row.changes.barcode));
     if (skuOwner) rejections.set(row, { field: 'sku', owner: skuOwner });
+    else if (packOwner) rejections.set(row, { field: 'barcode', owner: packOwner });
     else if (owner && !releasingRecords.has(owner)) rejections.set(row, { field: 'barcode', owner });
   }
   // A rejected row keeps its barcode, which rejects the row that takes it. The loop visits added entries too.

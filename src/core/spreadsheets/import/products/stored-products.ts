@@ -42,6 +42,7 @@ export async function loadProductState(
         builder('products.id', 'in', selectValues(ids)),
         builder('skuKey', 'in', selectValues(skuKeys)),
         builder('barcodeKey', 'in', selectValues(barcodeKeys)),
+        builder('packBarcodeKey', 'in', selectValues(barcodeKeys)),
         // Names have no index, so this condition makes the query scan the table.
         ...(names.length > 0 ? [builder('products.name', 'in', selectValues(names))] : []),
       ]),

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { createSearchKey } from '../../../../core/lib';
 import {
   type Order,
-  calculateOrderTotals,
+  calculateStoredTotals,
   canApplyAction,
   cancelOrder,
   getOrder,
-  toDecimalLine,
 } from '../../../../core/orders';
 import { Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
@@ -36,7 +35,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const store = useStore();
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
-  const totals = useMemo(() => calculateOrderTotals(lines.map(toDecimalLine), currency), [lines, currency]);
+  const totals = useMemo(() => calculateStoredTotals(order), [order]);
   const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
 
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Amount } from '../../../../core/lib';
 import type { OrderLine } from '../../../../core/orders';
-import { ListRow, Text, joinDetails } from '../../../components';
+import { ListRow, Text } from '../../../components';
 import { useAppNavigation, useFormatters } from '../../../hooks';
+import { useLineDescription } from '../useLineDescription';
 
 interface OrderLineRowProps {
   line: OrderLine;
@@ -11,15 +12,13 @@ interface OrderLineRowProps {
 }
 
 export function OrderLineRow({ line, amount, currency }: OrderLineRowProps): ReactNode {
-  const { formatAmount, formatPercent, formatPrice, formatQuantity } = useFormatters();
+  const { formatAmount } = useFormatters();
+  const description = useLineDescription(line, currency);
   const navigation = useAppNavigation();
   return (
     <ListRow
       title={line.productName}
-      subtitle={joinDetails(
-        `${formatQuantity(line.qty, line.unit)} × ${formatPrice(line.unitPrice, currency)}`,
-        line.discountPct > 0 && formatPercent(-line.discountPct),
-      )}
+      subtitle={description}
       trailing={<Text variant="strong">{formatAmount(amount, currency)}</Text>}
       onPress={() => navigation.navigate('ProductDetail', { productId: line.productId })}
     />

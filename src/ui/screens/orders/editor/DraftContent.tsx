@@ -24,7 +24,6 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const scanAction = useScanAction(onOpenScanner);
-  const { currency } = draft;
 
   function chooseParty(): void {
     openForResult(
@@ -47,7 +46,7 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
           />
         }
         renderRow={(line) => (
-          <DraftLineRow line={line} currency={currency} updateDraft={updateDraft} onEdit={setEditedLine} />
+          <DraftLineRow line={line} header={draft} updateDraft={updateDraft} onEdit={setEditedLine} />
         )}
         footer={
           <>
@@ -69,7 +68,7 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
       {editedLine && (
         <DraftLineDialog
           line={editedLine}
-          currency={currency}
+          draft={draft}
           updateDraft={updateDraft}
           onClose={() => setEditedLine(undefined)}
         />

@@ -1,22 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DraftLine, orderLineSchema, removeDraftLine, updateDraftLine } from '../../../../core/orders';
-import { Button, FieldRow, FormDialog, NumberField } from '../../../components';
+import {
+  type Draft,
+  type DraftLine,
+  orderLineSchema,
+  removeDraftLine,
+  updateDraftLine,
+} from '../../../../core/orders';
+import { Button, FieldRow, FormDialog, NumberField, useFormField } from '../../../components';
+import { DraftLinePackField } from './DraftLinePackField';
 import type { DraftUpdater } from './useDraftForm';
 
 interface DraftLineDialogProps {
   line: DraftLine;
-  currency: string;
+  draft: Draft;
   updateDraft: DraftUpdater;
   onClose: () => void;
 }
 
-export function DraftLineDialog({ line, currency, updateDraft, onClose }: DraftLineDialogProps): ReactNode {
+export function DraftLineDialog({ line, draft, updateDraft, onClose }: DraftLineDialogProps): ReactNode {
   const { t } = useTranslation();
   const { id, product, ...initialValues } = line;
 
   function removeLine(): void {
-    updateDraft((draft) => removeDraftLine(draft, id));
+    updateDraft((current) => removeDraftLine(current, id));
     onClose();
   }
 
@@ -26,12 +33,17 @@ export function DraftLineDialog({ line, currency, updateDraft, onClose }: DraftL
       submitLabel={t('common.done')}
       schema={orderLineSchema}
       initialValues={initialValues}
-      onSubmit={(values) => updateDraft((draft) => updateDraftLine(draft, id, values))}
+      onSubmit={(values) => updateDraft((current) => updateDraftLine(current, id, values))}
       onClose={onClose}
     >
+      <DraftLinePackField draft={draft} line={line} />
       <FieldRow>
-        <NumberField name="qty" label={t('movements.quantity')} suffix={product.unit} />
-        <NumberField name="unitPrice" label={t('orders.unitPrice')} suffix={currency} />
+        <QuantityField unit={product.unit} />
+        <NumberField
+          name="unitPrice"
+          label={t(draft.isTaxInclusive ? 'pricing.taxInclusive.unitPrice' : 'orders.unitPrice')}
+          suffix={draft.currency}
+        />
       </FieldRow>
       <FieldRow>
         <NumberField name="discountPct" label={t('orders.discountPct')} />
@@ -46,4 +58,10 @@ export function DraftLineDialog({ line, currency, updateDraft, onClose }: DraftL
       />
     </FormDialog>
   );
+}
+
+function QuantityField({ unit }: { unit: string }): ReactNode {
+  const { t } = useTranslation();
+  const pack = useFormField<DraftLine['pack']>('pack').value;
+  return <NumberField name="qty" label={t('movements.quantity')} suffix={pack?.name ?? unit} />;
 }

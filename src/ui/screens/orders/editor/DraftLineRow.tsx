@@ -1,34 +1,50 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  type Draft,
   type DraftLine,
-  calculateDraftTotals,
+  applyLastPrice,
+  createDraftCalculator,
   orderLineSchema,
   stepDraftLine,
   updateDraftLine,
 } from '../../../../core/orders';
+import { formatPack } from '../../../../core/products';
 import { NumberChoices, QuantityStepper, Text, Touchable, joinDetails } from '../../../components';
 import { useFormatters, useNumberText } from '../../../hooks';
 import { translateError } from '../../../i18n';
 import { SIZES, SPACING } from '../../../theme';
+import { LastPriceChip } from './LastPriceChip';
 import type { DraftUpdater } from './useDraftForm';
+
+const HEADER_FIELDS = ['kind', 'partyId', 'currency', 'isTaxInclusive'] as const;
 
 interface DraftLineRowProps {
   line: DraftLine;
-  currency: string;
+  header: Pick<Draft, (typeof HEADER_FIELDS)[number]>;
   updateDraft: DraftUpdater;
   onEdit: (line: DraftLine) => void;
 }
 
-export function DraftLineRow({ line, currency, updateDraft, onEdit }: DraftLineRowProps): ReactNode {
+/** Renders again only where its own line or the header changes, not on a keystroke in another line. */
+export const DraftLineRow = memo(
+  DraftLineView,
+  (previous, next) =>
+    (['line', 'updateDraft', 'onEdit'] as const).every((key) => previous[key] === next[key]) &&
+    HEADER_FIELDS.every((field) => previous.header[field] === next.header[field]),
+);
+
+function DraftLineView({ line, header, updateDraft, onEdit }: DraftLineRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatPercent, formatPrice, formatQuantity } = useFormatters();
+  const formatters = useFormatters();
+  const { formatAmount, formatPercent, formatPrice, formatQuantity } = formatters;
   const numberText = useNumberText(line.qty, (qty) =>
     updateDraft((draft) => updateDraftLine(draft, line.id, { qty })),
   );
-  const { totals, error } = calculateDraftTotals([line], currency);
-  const { product } = line;
+  const { totals, error } = createDraftCalculator(header)([line]);
+  const { kind, partyId, currency, isTaxInclusive } = header;
+  const { product, productId, pack } = line;
   // Only the quantity is typed in the row; the dialog has validated the other figures.
   const unitPrice = orderLineSchema.shape.unitPrice.parse(line.unitPrice);
   const discountPct = orderLineSchema.shape.discountPct.parse(line.discountPct);
@@ -42,6 +58,7 @@ export function DraftLineRow({ line, currency, updateDraft, onEdit }: DraftLineR
           </Text>
           <Text variant="caption" color="neutral">
             {joinDetails(
+              pack && formatPack(pack, product.unit, formatters),
               formatPrice(unitPrice, currency),
               discountPct > 0 && formatPercent(-discountPct),
               t('movements.inStock', { quantity: formatQuantity(product.stockQty) }),
@@ -55,7 +72,9 @@ export function DraftLineRow({ line, currency, updateDraft, onEdit }: DraftLineR
             onStep={(unitCount) => updateDraft((draft) => stepDraftLine(draft, line, unitCount))}
           />
           <View style={styles.amount}>
-            <Text variant="strong">{totals ? formatAmount(totals.subtotal, currency) : '—'}</Text>
+            <Text variant="strong">
+              {totals ? formatAmount(isTaxInclusive ? totals.total : totals.subtotal, currency) : '—'}
+            </Text>
           </View>
         </View>
       </View>
@@ -65,6 +84,13 @@ export function DraftLineRow({ line, currency, updateDraft, onEdit }: DraftLineR
         </Text>
       )}
       <NumberChoices {...numberText} />
+      {partyId !== null && (
+        <LastPriceChip
+          request={{ kind, partyId, currency, isTaxInclusive, productId, packSize: pack?.size ?? null }}
+          currentPrice={{ unitPrice, discountPct }}
+          onApply={(lastPrice) => updateDraft((draft) => applyLastPrice(draft, line.id, lastPrice))}
+        />
+      )}
     </View>
   );
 }

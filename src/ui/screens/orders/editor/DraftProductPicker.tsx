@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { sumBy } from '../../../../core/lib';
-import { type Draft, addDraftProduct, getLineQuantity } from '../../../../core/orders';
+import { type Draft, addDraftProduct, getLineBaseQuantity } from '../../../../core/orders';
 import type { Product } from '../../../../core/products';
 import { Text } from '../../../components';
 import { ProductPicker } from '../../../components/products/ProductPicker';
@@ -28,7 +28,7 @@ export function DraftProductPicker({
   function renderOrderedQuantity(product: Product): ReactNode {
     const quantity = sumBy(
       draft.lines.filter((line) => line.productId === product.id),
-      getLineQuantity,
+      getLineBaseQuantity,
     );
     if (quantity === 0) return undefined;
     return (
@@ -43,7 +43,9 @@ export function DraftProductPicker({
       priceField={`${draft.kind}Price`}
       renderLeading={renderOrderedQuantity}
       onOpenScanner={onOpenScanner}
-      onPick={(product) => updateDraft((current) => addDraftProduct(current, product, generateId()))}
+      onPick={(product, pack) =>
+        updateDraft((current) => addDraftProduct(current, product, generateId(), pack))
+      }
     />
   );
 }

@@ -2,7 +2,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type Draft, type DraftLine, addDraftProduct, getLineQuantity } from '../../../../core/orders';
+import {
+  type Draft,
+  type DraftLine,
+  addDraftProduct,
+  findDraftLine,
+  getLineQuantity,
+} from '../../../../core/orders';
+import type { ProductChoice } from '../../../../core/products';
 import { CardList, Text } from '../../../components';
 import { BarcodeScanner, useBarcodeResolver } from '../../../components/scanner';
 import { useFormatters, usePlatform } from '../../../hooks';
@@ -17,22 +24,21 @@ interface DraftScannerProps {
   isPaused: boolean;
 }
 
-/** Adds one unit per scan. The lines are listed newest first, below the one that was scanned last. */
+/** Adds one unit or pack per scan. The lines are listed newest first, below the one that was scanned last. */
 export function DraftScanner({ draft, updateDraft, isPaused }: DraftScannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { generateId } = usePlatform();
   const listRef = useRef<FlashListRef<DraftLine>>(null);
-  const [lastProductId, setLastProductId] = useState<string>();
+  const [lastScan, setLastScan] = useState<ProductChoice>();
   const [editedLine, setEditedLine] = useState<DraftLine>();
-  const { resolveBarcode } = useBarcodeResolver((product) => {
-    updateDraft((current) => addDraftProduct(current, product, generateId()));
-    setLastProductId(product.id);
+  const { resolveBarcode } = useBarcodeResolver((product, pack) => {
+    updateDraft((current) => addDraftProduct(current, product, generateId(), pack));
+    setLastScan({ productId: product.id, pack });
     listRef.current?.scrollToOffset({ offset: 0 });
   });
-  const lastLine = draft.lines.findLast((line) => line.productId === lastProductId);
+  const lastLine = lastScan && findDraftLine(draft, lastScan.productId, lastScan.pack);
   const otherLines = draft.lines.filter((line) => line !== lastLine).reverse();
-  const lineProps = { currency: draft.currency, updateDraft };
 
   return (
     <>
@@ -43,7 +49,7 @@ export function DraftScanner({ draft, updateDraft, isPaused }: DraftScannerProps
         caption={
           lastLine &&
           t('scanner.lastScan', {
-            quantity: formatQuantity(getLineQuantity(lastLine)),
+            quantity: formatQuantity(getLineQuantity(lastLine), lastLine.pack?.name),
             name: lastLine.product.name,
           })
         }
@@ -51,7 +57,9 @@ export function DraftScanner({ draft, updateDraft, isPaused }: DraftScannerProps
       <CardList
         ref={listRef}
         rows={lastLine ? [lastLine, ...otherLines] : otherLines}
-        renderRow={(line) => <DraftLineRow {...lineProps} line={line} onEdit={setEditedLine} />}
+        renderRow={(line) => (
+          <DraftLineRow header={draft} updateDraft={updateDraft} line={line} onEdit={setEditedLine} />
+        )}
         placeholder={
           <Text color="neutral" style={styles.hint}>
             {t('scanner.noLines')}
@@ -59,7 +67,12 @@ export function DraftScanner({ draft, updateDraft, isPaused }: DraftScannerProps
         }
       />
       {editedLine && (
-        <DraftLineDialog {...lineProps} line={editedLine} onClose={() => setEditedLine(undefined)} />
+        <DraftLineDialog
+          draft={draft}
+          updateDraft={updateDraft}
+          line={editedLine}
+          onClose={() => setEditedLine(undefined)}
+        />
       )}
     </>
   );

@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDraft } from '../../../../core/orders';
+import { createEmptyDraft, getDraft } from '../../../../core/orders';
 import { QueryScreen } from '../../../components';
 import { useInitialDatabaseQuery, useSettings, useToday } from '../../../hooks';
 import type { ScreenProps } from '../../../routes';
 import { OrderEditor } from './OrderEditor';
 
 export function OrderEditScreen({ route: { params } }: ScreenProps<'OrderEdit'>): ReactNode {
-  const { currency } = useSettings();
+  const settings = useSettings();
   const date = useToday();
   if ('orderId' in params) return <StoredDraftEditor orderId={params.orderId} />;
   return (
     <OrderEditor
-      initialDraft={{
-        kind: params.kind,
-        partyId: params.partyId ?? null,
-        date,
-        currency,
-        notes: '',
-        lines: [],
-      }}
+      initialDraft={createEmptyDraft(settings, { kind: params.kind, partyId: params.partyId ?? null, date })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Draft, calculateDraftTotals } from '../../../../core/orders';
+import { type Draft, createDraftCalculator } from '../../../../core/orders';
 import { Button, ButtonRow, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
 import { translateError } from '../../../i18n';
@@ -16,10 +16,13 @@ import { useDraftForm } from './useDraftForm';
 /** The product picker and the scanner replace only the body, so the total and the actions stay in reach. */
 export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNode {
   const { t } = useTranslation();
-  const { formik, updateDraft } = useDraftForm(initialDraft);
-  const draft = formik.values;
-  const { kind, lines, currency } = draft;
-  const { totals, error } = useMemo(() => calculateDraftTotals(lines, currency), [lines, currency]);
+  const { draft, formik, updateDraft } = useDraftForm(initialDraft);
+  const { kind, lines, currency, isTaxInclusive } = draft;
+  const calculateTotals = useMemo(
+    () => createDraftCalculator({ currency, isTaxInclusive }),
+    [currency, isTaxInclusive],
+  );
+  const { totals, error } = useMemo(() => calculateTotals(lines), [calculateTotals, lines]);
   const { saveAction, confirmOrderAction, primaryAction, menuActions, isClosing } = useDraftActions(
     draft,
     !error,

@@ -1,34 +1,44 @@
 import { type FormikProps, useFormik } from 'formik';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Draft } from '../../../../core/orders';
 
 export type DraftUpdater = (update: (draft: Draft) => Draft) => void;
 
 interface DraftForm {
-  formik: FormikProps<Draft>;
+  draft: Draft;
+  formik: FormikProps<Omit<Draft, 'lines'>>;
   /** Applies `update` to the latest draft, also from a callback of an earlier render. */
   updateDraft: DraftUpdater;
 }
 
-/** Holds the editor's values. Each line validates itself, because a whole order is too long to validate per keystroke. */
-export function useDraftForm(initialDraft: Draft): DraftForm {
-  const [initialValues] = useState(initialDraft);
+/**
+ * Holds the editor's values. The lines stay outside Formik, which deep-copies its initial values on every render,
+ * and each validates itself, because a whole order is too long to validate per keystroke.
+ */
+export function useDraftForm({ lines: initialLines, ...initialValues }: Draft): DraftForm {
   const formik = useFormik({
     initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit: () => undefined,
   });
-  const latestDraftRef = useRef(formik.values);
+  const { values: header, setValues: setHeader } = formik;
+  const [lines, setLines] = useState(initialLines);
+  const draft = useMemo(() => ({ ...header, lines }), [header, lines]);
+  const latestDraftRef = useRef(draft);
   useLayoutEffect(() => {
-    latestDraftRef.current = formik.values;
-  }, [formik.values]);
+    latestDraftRef.current = draft;
+  }, [draft]);
 
-  return {
-    formik,
-    updateDraft(update) {
+  const updateDraft = useCallback<DraftUpdater>(
+    (update) => {
       latestDraftRef.current = update(latestDraftRef.current);
-      void formik.setValues(latestDraftRef.current);
+      const { lines: nextLines, ...nextHeader } = latestDraftRef.current;
+      setLines(nextLines);
+      void setHeader(nextHeader);
     },
-  };
+    [setHeader],
+  );
+
+  return { draft, formik, updateDraft };
 }

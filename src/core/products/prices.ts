@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import type { CommandContext } from '../database';
+import {
+  FULL_PERCENT,
+  PRICE_SCALE,
+  type Percent,
+  type Price,
+  QUANTITY_SCALE,
+  getCurrencyScale,
+  toDecimal,
+  toScaledInteger,
+} from '../lib';
+import { type Settings, type SettingsInput, getSettings, updateSettings } from '../settings';
+import type { Product } from './model';
+import type { Pack } from './packs';
+
+const PACK_PRICE_FIELDS = { salePrice: 'packSalePrice', purchasePrice: 'packPurchasePrice' } as const;
+/** The part of a converted price by which rounding may change it, so that 0.004 does not become 0. */
+const MAX_ROUNDING_RATIO = 0.01;
+
+/** Returns the price of one `pack`, or of one base unit. A pack without its own price costs as much as its contents. */
+export function getListPrice(
+  product: Product,
+  field: 'salePrice' | 'purchasePrice',
+  pack: Pack | null,
+): Price {
+  if (!pack) return product[field];
+  const packPrice = pack.size === product.packSize ? product[PACK_PRICE_FIELDS[field]] : null;
+  return packPrice ?? calculateContentsPrice(pack, product[field]);
+}
+
+export function calculateContentsPrice({ size }: Pack, unitPrice: Price): Price {
+  return toScaledInteger(toDecimal(size, QUANTITY_SCALE).times(unitPrice), 0);
+}
+
+/** Restates `price`, which includes tax where `wasTaxInclusive`, so that it does where `isTaxInclusive`. */
+export function convertPrice(
+  price: Price,
+  taxPct: Percent,
+  wasTaxInclusive: boolean,
+  isTaxInclusive: boolean,
+): Price {
+  if (wasTaxInclusive === isTaxInclusive) return price;
+  const grossPct = FULL_PERCENT + taxPct;
+  const [multiplier, divisor] = isTaxInclusive ? [grossPct, FULL_PERCENT] : [FULL_PERCENT, grossPct];
+  return toScaledInteger(toDecimal(price, 0).times(multiplier).div(divisor), 0);
+}
+
+/** Like `updateSettings`; where that changes the tax mode, it also converts every stored sale price to the new one. */
+export async function updateSettingsAndPrices(
+  context: CommandContext,
+  changes: Partial<SettingsInput>,
+): Promise<void> {
+  const { transaction, clock } = context;
+  const previous = await getSettings(transaction);
+  await updateSettings(context, changes);
+  const settings = await getSettings(transaction);
+  if (settings.hasTaxInclusivePrices === previous.hasTaxInclusivePrices) return;
+
+  const products = await transaction
+    .selectFrom('products')
+    .select(['id', 'taxPct', 'salePrice', 'packSalePrice'])
+    .where('taxPct', '>', 0)
+    .execute();
+  const rows = products.map(({ id, taxPct, salePrice, packSalePrice }) => [
+    id,
+    ...[salePrice, packSalePrice].map((price) => price && convertListPrice(price, taxPct, settings)),
+  ]);
+  await sql`
+    update products set salePrice = value ->> 1, packSalePrice = value ->> 2, updatedAt = ${clock.getTime()}
+    from jsonb_each(${JSON.stringify(rows)}) where products.id = value ->> 0`.execute(transaction);
+}
+
+/** A shelf price is rounded to the minor unit. A net price keeps all decimals, so that it converts back. */
+function convertListPrice(
+  price: Price,
+  taxPct: Percent,
+  { hasTaxInclusivePrices, currency }: Settings,
+): Price {
+  const convertedPrice = convertPrice(price, taxPct, !hasTaxInclusivePrices, hasTaxInclusivePrices);
+  if (!hasTaxInclusivePrices) return convertedPrice;
+  const roundedPrice = toScaledInteger(
+    toDecimal(convertedPrice, PRICE_SCALE).round(getCurrencyScale(currency)),
+    PRICE_SCALE,
+  );
+  return Math.abs(roundedPrice - convertedPrice) <= convertedPrice * MAX_ROUNDING_RATIO
+    ? roundedPrice
+    : convertedPrice;
+}
