@@ -15,6 +15,8 @@ export interface OrderFilter {
   kind?: OrderKind;
   statuses?: readonly OrderStatus[];
   dateRange?: DateRange;
+  /** Orders with a credit note dated in this range. */
+  creditDateRange?: DateRange;
   partyId?: string;
   currency?: string;
   /** Orders with a line of this product. */
@@ -93,6 +95,7 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
     kind,
     statuses,
     dateRange,
+    creditDateRange,
     partyId,
     currency,
     productId,
@@ -106,6 +109,15 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
   if (statuses) query = query.where('orders.status', 'in', statuses);
   if (dateRange)
     query = query.where('orders.date', '>=', dateRange.from).where('orders.date', '<=', dateRange.to);
+  if (creditDateRange) {
+    let creditedOrderIds = database
+      .selectFrom('creditNotes')
+      .select('orderId')
+      .where('date', '>=', creditDateRange.from)
+      .where('date', '<=', creditDateRange.to);
+    if (kind) creditedOrderIds = creditedOrderIds.where('kind', '=', kind);
+    query = query.where('orders.id', 'in', creditedOrderIds);
+  }
   if (partyId) query = query.where('orders.partyId', '=', partyId);
   if (currency) query = query.where('orders.currency', '=', currency);
   if (productId) query = query.where('orders.id', 'in', lineOrderIds.where('productId', '=', productId));

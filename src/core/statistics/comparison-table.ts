@@ -1,6 +1,7 @@
 import { type Amount, type Percent, requireRow } from '../lib';
 import { sumYear } from './comparison';
-import { calculateVariation, toOrderFilter } from './model';
+import { createCreditColumns } from './credit-columns';
+import { addSums, calculateVariation, toOrderFilter } from './model';
 import { type PeriodSum, containsDate } from './periods';
 import type { ComparisonReport } from './report';
 import type { ReportColumn, ReportLocale, ReportRow, ReportTable } from './table-model';
@@ -16,19 +17,26 @@ function buildMonthTable(
   { scope, request, years }: ComparisonReport,
   { labels, formatters }: ReportLocale,
 ): ReportTable {
+  const creditsByYear = years.map((year) => createCreditColumns(sumYear(year), labels, 'subline'));
+
   function buildRow(label: string, periods: PeriodSum[]): ReportRow {
     // A month that has not begun is empty, because 0 would read as a fall of 100%.
     const hasBegun = (period: PeriodSum): boolean =>
-      period.orderCount > 0 || period.dateRange.from <= request.today;
+      period.orderCount > 0 || period.credit !== undefined || period.dateRange.from <= request.today;
     const amounts = periods.map((period) => (hasBegun(period) ? period.amount : null));
     return {
       label,
       note: periods.some(({ dateRange }) => containsDate(dateRange, request.today))
         ? labels.unfinished
         : null,
-      values: amounts.flatMap((amount, index) =>
-        index === 0 ? [amount] : [amount, compareAmounts(amount, amounts[index - 1])],
-      ),
+      values: periods.flatMap((period, index) => {
+        const amount = amounts[index] ?? null;
+        const values = [
+          amount,
+          ...requireRow(creditsByYear[index]).listValues(hasBegun(period) ? period : null),
+        ];
+        return index === 0 ? values : [...values, compareAmounts(amount, amounts[index - 1])];
+      }),
       links: periods
         .filter(hasBegun)
         .map(({ dateRange }) => ({ filter: toOrderFilter({ ...scope, dateRange }) })),
@@ -40,10 +48,13 @@ function buildMonthTable(
     currency: scope.currency,
     labelTitle: labels.month,
     columns: years.flatMap(({ year }, index): ReportColumn[] => {
-      const amountColumn: ReportColumn = { title: String(year), type: 'amount' };
+      const amountColumns: ReportColumn[] = [
+        { title: String(year), type: 'amount' },
+        ...requireRow(creditsByYear[index]).columns,
+      ];
       return index === 0
-        ? [amountColumn]
-        : [amountColumn, { title: labels.change, type: 'variation', placement }];
+        ? amountColumns
+        : [...amountColumns, { title: labels.change, type: 'variation', placement }];
     }),
     rowCount: MONTH_COUNT,
     getRow(monthIndex) {
@@ -59,21 +70,29 @@ function buildMonthTable(
 
 function buildYearTable({ scope, request, years }: ComparisonReport, { labels }: ReportLocale): ReportTable {
   const sums = years.map(sumYear);
+  const credits = createCreditColumns(addSums(sums), labels, 'subline');
   return {
     currency: scope.currency,
     labelTitle: labels.year,
     columns: [
       { title: labels.orders, type: 'count' },
       { title: scope.isNet ? labels.net : labels.gross, type: 'amount' },
+      ...credits.columns,
       { title: labels.change, type: 'variation' },
     ],
     rowCount: sums.length,
     getRow(yearIndex) {
-      const { id, dateRange, orderCount, amount } = requireRow(sums[yearIndex]);
+      const sum = requireRow(sums[yearIndex]);
+      const { id, dateRange, orderCount, amount } = sum;
       return {
         label: id,
         note: containsDate(dateRange, request.today) ? labels.unfinished : null,
-        values: [orderCount, amount, compareAmounts(amount, sums[yearIndex - 1]?.amount)],
+        values: [
+          orderCount,
+          amount,
+          ...credits.listValues(sum),
+          compareAmounts(amount, sums[yearIndex - 1]?.amount),
+        ],
         links: [{ filter: toOrderFilter({ ...scope, dateRange }) }],
       };
     },

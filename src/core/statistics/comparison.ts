@@ -1,6 +1,6 @@
 import type { Database } from '../database';
-import { type Amount, type CalendarDate, addToDate, sumBy } from '../lib';
-import type { StatisticsScope } from './model';
+import { type Amount, type CalendarDate, addToDate } from '../lib';
+import { type OrderSum, type StatisticsScope, addSums } from './model';
 import { type PeriodSum, containsDate, getYearRange, sumByPeriod } from './periods';
 import { sumByCurrency } from './queries';
 
@@ -12,6 +12,7 @@ export interface YearSums {
 export interface YearAmount {
   year: number;
   amount: Amount;
+  credit?: OrderSum;
 }
 
 export interface YearComparison {
@@ -40,7 +41,7 @@ export async function compareYears(
     const { from, to } = getYearRange(year);
     const dateRange = { from, to: isUnfinished ? addToDate(today, year - latestYear, 'year') : to };
     const [sum] = await sumByCurrency(database, { ...scope, dateRange });
-    return { year, amount: sum?.amount ?? 0 };
+    return { year, amount: sum?.amount ?? 0, credit: sum?.credit };
   }
 
   const yearSums: YearSums[] = [];
@@ -62,7 +63,6 @@ export function sumYear({ year, months }: YearSums): PeriodSum {
   return {
     id: String(year),
     dateRange: getYearRange(year),
-    orderCount: sumBy(months, (month) => month.orderCount),
-    amount: sumBy(months, (month) => month.amount),
+    ...addSums(months),
   };
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { type Amount, type DateRange, PERCENT_SCALE, type Percent } from '../lib';
+import { type Amount, type DateRange, PERCENT_SCALE, type Percent, sumBy } from '../lib';
 import type { OrderFilter, OrderKind } from '../orders';
 
 /** Selects the completed orders that a statistic covers. */
@@ -14,12 +14,38 @@ export interface StatisticsScope {
 export interface OrderSum {
   orderCount: number;
   amount: Amount;
+  /** The same sum over the group's credit notes, where it has any. Its figures are positive. */
+  credit?: OrderSum;
+}
+
+export interface CurrencySum extends OrderSum {
+  currency: string;
 }
 
 export const EMPTY_SUM: OrderSum = { orderCount: 0, amount: 0 };
 
+const ALL_DATES: DateRange = { from: '0001-01-01', to: '9999-12-31' };
+
 export function toOrderFilter({ kind, currency, dateRange }: Partial<StatisticsScope>): OrderFilter {
   return { kind, currency, dateRange, statuses: ['completed'] };
+}
+
+/** Selects the orders that have a credit note in the date range of `filter`. */
+export function toCreditFilter({ dateRange = ALL_DATES, ...filter }: OrderFilter): OrderFilter {
+  return { ...filter, creditDateRange: dateRange };
+}
+
+export function getAmountAfterCredits({ amount, credit }: OrderSum): Amount {
+  return amount - (credit?.amount ?? 0);
+}
+
+export function addSums(sums: readonly OrderSum[]): OrderSum {
+  const credits = sums.flatMap((sum) => sum.credit ?? []);
+  return {
+    orderCount: sumBy(sums, (sum) => sum.orderCount),
+    amount: sumBy(sums, (sum) => sum.amount),
+    ...(credits.length > 0 && { credit: addSums(credits) }),
+  };
 }
 
 /** Returns `preferredCurrency`, unless `sums` has only other currencies. */

@@ -9,9 +9,9 @@ import {
   getPeriodRange,
   indexBy,
 } from '../lib';
-import { filterOrders } from '../orders';
-import { EMPTY_SUM, type OrderSum, type StatisticsScope, toOrderFilter } from './model';
+import { EMPTY_SUM, type OrderSum, type StatisticsScope, addSums } from './model';
 import { selectOrderSum } from './queries';
+import { filterDocuments, sumWithCredits } from './sources';
 
 export interface Period {
   /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
@@ -30,21 +30,26 @@ export async function sumByPeriod(
   scope: StatisticsScope,
   unit: CalendarUnit,
 ): Promise<PeriodSum[]> {
-  // Grouping by day first follows the index, so that SQLite sorts one row per day instead of one per order.
-  const days = filterOrders(database, toOrderFilter(scope))
-    .select(['date', ...selectOrderSum(scope)])
-    .groupBy('date');
-  const sums = await database
-    .selectFrom(days.as('days'))
-    .select(({ fn }) => [
-      sql<string>`substr(date, 1, ${sql.lit(PERIOD_ID_LENGTHS[unit])})`.as('id'),
-      fn.min('date').as('firstDate'),
-      fn.sum<number>('orderCount').as('orderCount'),
-      fn.sum<Amount>('amount').as('amount'),
-    ])
-    .groupBy('id')
-    .orderBy('id')
-    .execute();
+  const sums = await sumWithCredits<OrderSum & { id: string; firstDate: CalendarDate }>(scope, {
+    key: 'id',
+    sumGroups(source) {
+      // Grouping by day first follows the index, so that SQLite sorts one row per day instead of one per order.
+      const days = filterDocuments(database, source)
+        .select(['date', ...selectOrderSum(scope)])
+        .groupBy('date');
+      return database
+        .selectFrom(days.as('days'))
+        .select(({ fn }) => [
+          sql<string>`substr(date, 1, ${sql.lit(PERIOD_ID_LENGTHS[unit])})`.as('id'),
+          fn.min('date').as('firstDate'),
+          fn.sum<number>('orderCount').as('orderCount'),
+          fn.sum<Amount>('amount').as('amount'),
+        ])
+        .groupBy('id')
+        .execute();
+    },
+  });
+  sums.sort((a, b) => (a.id < b.id ? -1 : 1));
 
   const [firstRange, lastRange] = [sums[0], sums.at(-1)].map(
     (sum) => sum && getPeriodRange(sum.firstDate, unit),
@@ -53,10 +58,10 @@ export async function sumByPeriod(
     scope.dateRange ?? (firstRange && lastRange && { from: firstRange.from, to: lastRange.to });
   if (!dateRange) return [];
   const sumsById = indexBy(sums, (sum) => sum.id);
-  return listPeriods(dateRange, unit).map((period) => {
-    const { orderCount, amount } = sumsById.get(period.id) ?? EMPTY_SUM;
-    return { ...period, orderCount, amount };
-  });
+  return listPeriods(dateRange, unit).map((period) => ({
+    ...period,
+    ...addSums([sumsById.get(period.id) ?? EMPTY_SUM]),
+  }));
 }
 
 /** Splits `dateRange` at the start of each day, month or year. */

@@ -1,8 +1,9 @@
-import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import type { Database, Tables } from '../database';
+import { type AliasedRawBuilder, sql } from 'kysely';
+import type { Database } from '../database';
 import type { Amount } from '../lib';
 import { type OrderKind, filterOrders } from '../orders';
-import { type OrderSum, type StatisticsScope, toOrderFilter } from './model';
+import { type CurrencySum, type StatisticsScope, toOrderFilter } from './model';
+import { filterDocuments, sumWithCredits } from './sources';
 
 type SumColumns = [AliasedRawBuilder<number, 'orderCount'>, AliasedRawBuilder<Amount, 'amount'>];
 
@@ -22,27 +23,17 @@ export function selectLineSum({ isNet }: StatisticsScope): SumColumns {
   ];
 }
 
-export function filterOrderLines(
-  database: Database,
-  scope: StatisticsScope,
-): SelectQueryBuilder<Tables, 'orders' | 'orderLines', object> {
-  return filterOrders(database, toOrderFilter(scope)).innerJoin(
-    'orderLines',
-    'orderLines.orderId',
-    'orders.id',
-  );
-}
-
 /** Sums each currency separately, the most used first. */
-export function sumByCurrency(
-  database: Database,
-  scope: Partial<StatisticsScope>,
-): Promise<(OrderSum & { currency: string })[]> {
-  return filterOrders(database, toOrderFilter(scope))
-    .select(['currency', ...selectOrderSum(scope)])
-    .groupBy('currency')
-    .orderBy('orderCount', 'desc')
-    .execute();
+export function sumByCurrency(database: Database, scope: Partial<StatisticsScope>): Promise<CurrencySum[]> {
+  return sumWithCredits(scope, {
+    key: 'currency',
+    sumGroups: (source) =>
+      filterDocuments(database, source)
+        .select(['currency', ...selectOrderSum(scope)])
+        .groupBy('currency')
+        .orderBy('orderCount', 'desc')
+        .execute(),
+  });
 }
 
 /** Lists the years that have a completed order, in ascending order. */

@@ -1,9 +1,9 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database';
 import type { Quantity } from '../lib';
-import { filterOrders } from '../orders';
-import { type OrderSum, type StatisticsScope, toOrderFilter } from './model';
-import { filterOrderLines, selectLineSum, selectOrderSum } from './queries';
+import type { OrderSum, StatisticsScope } from './model';
+import { selectLineSum, selectOrderSum } from './queries';
+import { type SourceScope, filterDocuments, filterOrderLines, sumWithCredits } from './sources';
 
 export interface PartySum extends OrderSum {
   id: string;
@@ -31,16 +31,19 @@ export function sumByParty(
   scope: StatisticsScope,
   rowLimit?: number,
 ): Promise<PartySum[]> {
-  const sums = filterOrders(database, toOrderFilter(scope))
-    .select(['partyId', ...selectOrderSum(scope)])
-    .$call((query) => rankGroups(query, 'partyId', rowLimit));
-  return database
-    .selectFrom(sums.as('sums'))
-    .innerJoin('parties', 'parties.id', 'sums.partyId')
-    .select(['id', 'name', 'company', 'orderCount', 'amount'])
-    .orderBy('amount', 'desc')
-    .orderBy('id')
-    .execute();
+  function sumGroups(source: SourceScope): Promise<PartySum[]> {
+    const sums = filterDocuments(database, source)
+      .select(['partyId', ...selectOrderSum(scope)])
+      .$call((query) => rankGroups(query, 'partyId', source.rowLimit));
+    return database
+      .selectFrom(sums.as('sums'))
+      .innerJoin('parties', 'parties.id', 'sums.partyId')
+      .select(['id', 'name', 'company', 'orderCount', 'amount'])
+      .orderBy('amount', 'desc')
+      .orderBy('id')
+      .execute();
+  }
+  return sumWithCredits({ ...scope, rowLimit }, { key: 'id', sumGroups });
 }
 
 /** Ranks products by amount. */
@@ -49,16 +52,19 @@ export function sumByProduct(
   scope: StatisticsScope,
   rowLimit?: number,
 ): Promise<ProductSum[]> {
-  const sums = filterOrderLines(database, scope)
-    .select(({ fn }) => ['productId', fn.sum<Quantity>('qty').as('qty'), ...selectLineSum(scope)])
-    .$call((query) => rankGroups(query, 'productId', rowLimit));
-  return database
-    .selectFrom(sums.as('sums'))
-    .innerJoin('products', 'products.id', 'sums.productId')
-    .select(['id', 'name', 'sku', 'unit', 'qty', 'orderCount', 'amount'])
-    .orderBy('amount', 'desc')
-    .orderBy('id')
-    .execute();
+  function sumGroups(source: SourceScope): Promise<ProductSum[]> {
+    const sums = filterOrderLines(database, source)
+      .select(({ fn }) => ['productId', fn.sum<Quantity>('baseQty').as('qty'), ...selectLineSum(scope)])
+      .$call((query) => rankGroups(query, 'productId', source.rowLimit));
+    return database
+      .selectFrom(sums.as('sums'))
+      .innerJoin('products', 'products.id', 'sums.productId')
+      .select(['id', 'name', 'sku', 'unit', 'qty', 'orderCount', 'amount'])
+      .orderBy('amount', 'desc')
+      .orderBy('id')
+      .execute();
+  }
+  return sumWithCredits({ ...scope, rowLimit }, { key: 'id', emptyFigures: { qty: 0 }, sumGroups });
 }
 
 /** Ranks categories by amount. A line counts under its product's current category. */
@@ -67,17 +73,20 @@ export function sumByCategory(
   scope: StatisticsScope,
   rowLimit?: number,
 ): Promise<CategorySum[]> {
-  const sums = filterOrderLines(database, scope)
-    .innerJoin('products', 'products.id', 'orderLines.productId')
-    .select(['categoryId', ...selectLineSum(scope)])
-    .$call((query) => rankGroups(query, 'categoryId', rowLimit));
-  return database
-    .selectFrom(sums.as('sums'))
-    .leftJoin('categories', 'categories.id', 'sums.categoryId')
-    .select(['id', 'name', 'orderCount', 'amount'])
-    .orderBy('amount', 'desc')
-    .orderBy('id')
-    .execute();
+  function sumGroups(source: SourceScope): Promise<CategorySum[]> {
+    const sums = filterOrderLines(database, source)
+      .innerJoin('products', 'products.id', 'orderLines.productId')
+      .select(['categoryId', ...selectLineSum(scope)])
+      .$call((query) => rankGroups(query, 'categoryId', source.rowLimit));
+    return database
+      .selectFrom(sums.as('sums'))
+      .leftJoin('categories', 'categories.id', 'sums.categoryId')
+      .select(['id', 'name', 'orderCount', 'amount'])
+      .orderBy('amount', 'desc')
+      .orderBy('id')
+      .execute();
+  }
+  return sumWithCredits({ ...scope, rowLimit }, { key: 'id', sumGroups });
 }
 
 /** Limits the groups before their names are joined. SQLite reads a negative limit as none. */

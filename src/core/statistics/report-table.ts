@@ -1,10 +1,12 @@
-import { getPeriodRange, requireRow, sumBy } from '../lib';
+import { getPeriodRange, requireRow } from '../lib';
 import type { OrderFilter } from '../orders';
 import { buildComparisonTable } from './comparison-table';
-import { type OrderSum, toOrderFilter } from './model';
+import { createCreditColumns } from './credit-columns';
+import { type OrderSum, toCreditFilter, toOrderFilter } from './model';
 import { type PeriodSum, containsDate } from './periods';
 import type { Report, ReportOfType, ReportSummary } from './report';
 import type { ReportColumn, ReportLocale, ReportRow, ReportTable } from './table-model';
+import { buildTaxTable } from './tax-table';
 
 /** The part of a table that precedes its order count and amount. */
 interface GroupDescription<Sum> {
@@ -66,7 +68,14 @@ function buildSumTable<Sum extends OrderSum>(
   { labels }: ReportLocale,
   { labelTitle, exportColumns, describeRow }: GroupDescription<Sum>,
 ): ReportTable {
-  const scopeFilter = toOrderFilter(scope);
+  const credits = createCreditColumns(total, labels);
+
+  /** A group without orders of its own leads to the orders of its credit notes. */
+  function createFilter({ orderCount, credit }: OrderSum, groupFilter?: OrderFilter): OrderFilter {
+    const filter = { ...toOrderFilter(scope), ...groupFilter };
+    return orderCount === 0 && credit ? toCreditFilter(filter) : filter;
+  }
+
   return {
     currency: scope.currency,
     labelTitle,
@@ -74,18 +83,28 @@ function buildSumTable<Sum extends OrderSum>(
       ...exportColumns.map((column): ReportColumn => ({ ...column, placement: 'exportOnly' })),
       { title: labels.orders, type: 'count' },
       { title: scope.isNet ? labels.net : labels.gross, type: 'amount' },
+      ...credits.columns,
     ],
     rowCount: rows.length,
     getRow(rowIndex) {
       const sum = requireRow(rows[rowIndex]);
       const { values, filter, filterLabel, ...texts } = describeRow(sum);
-      const link = { filter: { ...scopeFilter, ...filter }, label: filterLabel };
-      return { ...texts, values: [...values, sum.orderCount, sum.amount], links: [link] };
+      const link = { filter: createFilter(sum, filter), label: filterLabel };
+      return {
+        ...texts,
+        values: [...values, sum.orderCount, sum.amount, ...credits.listValues(sum)],
+        links: [link],
+      };
     },
     totalRow: {
       label: labels.total,
-      values: [...exportColumns.map(() => null), total.orderCount, total.amount],
-      links: [{ filter: scopeFilter }],
+      values: [
+        ...exportColumns.map(() => null),
+        total.orderCount,
+        total.amount,
+        ...credits.listValues(total),
+      ],
+      links: [{ filter: createFilter(total) }],
     },
   };
 }
@@ -110,37 +129,6 @@ function describePeriods(
         values: [dateRange.from, dateRange.to],
         filter: { dateRange },
       };
-    },
-  };
-}
-
-function buildTaxTable(
-  { scope, rows, total }: ReportOfType<'taxRate'>,
-  { labels, formatters }: ReportLocale,
-): ReportTable {
-  const scopeFilter = toOrderFilter(scope);
-  const netTotal = sumBy(rows, (row) => row.amount);
-  const taxTotal = sumBy(rows, (row) => row.taxAmount);
-  return {
-    currency: scope.currency,
-    labelTitle: labels.taxRate,
-    columns: [
-      { title: labels.orders, type: 'count', placement: 'exportOnly' },
-      { title: labels.net, type: 'amount' },
-      { title: labels.tax, type: 'amount' },
-      { title: labels.gross, type: 'amount' },
-    ],
-    rowCount: rows.length,
-    getRow(rowIndex) {
-      const { taxPct, orderCount, amount, taxAmount } = requireRow(rows[rowIndex]);
-      const label = formatters.formatPercent(taxPct);
-      const link = { filter: { ...scopeFilter, taxPct }, label: `${labels.tax} ${label}` };
-      return { label, values: [orderCount, amount, taxAmount, amount + taxAmount], links: [link] };
-    },
-    totalRow: {
-      label: labels.total,
-      values: [total.orderCount, netTotal, taxTotal, netTotal + taxTotal],
-      links: [{ filter: scopeFilter }],
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../database';
 import type { CalendarDate, CalendarUnit } from '../lib';
 import { type YearComparison, compareYears, sumYear } from './comparison';
-import { EMPTY_SUM, type OrderSum, type StatisticsScope, chooseCurrency } from './model';
+import { type OrderSum, type StatisticsScope, addSums, chooseCurrency } from './model';
 import { type PeriodSum, getYearRange, sumByPeriod } from './periods';
 import { listOrderYears, sumByCurrency } from './queries';
 import {
@@ -68,21 +68,21 @@ export function isTruncated(report: Report): boolean {
   return 'rows' in report && report.rows.length === report.request.rowLimit;
 }
 
+/** True where the report covers an order or a credit note. */
 export function hasOrders(report: Report): boolean {
   const sums = report.type === 'comparison' ? report.years.map(sumYear) : [report.total];
-  return sums.some((sum) => sum.orderCount > 0);
+  return sums.some((sum) => sum.orderCount > 0 || sum.credit);
 }
 
 async function getReportSummary(database: Database, request: ReportRequest): Promise<ReportSummary> {
   const { kind, dateRange, isNet } = request;
   const sums = await sumByCurrency(database, { kind, dateRange, isNet });
   const currency = chooseCurrency(sums, request.currency);
-  const { orderCount, amount } = sums.find((sum) => sum.currency === currency) ?? EMPTY_SUM;
   return {
     scope: { kind, dateRange, isNet, currency },
     request,
     currencies: sums.map((sum) => sum.currency),
-    total: { orderCount, amount },
+    total: addSums(sums.filter((sum) => sum.currency === currency)),
   };
 }
 

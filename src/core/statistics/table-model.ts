@@ -24,6 +24,8 @@ export interface ReportRow {
   detail?: string | null;
   /** Qualifies the figures, on the screen and in an export. */
   note?: string | null;
+  /** Marks a total that precedes the table's last row. */
+  isTotal?: boolean;
   /** One for each column. */
   values: ReportValue[];
   links: OrderLink[];
@@ -56,6 +58,8 @@ export type ReportLabels = Record<
   | 'net'
   | 'tax'
   | 'gross'
+  | 'credited'
+  | 'afterCredits'
   | 'change'
   | 'total'
   | 'noCategory'

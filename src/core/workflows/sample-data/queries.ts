@@ -6,7 +6,14 @@ import { requireRow } from '../../lib';
 export type SampleDataStatus = 'available' | 'loaded' | 'unavailable';
 
 /** The tables whose rows the trader thinks of as records. Each has a generated `id`. */
-const RECORD_TABLE_NAMES = ['categories', 'products', 'parties', 'orders', 'movements'] as const;
+const RECORD_TABLE_NAMES = [
+  'categories',
+  'products',
+  'parties',
+  'orders',
+  'creditNotes',
+  'movements',
+] as const;
 
 export async function getSampleDataStatus(database: Database): Promise<SampleDataStatus> {
   for (const tableName of ['sampleData', ...RECORD_TABLE_NAMES] as const)

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 import { joinDetails } from '../base';
 import { CardList, type CardListProps } from '../lists';
 import { ReportTableRow } from './ReportTableRow';
-import { formatCells } from './table-cells';
+import { formatCells, listHeaderCells } from './table-cells';
 import { calculateTableLayout } from './table-layout';
 import { useOpenOrders } from './useOpenOrders';
 
@@ -41,17 +41,20 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
 
   function renderRow({ rowIndex }: ListItem): ReactNode {
     if (!table || !layout) return null;
-    if (rowIndex < 0) {
-      const cells = table.columns
-        .filter((column) => !column.placement)
-        .map(({ title }) => [{ title, text: title }]);
-      return <ReportTableRow variant="header" label={table.labelTitle} cells={cells} layout={layout} />;
-    }
+    if (rowIndex < 0)
+      return (
+        <ReportTableRow
+          variant="header"
+          label={table.labelTitle}
+          cells={listHeaderCells(table, formatters)}
+          layout={layout}
+        />
+      );
     const row = rowIndex < table.rowCount ? table.getRow(rowIndex) : table.totalRow;
     return (
       row && (
         <ReportTableRow
-          variant={row === table.totalRow ? 'total' : 'body'}
+          variant={row === table.totalRow || row.isTotal ? 'total' : 'body'}
           label={row.label}
           detail={joinDetails(row.detail, row.note)}
           cells={formatCells(table, row.values, formatters)}

@@ -38,14 +38,11 @@ export function ReportTableRow({
       </View>
       {layout.mode === 'list' ? (
         variant !== 'header' &&
-        cells.map((lines, cellIndex) => (
-          <ValueRow
-            key={cellIndex}
-            variant="caption"
-            label={lines[0]?.title ?? ''}
-            value={joinDetails(...lines.map((line) => line.text).reverse())}
-          />
-        ))
+        cells
+          .flat()
+          .map(({ title, text }, lineIndex) => (
+            <ValueRow key={lineIndex} variant="caption" label={title} value={text} />
+          ))
       ) : (
         <View style={styles.cells}>
           {cells.map((lines, cellIndex) => (

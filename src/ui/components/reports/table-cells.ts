@@ -34,6 +34,10 @@ export function formatCells(
   return cells;
 }
 
+export function listHeaderCells(table: ReportTable, formatters: Formatters): Cell[] {
+  return formatCells(table, [], formatters).map((cell) => cell.map(({ title }) => ({ title, text: title })));
+}
+
 function formatValue(
   value: ReportValue,
   type: ReportColumn['type'],

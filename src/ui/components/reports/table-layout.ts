@@ -36,7 +36,7 @@ export function calculateTableLayout(
 
   const minCellWidths = (cellRows[0] ?? []).map((cell, cellIndex) => {
     const texts = cellRows.flatMap((cells) => cells[cellIndex] ?? []).map((line) => line.text);
-    return measureTexts([cell[0]?.title ?? '', ...texts]) + CELL_GAP;
+    return measureTexts([...cell.map((line) => line.title), ...texts]) + CELL_GAP;
   });
   const labelWidth = measureTexts([table.labelTitle, ...sampleRows.map((row) => row.label)]);
   const freeWidth = tableWidth - 2 * ROW_PADDING - sumBy(minCellWidths, (width) => width);

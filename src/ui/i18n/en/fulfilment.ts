@@ -51,6 +51,7 @@ export const fulfilment = {
     total: 'Total credit',
     mailBody:
       'Hello,\n\nPlease find the credit note for order {{orderNumber}} attached. Its total is {{total}}.\n\nKind regards,\n{{companyName}}',
+    orderFilter: 'Orders with a credit note in the period',
     showNumbering: 'Credit note numbers',
   },
   closeShort: {

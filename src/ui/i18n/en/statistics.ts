@@ -46,6 +46,8 @@ export const statistics = {
     net: 'Net',
     tax: 'Tax',
     gross: 'With tax',
+    credited: 'Credited',
+    afterCredits: 'After credits',
     change: 'Change',
     total: 'Total',
     noCategory: 'No category',

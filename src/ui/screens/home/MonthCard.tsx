@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPeriodRange } from '../../../core/lib';
-import type { CurrencyTotal, OrderKind } from '../../../core/orders';
-import type { Dashboard } from '../../../core/statistics';
+import type { CurrencyTotal, OrderFilter, OrderKind } from '../../../core/orders';
+import { type Dashboard, toCreditFilter } from '../../../core/statistics';
 import { Text, Touchable, joinDetails } from '../../components';
 import { Sparkline } from '../../components/charts';
 import { useAppNavigation, useFormatters, useSettings, useToday } from '../../hooks';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
+import { MonthCredits } from './MonthCredits';
 
 export function MonthCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +25,16 @@ export function MonthCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
     );
   }
 
+  function createFilter(kind: OrderKind): OrderFilter {
+    return { kind, statuses: ['completed'], dateRange: getPeriodRange(today, 'month') };
+  }
+
   function openOrders(kind: OrderKind): void {
-    navigation.navigate('OrderList', {
-      filter: { kind, statuses: ['completed'], dateRange: getPeriodRange(today, 'month') },
-    });
+    navigation.navigate('OrderList', { filter: createFilter(kind) });
+  }
+
+  function openCreditedOrders(kind: OrderKind): void {
+    navigation.navigate('OrderList', { filter: toCreditFilter(createFilter(kind)) });
   }
 
   return (
@@ -49,12 +56,14 @@ export function MonthCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
           <Sparkline values={dashboard.salesTrend.map((month) => month.amount)} color="onHero" />
         </Touchable>
       </View>
+      <MonthCredits sums={dashboard.monthCredits.sale} onPress={() => openCreditedOrders('sale')} />
       <Touchable onPress={() => openOrders('purchase')} style={styles.purchases}>
         <Text color="onHero">{t('home.monthPurchases')}</Text>
         <Text variant="strong" color="onHero">
           {formatTotals(dashboard.monthPurchases)}
         </Text>
       </Touchable>
+      <MonthCredits sums={dashboard.monthCredits.purchase} onPress={() => openCreditedOrders('purchase')} />
     </View>
   );
 }

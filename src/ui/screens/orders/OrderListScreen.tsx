@@ -57,7 +57,10 @@ export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>)
             onChange={(text) => updateFilter({ searchText: text })}
           />
         }
-        summary={route.params.subtitle}
+        summary={joinDetails(
+          filter.creditDateRange && t('fulfilment.creditNote.orderFilter'),
+          route.params.subtitle,
+        )}
       >
         <StatusChip value={filter.statuses} onChange={(value) => updateFilter({ statuses: value })} />
         <DateRangeChip value={filter.dateRange} onChange={(value) => updateFilter({ dateRange: value })} />

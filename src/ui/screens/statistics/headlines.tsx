@@ -4,6 +4,7 @@ import { sumBy } from '../../../core/lib';
 import { type ComparisonReport, type Report, calculateVariation } from '../../../core/statistics';
 import { ReportHeadline } from '../../components/reports';
 import { useFormatters } from '../../hooks';
+import { CreditRows } from '../../components/orders/CreditRows';
 
 export function TotalHeadline({ report }: { report: Exclude<Report, ComparisonReport> }): ReactNode {
   const { t } = useTranslation();
@@ -11,18 +12,22 @@ export function TotalHeadline({ report }: { report: Exclude<Report, ComparisonRe
   const { kind, currency, dateRange, isNet } = report.scope;
   const period = dateRange ? formatDateRange(dateRange) : t('statistics.allDates');
   const isTaxSummary = report.type === 'taxRate';
+  const { credit } = report.total;
+  const amount = isTaxSummary ? sumBy(report.rows, (row) => row.taxAmount) : report.total.amount;
+  const creditAmount =
+    credit && (isTaxSummary ? sumBy(report.rows, (row) => row.credit?.taxAmount ?? 0) : credit.amount);
   return (
-    <ReportHeadline
-      label={t(
-        isTaxSummary ? `statistics.headline.tax.${kind}` : `statistics.headline.${isNet ? 'net' : 'gross'}`,
-        { period },
-      )}
-      value={formatAmount(
-        isTaxSummary ? sumBy(report.rows, (row) => row.taxAmount) : report.total.amount,
-        currency,
-      )}
-      detail={t('orders.count', { count: report.total.orderCount })}
-    />
+    <>
+      <ReportHeadline
+        label={t(
+          isTaxSummary ? `statistics.headline.tax.${kind}` : `statistics.headline.${isNet ? 'net' : 'gross'}`,
+          { period },
+        )}
+        value={formatAmount(amount, currency)}
+        detail={t('orders.count', { count: report.total.orderCount })}
+      />
+      <CreditRows amount={amount} creditAmount={creditAmount} currency={currency} />
+    </>
   );
 }
 
@@ -32,17 +37,20 @@ export function ComparisonHeadline({ report }: { report: ComparisonReport }): Re
   const { scope, current, previous, isUnfinished } = report;
   const period = isUnfinished ? t('statistics.yearSoFar', { year: current.year }) : current.year;
   return (
-    <ReportHeadline
-      label={t(`statistics.headline.${scope.isNet ? 'net' : 'gross'}`, { period })}
-      value={formatAmount(current.amount, scope.currency)}
-      variation={previous ? calculateVariation(current.amount, previous.amount) : undefined}
-      detail={
-        previous &&
-        t(isUnfinished ? 'statistics.comparedWithSameDays' : 'statistics.comparedWith', {
-          amount: formatAmount(previous.amount, scope.currency),
-          year: previous.year,
-        })
-      }
-    />
+    <>
+      <ReportHeadline
+        label={t(`statistics.headline.${scope.isNet ? 'net' : 'gross'}`, { period })}
+        value={formatAmount(current.amount, scope.currency)}
+        variation={previous ? calculateVariation(current.amount, previous.amount) : undefined}
+        detail={
+          previous &&
+          t(isUnfinished ? 'statistics.comparedWithSameDays' : 'statistics.comparedWith', {
+            amount: formatAmount(previous.amount, scope.currency),
+            year: previous.year,
+          })
+        }
+      />
+      <CreditRows amount={current.amount} creditAmount={current.credit?.amount} currency={scope.currency} />
+    </>
   );
 }
