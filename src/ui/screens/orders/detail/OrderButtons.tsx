@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Order, canApplyAction, completeOrder } from '../../../../core/orders';
 import { Button, ButtonRow } from '../../../components';
 import { useFeedback, useOrderPdf, useShortageConfirmation, useStore } from '../../../hooks';
+import { NextSaleButton } from './NextSaleButton';
 import { SignButton } from './SignButton';
 
 /** The buttons appear where Confirm or Complete was, so they must not take the second tap of a double tap. */
@@ -48,6 +49,7 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
           onPress={submitCompletion}
         />
       )}
+      <NextSaleButton isDisabled={isDisabled} />
     </ButtonRow>
   );
 }
