@@ -1,8 +1,8 @@
 import { copyFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
 import { restoreBackup, validateBackup } from '../src/core/backup';
+import { listTableNames } from '../src/core/workflows';
 import { createTemporaryDirectory } from './core';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -10,13 +10,9 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 /** Returns the rows of every table except `backupState`, by table name. */
 export function dumpTables(store) {
   return store.runQuery(async (database) => {
-    const tables =
-      await sql`select name from sqlite_schema where type = 'table' and name <> 'backupState'`.execute(
-        database,
-      );
     const rowsByTable = {};
-    for (const { name } of tables.rows)
-      rowsByTable[name] = await database.selectFrom(name).selectAll().execute();
+    for (const name of await listTableNames(database))
+      if (name !== 'backupState') rowsByTable[name] = await database.selectFrom(name).selectAll().execute();
     return rowsByTable;
   });
 }

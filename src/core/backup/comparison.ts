@@ -4,7 +4,7 @@ import { getSettings } from '../settings';
 
 export const COUNTED_TABLES = ['products', 'parties', 'orders', 'movements', 'attachments'] as const;
 
-const MAX_LISTED_ORDER_COUNT = 5;
+const MAX_LISTED_ORDER_COUNT = 3;
 
 export interface DatabaseSummary {
   databaseId: string;

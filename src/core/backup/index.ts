@@ -15,8 +15,8 @@ export { deleteStagingFiles } from './staging';
 export {
   type BackupState,
   confirmBackup,
+  findOverdueBackup,
   getBackupState,
   hasUnsavedChanges,
-  isBackupOverdue,
 } from './status';
 export * from './validate';

@@ -1,10 +1,11 @@
 import { DAY_MS, restoreFrom } from '../../../test/backup';
 import { TEST_DATE, createParty, createTestStore } from '../../../test/core';
-import { confirmBackup, createBackup, getBackupState, isBackupOverdue } from '.';
+import { confirmBackup, createBackup, findOverdueBackup } from '.';
 import { addToDate } from '../lib';
+import { eraseAllData } from '../workflows';
 
 async function isOverdueAfter(store, dayCount) {
-  return isBackupOverdue(await store.runQuery(getBackupState), addToDate(TEST_DATE, dayCount, 'day'));
+  return (await store.runQuery(findOverdueBackup, addToDate(TEST_DATE, dayCount, 'day'))) !== null;
 }
 
 async function createChangedStore() {
@@ -14,7 +15,10 @@ async function createChangedStore() {
 }
 
 test('launching and a failed command are no changes', async () => {
-  const store = await createTestStore();
+  const previousStore = await createChangedStore();
+  await confirmBackup(previousStore, await createBackup(previousStore));
+  await previousStore.close();
+  const store = await createTestStore({ directory: previousStore.directory });
   await expect(createParty(store, { name: '' })).rejects.toMatchObject({ code: 'required' });
   expect(await isOverdueAfter(store, 30)).toBe(false);
 });
@@ -42,6 +46,12 @@ test.each([0, -DAY_MS])(
     expect(await isOverdueAfter(store, 7)).toBe(true);
   },
 );
+
+test('an erased database needs no backup', async () => {
+  const store = await createChangedStore();
+  await store.runCommand(eraseAllData);
+  expect(await isOverdueAfter(store, 30)).toBe(false);
+});
 
 test('a restored backup has no changes', async () => {
   const store = await createChangedStore();

@@ -1,5 +1,6 @@
 import type { CommandContext, Database, Store, TableRow } from '../database';
 import { type CalendarDate, type Instant, addToDate, toCalendarDate } from '../lib';
+import { COUNTED_TABLES } from './comparison';
 
 export type BackupState = Omit<TableRow<'backupState'>, 'id'>;
 
@@ -47,11 +48,20 @@ export function hasUnsavedChanges({ revision, lastBackupRevision }: BackupState)
   return revision !== lastBackupRevision;
 }
 
-/** True where there are changes and no backup for seven days, or a backup dated after `today`. */
-export function isBackupOverdue(state: BackupState, today: CalendarDate): boolean {
+/** Returns the state where there are records, changes and no backup for seven days, and otherwise null. */
+export async function findOverdueBackup(
+  database: Database,
+  today: CalendarDate,
+): Promise<BackupState | null> {
+  const state = await getBackupState(database);
   const startDate = toCalendarDate(state.lastBackupAt ?? state.firstChangeAt ?? 0);
-  return (
-    hasUnsavedChanges(state) &&
-    (today >= addToDate(startDate, REMINDER_DAY_COUNT, 'day') || today < startDate)
-  );
+  // A date after today comes from a wrong clock, and must not postpone the reminder.
+  const isRecent = startDate <= today && today < addToDate(startDate, REMINDER_DAY_COUNT, 'day');
+  return hasUnsavedChanges(state) && !isRecent && (await hasRecords(database)) ? state : null;
+}
+
+async function hasRecords(database: Database): Promise<boolean> {
+  for (const table of COUNTED_TABLES)
+    if (await database.selectFrom(table).select('id').limit(1).executeTakeFirst()) return true;
+  return false;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getBackupState, isBackupOverdue } from '../../../core/backup';
+import { findOverdueBackup } from '../../../core/backup';
 import { toCalendarDate } from '../../../core/lib';
 import { Button, ButtonRow, Notice } from '../../components';
 import { useSaveBackupAction } from '../../components/backup/useSaveBackupAction';
@@ -9,10 +9,9 @@ import { useDatabaseQuery, useFormatters, useToday } from '../../hooks';
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const today = useToday();
-  const { data: state } = useDatabaseQuery(getBackupState);
+  const { data: state } = useDatabaseQuery(findOverdueBackup, useToday());
   const saveBackupAction = useSaveBackupAction();
-  if (!state || !isBackupOverdue(state, today)) return null;
+  if (!state) return null;
 
   const text =
     state.lastBackupAt === null
