@@ -74,6 +74,7 @@ export async function saveDraft(
       id,
       status: 'draft',
       currency,
+      isTaxInclusive,
       subtotal,
       taxTotal,
       total,
