@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createNodePorts } from '../scripts/node-ports';
-import { completeOrder, confirmOrder, saveDraft } from '../src/core/orders';
+import { confirmOrder, saveDraft } from '../src/core/orders';
 import { saveParty, toPartyInput } from '../src/core/parties';
 import { getProduct, saveProduct, toProductInput } from '../src/core/products';
 import { recordMovement } from '../src/core/stock';
-import { openStore } from '../src/core/workflows';
+import { completeOrderAndSettle, openStore } from '../src/core/workflows';
 
 export const TEST_DATE = '2026-03-10';
 
@@ -75,6 +75,7 @@ export async function createOrder(store, { status = 'draft', ...input }) {
   const partyId = 'partyId' in input ? input.partyId : await createParty(store);
   const orderId = await store.runCommand(saveDraft, createOrderInput({ ...input, partyId }));
   if (status !== 'draft') await store.runCommand(confirmOrder, orderId);
-  if (status === 'completed') await store.runCommand(completeOrder, orderId, { allowNegativeStock: true });
+  if (status === 'completed')
+    await store.runCommand(completeOrderAndSettle, orderId, { allowNegativeStock: true });
   return orderId;
 }

@@ -1,5 +1,6 @@
-import { getCreditNote, recordDelivery, recordReturn } from '../src/core/fulfilment';
+import { getCreditNote } from '../src/core/fulfilment';
 import { getOrder } from '../src/core/orders';
+import { recordDeliveryAndSettle, recordReturnAndSettle } from '../src/core/workflows';
 import { TEST_DATE } from './core';
 
 async function toQuantityTexts(store, orderId, quantities) {
@@ -10,7 +11,7 @@ async function toQuantityTexts(store, orderId, quantities) {
 /** `quantities` are in the order of the lines. */
 export async function deliverLines(store, orderId, quantities, options = { allowNegativeStock: true }) {
   const input = { orderId, quantities: await toQuantityTexts(store, orderId, quantities), notes: '' };
-  return store.runCommand(recordDelivery, input, options);
+  return store.runCommand(recordDeliveryAndSettle, input, options);
 }
 
 /** `quantities` are in the order of the lines. Returns the credit note. */
@@ -23,5 +24,8 @@ export async function returnLines(store, orderId, quantities, { allowNegativeSto
     ...details,
     quantities: await toQuantityTexts(store, orderId, quantities),
   };
-  return store.runQuery(getCreditNote, await store.runCommand(recordReturn, input, { allowNegativeStock }));
+  return store.runQuery(
+    getCreditNote,
+    await store.runCommand(recordReturnAndSettle, input, { allowNegativeStock }),
+  );
 }

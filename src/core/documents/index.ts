@@ -3,4 +3,5 @@ export * from './catalogue-document';
 export * from './catalogue-queries';
 export * from './model';
 export * from './order-document';
+export * from './statement-document';
 export { type TableColumn, createFigureColumn } from './table';

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import type { TableRow } from '../database';
 import {
+  type Amount,
   AppError,
+  type CalendarDate,
   type NoParameters,
   PERCENT_SCALE,
   PRICE_SCALE,
@@ -45,6 +47,10 @@ export type OrderLine = TableRow<'orderLines'>;
 
 export interface OrderSummary extends TableRow<'orders'> {
   partyName: string | null;
+  /** What is still owed on a completed order. This and `dueDate` are null where nothing is. */
+  unpaidAmount: Amount | null;
+  dueDate: CalendarDate | null;
+  isPartPaid: boolean;
   /** The order is confirmed and has a delivery. */
   isPartlyDelivered: boolean;
 }

@@ -150,7 +150,9 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
 
 function selectSummaryColumns(query: OrderQuery): OrderQuery<OrderSummary> {
   return query
-    .selectAll()
+    .leftJoin('openItems', 'openItems.orderId', 'orders.id')
+    .selectAll('orders')
+    .select(['unpaidAmount', 'dueDate', sql<boolean>`isPartPaid`.as('isPartPaid')])
     .select((builder) =>
       builder
         .selectFrom('parties')

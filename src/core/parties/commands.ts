@@ -1,7 +1,7 @@
 import { type CommandContext, type Database, selectValues, upsertRows } from '../database';
 import { AppError, createSearchKey, parseInput } from '../lib';
 import { type PartyInput, type PartyValues, partySchema } from './model';
-import { countPartyOrders, getParty } from './queries';
+import { findPartyDeletionError, getParty } from './queries';
 import { findWalkInCustomer } from './walk-in';
 
 /** Creates the party, or updates it where `input.id` is set. Returns its ID. */
@@ -52,7 +52,8 @@ export async function setPartyArchived(
 export async function deleteParty({ transaction }: CommandContext, id: string): Promise<void> {
   await assertEditable(transaction, [id]);
   const { name } = await getParty(transaction, id);
-  if ((await countPartyOrders(transaction, id)) > 0) throw new AppError('partyHasOrders', { name });
+  const errorCode = await findPartyDeletionError(transaction, id);
+  if (errorCode) throw new AppError(errorCode, { name });
   await transaction.deleteFrom('parties').where('id', '=', id).execute();
 }
 

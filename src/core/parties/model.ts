@@ -1,17 +1,21 @@
 import { z } from 'zod';
 import type { TableRow } from '../database';
 import {
+  AppError,
   type NoParameters,
   createOptionalField,
   createRequiredField,
   parseEmail,
   parseLongText,
+  parseNonNegativeDecimal,
   parseText,
 } from '../lib';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
     partyHasOrders: { name: string };
+    partyHasPayments: { name: string };
+    paymentTermsTooLong: { maxDayCount: number };
     customerRoleInUse: { name: string };
     supplierRoleInUse: { name: string };
     walkInReadOnly: NoParameters;
@@ -21,6 +25,8 @@ declare module '../lib/errors' {
 export type Party = TableRow<'parties'>;
 export type PartyKind = Party['kind'];
 export type PartyRole = Exclude<PartyKind, 'both'>;
+
+const MAX_PAYMENT_TERM_DAYS = 999;
 
 export const partySchema = z.object({
   id: z.string().optional(),
@@ -32,6 +38,7 @@ export const partySchema = z.object({
   address: createOptionalField(parseLongText),
   taxId: createOptionalField(parseText),
   notes: createOptionalField(parseLongText),
+  paymentTermDays: createOptionalField(parsePaymentTermDays),
 });
 
 export type PartyInput = z.input<typeof partySchema>;
@@ -49,9 +56,17 @@ export function toPartyInput(party: Partial<Party> & Pick<Party, 'kind'>): Party
     address: party.address ?? '',
     taxId: party.taxId ?? '',
     notes: party.notes ?? '',
+    paymentTermDays: String(party.paymentTermDays ?? ''),
   };
 }
 
 export function hasRole(kind: PartyKind, role: PartyRole): boolean {
   return kind === role || kind === 'both';
+}
+
+function parsePaymentTermDays(text: string): number {
+  const dayCount = parseNonNegativeDecimal(text, 0);
+  if (dayCount > MAX_PAYMENT_TERM_DAYS)
+    throw new AppError('paymentTermsTooLong', { maxDayCount: MAX_PAYMENT_TERM_DAYS });
+  return dayCount;
 }

@@ -38,8 +38,15 @@ export async function getParty(database: Database, id: string): Promise<Party> {
   return requireRow(await database.selectFrom('parties').selectAll().where('id', '=', id).executeTakeFirst());
 }
 
-export function countPartyOrders(database: Database, partyId: string): Promise<number> {
-  return countRows(database.selectFrom('orders').where('partyId', '=', partyId));
+/** Returns the code of the error that deleting the party would cause, if any. */
+export async function findPartyDeletionError(
+  database: Database,
+  partyId: string,
+): Promise<'partyHasOrders' | 'partyHasPayments' | null> {
+  if ((await countRows(database.selectFrom('orders').where('partyId', '=', partyId))) > 0)
+    return 'partyHasOrders';
+  const accountCount = await countRows(database.selectFrom('accounts').where('partyId', '=', partyId));
+  return accountCount > 0 ? 'partyHasPayments' : null;
 }
 
 function filterParties(

@@ -37,6 +37,7 @@ export const settingsSchema = z.object({
   hasTaxInclusivePrices: z.boolean(),
   paperSize: z.enum(['a4', 'letter']),
   hasStockAlerts: z.boolean(),
+  hasPaymentTracking: z.boolean(),
   numberSeries: numberSeriesListSchema,
 });
 
@@ -56,6 +57,7 @@ export function toSettingsInput(settings: Settings, numberSeries: NumberSeries[]
     hasTaxInclusivePrices: settings.hasTaxInclusivePrices,
     paperSize: settings.paperSize,
     hasStockAlerts: settings.hasStockAlerts,
+    hasPaymentTracking: settings.hasPaymentTracking,
     numberSeries: numberSeries.map(toNumberSeriesInput),
   };
 }

@@ -3,3 +3,4 @@ export * from './launch';
 export * from './quick-sale';
 export * from './sample-data/commands';
 export * from './sample-data/queries';
+export * from './settlement';

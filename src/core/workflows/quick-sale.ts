@@ -1,7 +1,8 @@
 import type { CommandContext } from '../database';
-import { type OrderInput, completeOrder, confirmOrder, saveDraft } from '../orders';
+import { type OrderInput, confirmOrder, saveDraft } from '../orders';
 import { ensureWalkInCustomer } from '../parties';
 import type { StockOptions } from '../stock';
+import { completeOrderAndSettle } from './settlement';
 
 export interface ConfirmationOptions {
   /** The walk-in customer's name in the trader's language. */
@@ -32,6 +33,6 @@ export async function completeDraft(
   options: ConfirmationOptions & StockOptions,
 ): Promise<IssuedOrder> {
   const issuedOrder = await confirmDraft(context, input, options);
-  await completeOrder(context, issuedOrder.orderId, options);
+  await completeOrderAndSettle(context, issuedOrder.orderId, options);
   return issuedOrder;
 }

@@ -9,6 +9,7 @@ import * as homeScreens from '../screens/home';
 import * as movementScreens from '../screens/movements';
 import * as orderScreens from '../screens/orders';
 import * as partyScreens from '../screens/parties';
+import * as paymentScreens from '../screens/payments';
 import * as productScreens from '../screens/products';
 import * as settingsScreens from '../screens/settings';
 import * as backupScreens from '../screens/backup';
@@ -27,6 +28,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   ...partyScreens,
   ...movementScreens,
   ...orderScreens,
+  ...paymentScreens,
   ...backupScreens,
   ...documentScreens,
   ...scannerScreens,

@@ -12,6 +12,8 @@ export interface PartyTables {
     address: string | null;
     taxId: string | null;
     notes: string | null;
+    /** Days from an order's date to its due date. Null gives no due date. */
+    paymentTermDays: number | null;
     isArchived: Generated<boolean>;
     /** Marks the one customer that sales without a chosen customer are issued to. */
     isWalkIn: Generated<boolean>;
@@ -31,6 +33,7 @@ export const PARTY_TABLES_SQL = `
     address TEXT,
     taxId TEXT,
     notes TEXT,
+    paymentTermDays INTEGER CHECK (paymentTermDays >= 0),
     isArchived INTEGER NOT NULL DEFAULT 0 CHECK (isArchived IN (0, 1)),
     isWalkIn INTEGER NOT NULL DEFAULT 0 CHECK (isWalkIn IN (0, 1)),
     searchKey TEXT NOT NULL,

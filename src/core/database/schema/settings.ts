@@ -19,6 +19,7 @@ export interface SettingsTables {
     hasTaxInclusivePrices: Generated<boolean>;
     paperSize: 'a4' | 'letter';
     hasStockAlerts: Generated<boolean>;
+    hasPaymentTracking: Generated<boolean>;
   };
   numberSeries: {
     name: 'sale' | 'purchase' | 'saleCredit' | 'purchaseCredit';
@@ -43,6 +44,7 @@ export const SETTINGS_TABLES_SQL = `
     defaultTaxPct INTEGER NOT NULL DEFAULT 0 CHECK (defaultTaxPct BETWEEN 0 AND 100000),
     hasTaxInclusivePrices INTEGER NOT NULL DEFAULT 0 CHECK (hasTaxInclusivePrices IN (0, 1)),
     paperSize TEXT NOT NULL CHECK (paperSize IN ('a4', 'letter')),
+    hasPaymentTracking INTEGER NOT NULL DEFAULT 0 CHECK (hasPaymentTracking IN (0, 1)),
     hasStockAlerts INTEGER NOT NULL DEFAULT 1 CHECK (hasStockAlerts IN (0, 1))
   ) STRICT;
 

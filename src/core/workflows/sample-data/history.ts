@@ -4,11 +4,13 @@ import { type ProgressReporter, requireRow, toCalendarDate } from '../../lib';
 import { recordMovement } from '../../stock';
 import { CLOSING_STOCK } from './catalogue';
 import { type Simulation, placePurchase, placeSale } from './orders';
+import { payBalances } from './payments';
 import { createRandom } from './random';
 import { STOCK_LEVELS_IN_PACKS, type StockItem, createSampleRecords } from './records';
 
 const SEED = 1;
 const OPENING_HOUR = 9;
+const PAYMENT_DAY_OF_MONTH = 1;
 const RESTOCK_DAY_OF_MONTH = 15;
 /** In the catalogue's price unit. */
 const INITIAL_DAILY_DEMAND = 8_000;
@@ -43,6 +45,7 @@ export async function simulateShop(
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     await reportProgress?.(dayIndex / dayCount);
     time = firstDay.add(dayIndex, 'day').hour(OPENING_HOUR);
+    if (time.date() === PAYMENT_DAY_OF_MONTH) await payBalances(context);
     if (time.date() === RESTOCK_DAY_OF_MONTH)
       await placePurchase(simulation, findScarcestItem(simulation).supplierId, 'completed');
     unmetDemand +=

@@ -3,8 +3,6 @@ import { sumBy, toCalendarDate } from '../../lib';
 import {
   type OrderKind,
   type OrderStatus,
-  cancelOrder,
-  completeOrder,
   confirmOrder,
   createOrderLineInput,
   saveDraft,
@@ -12,6 +10,7 @@ import {
 import { ORDER_NOTES } from './catalogue';
 import type { Random } from './random';
 import { STOCK_LEVELS_IN_PACKS, type SampleRecords, type StockItem } from './records';
+import { cancelOrderAndSettle, completeOrderAndSettle } from '../settlement';
 
 export interface Simulation extends SampleRecords {
   /** Its clock gives the simulated time. */
@@ -76,8 +75,8 @@ async function placeOrder(
     })),
   });
   if (status !== 'draft') await confirmOrder(context, orderId);
-  if (status === 'cancelled') await cancelOrder(context, orderId);
+  if (status === 'cancelled') await cancelOrderAndSettle(context, orderId);
   if (status !== 'completed') return;
-  await completeOrder(context, orderId);
+  await completeOrderAndSettle(context, orderId);
   for (const { item, unitCount } of lines) item.unitCount += kind === 'sale' ? -unitCount : unitCount;
 }

@@ -1,6 +1,7 @@
 import { type SqlBool, sql } from 'kysely';
 import { type Database, countRows } from '../../database';
 import { requireRow } from '../../lib';
+import { MANUAL_ENTRY_TYPES } from '../../payments';
 
 /** Sample data is `available` only while the database holds no record. */
 export type SampleDataStatus = 'available' | 'loaded' | 'unavailable';
@@ -28,7 +29,8 @@ export async function countAddedRecords(database: Database): Promise<number> {
     await database.selectFrom('sampleData').selectAll().executeTakeFirst(),
   );
   const isAdded = sql<SqlBool>`(id < ${firstRecordId} or id > ${lastRecordId})`;
-  let recordCount = 0;
+  const manualEntries = database.selectFrom('ledgerEntries').where('type', 'in', MANUAL_ENTRY_TYPES);
+  let recordCount = await countRows(manualEntries.where(isAdded));
   for (const tableName of RECORD_TABLE_NAMES) {
     const addedRows = database.selectFrom(tableName).where(isAdded);
     recordCount += await countRows(

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { addToDate } from '../../../core/lib';
 import { type OrderSummary, canApplyAction } from '../../../core/orders';
 import { useAppNavigation, useFormatters, useToday } from '../../hooks';
-import { ListRow, Text, joinDetails } from '../base';
+import { ListRow, Row, Text, joinDetails } from '../base';
+import { PaymentStatusBadge } from '../payments/PaymentStatusBadge';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
 /** Opens a draft in the editor, and any other order in its detail screen. */
@@ -26,7 +28,10 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
       trailing={
         <>
           <Text variant="strong">{formatAmount(order.total, order.currency)}</Text>
-          <OrderStatusBadge status={order.status} />
+          <Row gap="xs" style={styles.badges}>
+            <OrderStatusBadge status={order.status} />
+            <PaymentStatusBadge order={order} />
+          </Row>
         </>
       }
       onPress={() =>
@@ -37,3 +42,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PARTY_ROLES, listOrders } from '../../../core/orders';
 import {
   type Party,
-  countPartyOrders,
   deleteParty,
+  findPartyDeletionError,
   getParty,
   hasRole,
   setPartyArchived,
@@ -16,9 +16,11 @@ import {
   useDatabaseQuery,
   useInfiniteDatabaseQuery,
   useRecordActions,
+  useSettings,
   useStore,
 } from '../../hooks';
 import type { ScreenProps } from '../../routes';
+import { PartyBalances } from './PartyBalances';
 import { PartySummary } from './PartySummary';
 
 export function PartyDetailScreen({ route }: ScreenProps<'PartyDetail'>): ReactNode {
@@ -35,6 +37,7 @@ function PartyDetail({ party }: { party: Party }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
+  const { hasPaymentTracking } = useSettings();
   const partyId = party.id;
   const orders = useInfiniteDatabaseQuery(listOrders, { partyId });
   const orderKinds = (['purchase', 'sale'] as const).filter((kind) => hasRole(party.kind, PARTY_ROLES[kind]));
@@ -42,10 +45,10 @@ function PartyDetail({ party }: { party: Party }): ReactNode {
     setArchived: setPartyArchived,
     deleteRecord: deleteParty,
     async checkDeletion() {
-      const isBlocked = (await store.runQuery(countPartyOrders, partyId)) > 0;
+      const errorCode = await store.runQuery(findPartyDeletionError, partyId);
       return {
-        isBlocked,
-        message: isBlocked ? t('errors.partyHasOrders', { name: party.name }) : t('common.cannotUndo'),
+        isBlocked: errorCode !== null,
+        message: errorCode ? t(`errors.${errorCode}`, { name: party.name }) : t('common.cannotUndo'),
       };
     },
     onDeleted: () => navigation.goBack(),
@@ -84,6 +87,7 @@ function PartyDetail({ party }: { party: Party }): ReactNode {
         header={
           <>
             <PartySummary party={party} />
+            {hasPaymentTracking && <PartyBalances partyId={partyId} />}
             <SectionTitle>{t('orders.title.all')}</SectionTitle>
           </>
         }

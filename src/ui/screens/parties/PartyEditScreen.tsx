@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PartyInput, getParty, partySchema, saveParty, toPartyInput } from '../../../core/parties';
-import { FormScreen, Notice, QueryScreen, SegmentedField, TextField } from '../../components';
+import { FormScreen, Notice, NumberField, QueryScreen, SegmentedField, TextField } from '../../components';
 import { ContactFields } from '../../components/parties/ContactFields';
-import { useCloseWithResult, useDatabaseQuery, useFeedback, useStore } from '../../hooks';
+import { useCloseWithResult, useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 
 export function PartyEditScreen({ route: { params } }: ScreenProps<'PartyEdit'>): ReactNode {
@@ -38,6 +38,7 @@ interface PartyFormProps {
 function PartyForm({ title, initialValues, notice }: PartyFormProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
+  const { hasPaymentTracking } = useSettings();
   const { showMessage } = useFeedback();
   const closeWithResult = useCloseWithResult<'PartyEdit'>();
   const kindOptions = partySchema.shape.kind.options.map((value) => ({
@@ -69,6 +70,14 @@ function PartyForm({ title, initialValues, notice }: PartyFormProps): ReactNode 
       <SegmentedField name="kind" label={t('parties.kindLabel')} options={kindOptions} />
       <TextField name="company" label={t('parties.company')} autoCapitalize="words" />
       <ContactFields />
+      {hasPaymentTracking && (
+        <NumberField
+          name="paymentTermDays"
+          label={t('payments.termsField')}
+          hint={t('payments.termsHint')}
+          inputMode="numeric"
+        />
+      )}
       <TextField name="notes" label={t('common.notes')} multiline />
     </FormScreen>
   );

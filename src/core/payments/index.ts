@@ -1,0 +1,8 @@
+export * from './balances';
+export * from './commands';
+export { type EntryFilter, getDefaultMethod, listEntries } from './entries';
+export * from './ledger';
+export * from './model';
+export * from './order-payments';
+export * from './settlement';
+export * from './statement';

@@ -1,0 +1,46 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OrderKind } from '../../../core/orders';
+import { type BalanceTotal, sumBalances } from '../../../core/payments';
+import { Avatar, Badge, ListRow, RowGroup, Text } from '../../components';
+import { useAppNavigation, useDatabaseQuery, useFormatters, useSettings, useToday } from '../../hooks';
+
+/** What customers owe the trader and what the trader owes suppliers. */
+export function BalanceCard(): ReactNode {
+  const { data: totals } = useDatabaseQuery(sumBalances, { today: useToday() });
+  return (
+    <RowGroup>
+      <TotalRow kind="sale" totals={totals} />
+      <TotalRow kind="purchase" totals={totals} />
+    </RowGroup>
+  );
+}
+
+function TotalRow({ kind, totals }: { kind: OrderKind; totals: BalanceTotal[] | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const settings = useSettings();
+  const navigation = useAppNavigation();
+  const owedTotals = totals?.filter((total) => total.kind === kind && total.owedAmount > 0);
+  const zeroTotal = { currency: settings.currency, owedAmount: 0, overdueAmount: 0 };
+  return (
+    <ListRow
+      title={t(`payments.owed.${kind}`)}
+      leading={<Avatar icon={kind === 'sale' ? 'cash-plus' : 'cash-minus'} />}
+      trailing={(owedTotals?.length === 0 ? [zeroTotal] : owedTotals)?.map(
+        ({ currency, owedAmount, overdueAmount }) => (
+          <Fragment key={currency}>
+            <Text variant="strong">{formatAmount(owedAmount, currency)}</Text>
+            {overdueAmount > 0 && (
+              <Badge
+                tone="danger"
+                label={t('payments.overdueAmount', { amount: formatAmount(overdueAmount, currency) })}
+              />
+            )}
+          </Fragment>
+        ),
+      )}
+      onPress={() => navigation.navigate('BalanceList', { kind })}
+    />
+  );
+}
