@@ -1,17 +1,12 @@
 import type { CommandContext } from '../../src/core/database';
 import { requireRow } from '../../src/core/lib';
-import {
-  cancelOrder,
-  completeOrder,
-  confirmOrder,
-  markOrderSent,
-  saveDraft,
-  signOrder,
-} from '../../src/core/orders';
+import { confirmOrder, getOrderSummary, markOrderSent, saveDraft, signOrder } from '../../src/core/orders';
 import { saveParty, toPartyInput } from '../../src/core/parties';
+import { recordPayment } from '../../src/core/payments';
 import { saveCategory, saveProduct, setProductArchived, toProductInput } from '../../src/core/products';
 import { updateSettings } from '../../src/core/settings';
 import { listMovements, recordMovement, reverseMovement } from '../../src/core/stock';
+import { cancelOrderAndSettle, completeOrderAndSettle } from '../../src/core/workflows';
 import { createImageFile, createPdfFile } from './attachments';
 
 const DATE = '2026-03-10';
@@ -22,6 +17,7 @@ export async function createFixtureRecords(context: CommandContext): Promise<voi
     companyName: 'Harbour Goods',
     address: '1 Pier Road\nGalway',
     defaultTaxPct: '20',
+    hasPaymentTracking: true,
     logo: createImageFile('logo.png', 60),
     stamp: createImageFile('stamp.png', 120),
   });
@@ -66,12 +62,17 @@ async function createOrders(context: CommandContext, productId: string): Promise
     return orderId;
   }
 
-  await completeOrder(context, await createConfirmedOrder('purchase', '12', '4'));
+  await completeOrderAndSettle(context, await createConfirmedOrder('purchase', '12', '4'));
   const saleId = await createConfirmedOrder('sale', '2', '10');
   await signOrder(context, saleId, { svgPath: 'M10 80L150 10L290 80L150 20Z', width: 300, height: 100 });
   await markOrderSent(context, saleId);
-  await completeOrder(context, saleId);
-  await cancelOrder(context, await createConfirmedOrder('sale', '3', '10'));
+  await completeOrderAndSettle(context, saleId);
+  await recordPayment(
+    context,
+    { ...(await getOrderSummary(context.transaction, saleId)), partyId: partyIds.sale },
+    { type: 'payment', orderId: saleId, amount: '10', method: 'cash', date: DATE, note: '' },
+  );
+  await cancelOrderAndSettle(context, await createConfirmedOrder('sale', '3', '10'));
   await createConfirmedOrder('sale', '1', '10');
   await createDraft('sale', '5', '10');
 }

@@ -2,17 +2,12 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { CommandContext } from '../../src/core/database';
 import { PERCENT_SCALE, QUANTITY_SCALE, parseDecimal, parseInput, toDecimalText } from '../../src/core/lib';
-import {
-  type OrderLineInput,
-  completeOrder,
-  confirmOrder,
-  orderLineSchema,
-  saveDraft,
-} from '../../src/core/orders';
+import { type OrderLineInput, confirmOrder, orderLineSchema, saveDraft } from '../../src/core/orders';
 import { type PartyRole, saveParty, toPartyInput } from '../../src/core/parties';
 import { saveCategory, saveProduct, toProductInput } from '../../src/core/products';
 import { updateSettings } from '../../src/core/settings';
 import { postMovements, splitSignedQuantity } from '../../src/core/stock';
+import { completeOrderAndSettle } from '../../src/core/workflows';
 import { type CsvRow, forEachRow, readCsvRows } from './csv-table';
 
 /** Maps an ID in the CSV files to the ID of the stored record. */
@@ -65,7 +60,7 @@ export async function replayOrders(context: CommandContext, directory: string): 
       lines: linesByOrder.get(row.getText('orderID')) ?? [],
     });
     await confirmOrder(context, id);
-    await completeOrder(context, id, { allowNegativeStock: true });
+    await completeOrderAndSettle(context, id, { allowNegativeStock: true });
     return id;
   });
   const unknownOrderKey = [...linesByOrder.keys()].find((key) => !orderIds.has(key));

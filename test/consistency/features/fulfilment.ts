@@ -1,22 +1,26 @@
 import assert from 'node:assert/strict';
-import { closeOrderShort, recordDelivery, recordReturn } from '../../../src/core/fulfilment';
-import { cancelOrder } from '../../../src/core/orders';
+import {
+  cancelOrderAndSettle,
+  closeOrderShortAndSettle,
+  recordDeliveryAndSettle,
+  recordReturnAndSettle,
+} from '../../../src/core/workflows';
 import { pickDeliveryInput, pickReturnInput } from '../fulfilment-inputs';
 
 export const commands = {
   recordDelivery: async (picker) => [
-    recordDelivery,
+    recordDeliveryAndSettle,
     await pickDeliveryInput(picker),
     { allowNegativeStock: picker.getBoolean(0.8) },
   ],
   recordReturn: async (picker) => [
-    recordReturn,
+    recordReturnAndSettle,
     await pickReturnInput(picker),
     { allowNegativeStock: picker.getBoolean(0.8) },
   ],
-  closeOrderShort: async ({ pickRow }) => [closeOrderShort, (await pickRow('deliveries')).orderId],
+  closeOrderShort: async ({ pickRow }) => [closeOrderShortAndSettle, (await pickRow('deliveries')).orderId],
   reverseDeliveries: async ({ pickRow, getBoolean }) => [
-    cancelOrder,
+    cancelOrderAndSettle,
     (await pickRow('deliveries')).orderId,
     { allowDeliveryReversal: true, allowNegativeStock: getBoolean(0.8) },
   ],

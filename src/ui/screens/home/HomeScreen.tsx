@@ -16,6 +16,7 @@ import { useScanAction } from '../../components/scanner';
 import { useDatabaseQuery, useSettings, useToday } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { BackupReminder } from './BackupReminder';
+import { BalanceCard } from './BalanceCard';
 import { CountTiles } from './CountTiles';
 import { FeatureTiles } from './FeatureTiles';
 import { MonthCard } from './MonthCard';
@@ -72,6 +73,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             <BackupReminder />
             <MonthCard dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
+            {settings.hasPaymentTracking && <BalanceCard />}
             <FeatureTiles />
             {dashboard.recentOrders.length > 0 && <SectionTitle>{t('home.recentOrders')}</SectionTitle>}
             <RowGroup>

@@ -73,6 +73,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             label={t('settings.stockAlerts')}
             hint={t('settings.stockAlertsHint')}
           />
+          <SwitchField
+            name="hasPaymentTracking"
+            label={t('payments.tracking')}
+            hint={t('payments.trackingHint')}
+          />
 
           <SectionTitle>{t('settings.company')}</SectionTitle>
           <ContactFields />

@@ -36,6 +36,15 @@ test('matches by name and email, or by name where either side has no email', asy
   ]);
 });
 
+test('keeps the payment terms of an updated party', async () => {
+  await createParty(store, { name: 'Ann', paymentTermDays: '30' });
+  await importFile(store, 'Name,Phone\nAnn,1\nBo,2', CUSTOMERS);
+  expect(await listStoredParties()).toMatchObject([
+    { phone: '1', paymentTermDays: 30 },
+    { phone: '2', paymentTermDays: null },
+  ]);
+});
+
 test('rejects ambiguous, repeated and invalid rows', async () => {
   await createParty(store, { name: 'Ann', email: 'a@example.com' });
   await createParty(store, { name: 'Ann', email: 'b@example.com' });

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Order, canApplyAction, completeOrder } from '../../../../core/orders';
+import { type Order, canApplyAction } from '../../../../core/orders';
+import { completeOrderAndSettle } from '../../../../core/workflows';
 import { Button, ButtonRow } from '../../../components';
 import { useFeedback, useOrderPdf, useShortageConfirmation, useStore } from '../../../hooks';
 import { NextSaleButton } from './NextSaleButton';
@@ -24,7 +25,7 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
   }, [order.status]);
 
   async function submitCompletion(): Promise<void> {
-    await runStockChange((options) => store.runCommand(completeOrder, order.id, options));
+    await runStockChange((options) => store.runCommand(completeOrderAndSettle, order.id, options));
     setSettledStatus(undefined);
     showMessage(t('orders.completedMessage', { number: order.number ?? '' }));
   }
