@@ -22,9 +22,9 @@ import {
   type ReturnInput,
   deliverySchema,
   getDefaultCreditDate,
-  parseLineQuantities,
   returnSchema,
 } from './model';
+import { parseLineQuantities } from './quantities';
 import { getOrderWithFulfilment } from './queries';
 
 export interface DeliveryResult {

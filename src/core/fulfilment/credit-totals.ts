@@ -1,7 +1,14 @@
 import Big from 'big.js';
-import { type Amount, type Quantity, sumBy, toScaledInteger } from '../lib';
-import type { LineQuantity, Order, OrderLine } from '../orders';
-import type { CreditNote, FulfilmentLine } from './model';
+import { type Amount, type Quantity, roundQuotientSum, sumBy } from '../lib';
+import {
+  type LineQuantity,
+  type Order,
+  type OrderLine,
+  getOpenQuantity,
+  listLineQuantities,
+} from '../orders';
+import type { CreditNote, FulfilmentLine, OrderWithFulfilment, QuantityTexts } from './model';
+import { readLineQuantity } from './quantities';
 
 type Shares = Pick<OrderLine, 'netShare' | 'taxShare'>;
 
@@ -34,6 +41,19 @@ export function calculateCreditTotals(
   return { lines, subtotal, taxTotal, total: subtotal + taxTotal };
 }
 
+/** Returns the credit of a return that is being typed, or null while a quantity is invalid. */
+export function calculateReturnTotal(order: OrderWithFulfilment, texts: QuantityTexts): Amount | null {
+  const quantities = order.lines
+    .filter((line) => texts[line.id])
+    .map((line) => ({ line, ...readLineQuantity(line, 'return', texts[line.id]) }));
+  return quantities.some(({ error }) => error) ? null : calculateCreditTotals(order, quantities).total;
+}
+
+/** Returns what closing `order` short would credit. */
+export function calculateShortfallTotal(order: OrderWithFulfilment): Amount {
+  return calculateCreditTotals(order, listLineQuantities(order.lines, getOpenQuantity)).total;
+}
+
 function calculateCumulativeShares(
   { baseQty, netShare, taxShare }: OrderLine,
   qty: Quantity,
@@ -51,5 +71,6 @@ function calculateCumulativeShares(
 }
 
 function prorateAmount(amount: Amount, numerator: number, denominator: number): Amount {
-  return numerator === 0 ? 0 : toScaledInteger(new Big(amount).times(numerator).div(denominator), 0);
+  if (numerator === denominator) return amount;
+  return roundQuotientSum([{ dividend: new Big(amount).times(numerator), divisor: denominator }]);
 }

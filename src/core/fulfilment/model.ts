@@ -1,25 +1,15 @@
 import { z } from 'zod';
 import type { TableRow } from '../database';
 import {
-  AppError,
   type CalendarDate,
   type NoParameters,
-  QUANTITY_SCALE,
   type Quantity,
   createOptionalField,
   createRequiredField,
   parseCalendarDate,
   parseLongText,
-  parseQuantity,
-  toDecimal,
 } from '../lib';
-import {
-  type LineQuantity,
-  type Order,
-  type OrderLine,
-  getOpenQuantity,
-  listLineQuantities,
-} from '../orders';
+import type { Order, OrderLine } from '../orders';
 
 interface QuantityLimit {
   productName: string;
@@ -71,35 +61,6 @@ export const returnSchema = deliverySchema.extend({
 
 export type DeliveryInput = z.input<typeof deliverySchema>;
 export type ReturnInput = z.input<typeof returnSchema>;
-
-/** Returns the most that `action` can still take from `line`. */
-export function getAvailableQuantity(line: FulfilmentLine, action: FulfilmentAction): Quantity {
-  return action === 'delivery' ? getOpenQuantity(line) : line.deliveredQty - line.returnedQty;
-}
-
-export function parseLineQuantity(line: FulfilmentLine, action: FulfilmentAction, text = ''): Quantity {
-  const qty = parseQuantity(text.trim() || '0');
-  const availableQty = getAvailableQuantity(line, action);
-  if (qty <= availableQty) return qty;
-  throw new AppError(`${action}TooLarge`, {
-    productName: line.productName,
-    maxQuantity: toDecimal(availableQty, QUANTITY_SCALE).toNumber(),
-    unit: line.unit,
-  });
-}
-
-/** Returns the non-zero quantities in the order of `lines`, and throws the first error. */
-export function parseLineQuantities(
-  lines: readonly FulfilmentLine[],
-  action: FulfilmentAction,
-  texts: QuantityTexts,
-): LineQuantity<FulfilmentLine>[] {
-  const lineIds = new Set(lines.map((line) => line.id));
-  if (Object.keys(texts).some((lineId) => !lineIds.has(lineId))) throw new AppError('notFound', {});
-  const quantities = listLineQuantities(lines, (line) => parseLineQuantity(line, action, texts[line.id]));
-  if (quantities.length === 0) throw new AppError('quantitiesEmpty', {});
-  return quantities;
-}
 
 /** Returns `today`, or the order's date where that is later. */
 export function getDefaultCreditDate(order: Pick<Order, 'date'>, today: CalendarDate): CalendarDate {

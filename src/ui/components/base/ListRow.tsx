@@ -9,6 +9,8 @@ interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string | null;
   subtitleLineCount?: number;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
   leading?: ReactNode;
   /** Stacked and aligned to the end of the row. */
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleLineCount = 2,
+  children,
   leading,
   trailing,
   onPress,
@@ -36,6 +39,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>

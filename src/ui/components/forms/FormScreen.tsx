@@ -1,20 +1,14 @@
 import { FormikProvider, type FormikValues } from 'formik';
-import { type ComponentRef, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
-import { useDiscardGuard } from '../../hooks';
 import { SPACING } from '../../theme';
 import { Button } from '../base';
 import { Screen, type ScreenLayoutProps, ScrollContent } from '../screen';
 import { type FieldView, FieldViewsContext } from './useFormField';
-import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
+import { type ScreenFormOptions, useScreenForm } from './useScreenForm';
 
-interface FormScreenProps<Values, Result>
-  extends SchemaFormOptions<Values>, Omit<ScreenLayoutProps, 'footer'> {
-  onSubmit: (values: Values) => Promise<Result>;
-  /** Called once the form has rendered as saved, when leaving no longer asks. */
-  onSaved: (result: Result) => void;
-}
+type FormScreenProps<Values, Result> = ScreenFormOptions<Values, Result> & Omit<ScreenLayoutProps, 'footer'>;
 
 /** A full-screen form with a Save button, which scrolls to the first error and guards unsaved changes. */
 export function FormScreen<Values extends FormikValues, Result>({
@@ -29,18 +23,7 @@ export function FormScreen<Values extends FormikValues, Result>({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<FieldView>(null);
   const [fieldViews] = useState(() => new Map<string, FieldView | null>());
-  const [outcome, setOutcome] = useState<{ result: Result }>();
-  const { formik, submitForm } = useSchemaForm({
-    schema,
-    initialValues,
-    onSubmit: async (values) => setOutcome({ result: await onSubmit(values) }),
-  });
-
-  useDiscardGuard(formik.dirty && !outcome);
-  const reportSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (outcome) reportSaved(outcome.result);
-  }, [outcome]);
+  const { formik, submitForm, isSaved } = useScreenForm({ schema, initialValues, onSubmit, onSaved });
 
   async function saveForm(): Promise<void> {
     const invalidNames = await submitForm();
@@ -54,7 +37,7 @@ export function FormScreen<Values extends FormikValues, Result>({
   return (
     <Screen
       {...screenProps}
-      footer={<Button label={t('common.save')} isDisabled={Boolean(outcome)} onPress={saveForm} />}
+      footer={<Button label={t('common.save')} isDisabled={isSaved} onPress={saveForm} />}
     >
       <ScrollContent ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={{ gap: SPACING.md }}>

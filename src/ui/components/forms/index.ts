@@ -10,3 +10,4 @@ export * from './SegmentedField';
 export * from './SwitchField';
 export * from './TextField';
 export { useFormField } from './useFormField';
+export * from './useScreenForm';

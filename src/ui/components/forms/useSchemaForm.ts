@@ -10,7 +10,7 @@ export interface SchemaFormOptions<Values> {
   onSubmit: (values: Values) => unknown;
 }
 
-interface SchemaForm<Values> {
+export interface SchemaForm<Values> {
   formik: FormikProps<Values>;
   /** Resolves to the names of the invalid fields. Rejects with any failure that names no field. */
   submitForm: () => Promise<(string | undefined)[]>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderStatus } from '../../../core/orders';
+import type { OrderKind, OrderStatus } from '../../../core/orders';
 import type { Tone } from '../../theme';
 import { Badge } from '../base';
 
@@ -11,7 +11,18 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactNode {
+interface OrderStatusBadgeProps {
+  status: OrderStatus;
+  kind?: OrderKind;
+  isPartlyDelivered?: boolean;
+}
+
+export function OrderStatusBadge({
+  status,
+  kind = 'sale',
+  isPartlyDelivered,
+}: OrderStatusBadgeProps): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]} label={t(`orders.status.${status}`)} />;
+  const label = isPartlyDelivered ? t(`fulfilment.partlyDelivered.${kind}`) : t(`orders.status.${status}`);
+  return <Badge tone={STATUS_TONES[status]} label={label} />;
 }

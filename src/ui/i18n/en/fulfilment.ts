@@ -6,6 +6,7 @@ export const fulfilment = {
   },
   returnedQuantity: '{{quantity}} returned',
   fillAll: 'Fill in all',
+  fillRest: 'Fill in the rest',
   clearAll: 'Clear all',
   delivery: {
     action: { sale: 'Deliver part', purchase: 'Receive part' },
@@ -14,7 +15,7 @@ export const fulfilment = {
     save: 'Save delivery',
     saved: 'Delivery saved and stock updated',
     listTitle: 'Deliveries',
-    rowTitle: 'Delivery {{sequenceNumber, number}}',
+    rowTitle: 'Delivery note {{sequenceNumber, number}}',
     reversed: 'Reversed',
     documentTitle: 'Delivery note',
     documentName: 'Delivery note {{number}}',
@@ -28,7 +29,7 @@ export const fulfilment = {
   },
   return: {
     action: 'Return goods',
-    title: { sale: 'Return on {{number}}', purchase: 'Return on {{number}}' },
+    title: 'Return on {{number}}',
     available: { sale: '{{quantity}} can come back', purchase: '{{quantity}} can go back' },
     restock: { sale: 'Put back in stock', purchase: 'Take out of stock' },
     restockHint: {
@@ -36,7 +37,6 @@ export const fulfilment = {
       purchase: 'Turn off if the goods stay in your stock',
     },
     save: 'Issue credit note',
-    total: 'Credit, tax included',
   },
   creditNote: {
     listTitle: 'Credit notes',
@@ -63,9 +63,9 @@ export const fulfilment = {
   reversal: {
     title: { sale: 'Part of this order was delivered', purchase: 'Part of this order was received' },
     message: {
-      sale: '“{{action}}” reverses the deliveries and puts the goods back in stock.\n\n“Close short” keeps the deliveries, completes the order and credits the remaining {{total}}.',
+      sale: '“{{action}}” cancels this order, reverses its deliveries and puts the goods back in stock.\n\n“Close short” keeps the deliveries, completes the order and credits the remaining {{total}}.',
       purchase:
-        '“{{action}}” reverses the deliveries and takes the goods out of stock.\n\n“Close short” keeps the deliveries, completes the order and credits the remaining {{total}}.',
+        '“{{action}}” cancels this order, reverses its deliveries and takes the goods out of stock.\n\n“Close short” keeps the deliveries, completes the order and credits the remaining {{total}}.',
     },
   },
 } as const;

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { filterBySearch } from '../../../core/lib';
 import { CardList, type CardListProps, SearchField, SectionTitle, Text } from '../../components';
 
-interface OrderLineListProps<Line> extends Pick<CardListProps<Line>, 'renderRow' | 'header' | 'footer'> {
+interface OrderLineListProps<Line> extends Pick<
+  CardListProps<Line>,
+  'renderRow' | 'header' | 'footer' | 'ref'
+> {
   lines: readonly Line[];
   getSearchKey: (line: Line) => string;
 }
