@@ -6,6 +6,7 @@ export { deleteDraft, saveDraft } from './drafts';
 export * from './last-price';
 export * from './model';
 export * from './queries';
+export * from './revisions';
 export * from './signature-drawing';
 export * from './signatures';
 export { getOrderSnapshot, readCurrentDetails } from './snapshots';

@@ -48,8 +48,9 @@ export const orders = {
     message:
       '{{number}} will be cancelled. Its lines go to a new, unsigned draft, which gets its own number when you confirm it.',
     createdMessage: '{{number}} cancelled. This draft replaces it.',
-    original: 'Replaced by this order',
-    replacement: 'Replaces this order',
+    replaces: 'Replaces {{number}}',
+    replacedBy: 'Replaced by {{number}}',
+    replacedByDraft: 'Replaced by a draft',
   },
   draftSaved: 'Draft saved',
   draftDeleted: 'Draft deleted',

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Order, PARTY_ROLES } from '../../../core/orders';
+import { type Order, PARTY_ROLES, listRevisionLinks } from '../../../core/orders';
 import { getParty } from '../../../core/parties';
 import { Avatar, Icon, ListRow, RowGroup } from '../../components';
-import { useFormatters, useRecord } from '../../hooks';
+import { useDatabaseQuery, useFormatters, useRecord } from '../../hooks';
+import { RevisionLinkRow } from './RevisionLinkRow';
 
 interface OrderHeaderCardProps {
-  order: Pick<Order, 'kind' | 'partyId' | 'date'>;
+  order: Pick<Order, 'kind' | 'partyId' | 'date'> & { id?: string };
   onPressParty?: () => void;
   onPressDate?: () => void;
 }
@@ -15,6 +16,7 @@ export function OrderHeaderCard({ order, onPressParty, onPressDate }: OrderHeade
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const party = useRecord(getParty, order.partyId);
+  const { data: revisionLinks = [] } = useDatabaseQuery(listRevisionLinks, order.id);
   const isWalkIn = order.partyId ? party?.isWalkIn : order.kind === 'sale';
   const partyName = order.partyId ? (party?.name ?? '') : t(`orders.noParty.${order.kind}`);
   const chevron = <Icon name="chevron-right" />;
@@ -40,6 +42,9 @@ export function OrderHeaderCard({ order, onPressParty, onPressDate }: OrderHeade
         trailing={onPressDate && chevron}
         onPress={onPressDate}
       />
+      {revisionLinks.map((link) => (
+        <RevisionLinkRow key={link.id} link={link} />
+      ))}
     </RowGroup>
   );
 }

@@ -16,9 +16,11 @@ import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { useCancelAction } from '../useCancelAction';
+import { useRepeatAction } from '../useRepeatAction';
 import { OrderButtons } from './OrderButtons';
 import { OrderDocumentCard } from './OrderDocumentCard';
 import { OrderLineRow } from './OrderLineRow';
+import { useReviseAction } from './useReviseAction';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -36,13 +38,15 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateStoredTotals(order), [order]);
+  const repeatAction = useRepeatAction(() => order.id);
+  const reviseAction = useReviseAction(order);
   const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
 
   return (
     <Screen
       title={order.number ?? t(`orders.kind.${order.kind}`)}
       badge={<OrderStatusBadge status={order.status} />}
-      menuActions={[canApplyAction(order, 'cancel') && cancelAction]}
+      menuActions={[repeatAction, reviseAction, canApplyAction(order, 'cancel') && cancelAction]}
       footer={
         <>
           <OrderTotalsView totals={totals} currency={currency} />

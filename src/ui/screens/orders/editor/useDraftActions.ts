@@ -15,6 +15,7 @@ import {
 } from '../../../hooks';
 import type { Routes } from '../../../routes';
 import { useCancelAction } from '../useCancelAction';
+import { useRepeatAction } from '../useRepeatAction';
 import { useDraftAutosave } from './useDraftAutosave';
 
 interface DraftActions {
@@ -96,6 +97,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
     setExit({});
   });
 
+  const repeatAction = useRepeatAction(flushDraft);
   const completeAction = { label: t('orders.complete'), onPress: () => runFooterAction(submitCompletion) };
   const emailAction = {
     label: t('orders.confirmAndEmail'),
@@ -113,6 +115,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
         icon: 'file-document-outline',
         onPress: async () => previewOrder(await flushDraft()),
       },
+      repeatAction,
       cancelAction,
       {
         label: t('orders.deleteDraft'),
