@@ -45,6 +45,7 @@ const useStyles = createStyleHook((colors) => ({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   outline: {
     position: 'absolute',
+    pointerEvents: 'none',
     inset: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADIUS.sm,
