@@ -33,13 +33,24 @@ const DOCUMENT_TEMPLATE = `<!doctype html>
 <body>
 {{#pages}}
 <section class="page">
-<div style="min-height:{{bodyHeight}}">{{{bodyHtml}}}</div>
-{{{footerHtml}}}
-{{#watermark}}<div class="watermark" style="font-size:{{fontSize}}">{{text}}</div>{{/watermark}}
+{{{.}}}
 </section>
 {{/pages}}
 </body>
 </html>`;
+
+const PAGE_TEMPLATE = `<div style="min-height:{{bodyHeight}}">{{{bodyHtml}}}</div>
+{{{footerHtml}}}
+{{#watermark}}<div class="watermark" style="font-size:{{fontSize}}">{{text}}</div>{{/watermark}}`;
+
+/** Each of `pages` is the HTML of one printed page. */
+export function renderHtmlDocument(
+  title: string,
+  pages: readonly string[],
+  { language, direction }: Pick<DocumentOptions, 'language' | 'direction'>,
+): string {
+  return Mustache.render(DOCUMENT_TEMPLATE, { title, pages, language, direction, stylesheet: STYLESHEET });
+}
 
 /** Paginates in code, because printing on iOS neither repeats a table header nor numbers pages. */
 export function renderPages(
@@ -58,19 +69,15 @@ export function renderPages(
 
   const bodyHeight = pageFormat.height - 2 * pageFormat.margin - createFooter(1, 1).height - RESERVED_HEIGHT;
   const bodies = splitByHeight(blocks, bodyHeight);
-  const html = Mustache.render(DOCUMENT_TEMPLATE, {
-    title,
-    language: options.language,
-    direction: options.direction,
-    stylesheet: STYLESHEET,
-    bodyHeight: toCssLength(bodyHeight),
-    watermark: watermark && { text: watermark, fontSize: toCssLength(fitWatermark(watermark, width)) },
-    pages: bodies.map((body, pageIndex) => ({
+  const pages = bodies.map((body, pageIndex) =>
+    Mustache.render(PAGE_TEMPLATE, {
+      bodyHeight: toCssLength(bodyHeight),
+      watermark: watermark && { text: watermark, fontSize: toCssLength(fitWatermark(watermark, width)) },
       bodyHtml: body.html,
       footerHtml: createFooter(pageIndex + 1, bodies.length).html,
-    })),
-  });
-  return { html, pageFormat };
+    }),
+  );
+  return { html: renderHtmlDocument(title, pages, options), pageFormat };
 }
 
 function fitWatermark(text: string, width: number): number {

@@ -21,6 +21,8 @@ export interface OrderFilter {
   currency?: string;
   /** Orders with a line of this product. */
   productId?: string;
+  /** Orders with a line of this product that is not fully delivered. */
+  undeliveredProductId?: string;
   /** Orders with a line in this category; null selects products without a category. */
   categoryId?: string | null;
   /** Orders with a line at this tax rate. */
@@ -99,6 +101,7 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
     partyId,
     currency,
     productId,
+    undeliveredProductId,
     categoryId,
     taxPct,
     searchText = '',
@@ -121,6 +124,10 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
   if (partyId) query = query.where('orders.partyId', '=', partyId);
   if (currency) query = query.where('orders.currency', '=', currency);
   if (productId) query = query.where('orders.id', 'in', lineOrderIds.where('productId', '=', productId));
+  if (undeliveredProductId) {
+    const orderIds = lineOrderIds.where('productId', '=', undeliveredProductId);
+    query = query.where('orders.id', 'in', orderIds.whereRef('deliveredQty', '<', 'baseQty'));
+  }
   if (categoryId !== undefined) {
     const productIds = database.selectFrom('products').select('id').where('categoryId', 'is', categoryId);
     query = query.where('orders.id', 'in', lineOrderIds.where('productId', 'in', productIds));

@@ -46,10 +46,11 @@ function expandUpcE(text: string): string | undefined {
   return undefined;
 }
 
-function appendCheckDigit(upcADigits: string): string {
+/** Completes a GTIN of any length. */
+export function appendCheckDigit(digits: string): string {
   const weightedSum = sumBy(
-    [...[...upcADigits].entries()],
+    [...[...digits].reverse().entries()],
     ([index, digit]) => Number(digit) * (index % 2 === 0 ? 3 : 1),
   );
-  return `${upcADigits}${(10 - (weightedSum % 10)) % 10}`;
+  return `${digits}${(10 - (weightedSum % 10)) % 10}`;
 }

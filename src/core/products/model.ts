@@ -46,6 +46,8 @@ export const productSchema = z
     taxPct: createOptionalField(parsePercent),
     minStock: createOptionalField(parseQuantity),
     maxStock: createOptionalField(parseQuantity),
+    /** Keeps its stored value where omitted, as in an import. */
+    preferredSupplierId: z.string().nullable().exactOptional(),
     ...packSchema.shape,
     photo: attachmentField,
     datasheet: attachmentField,
@@ -74,6 +76,7 @@ export function toProductInput(product: Partial<Product>): ProductInput {
     taxPct: toDecimalText(product.taxPct ?? null, PERCENT_SCALE),
     minStock: toDecimalText(product.minStock ?? null, QUANTITY_SCALE),
     maxStock: toDecimalText(product.maxStock ?? null, QUANTITY_SCALE),
+    preferredSupplierId: product.preferredSupplierId ?? null,
     ...toPackInput(product),
     photo: product.photoId ?? null,
     datasheet: product.datasheetId ?? null,

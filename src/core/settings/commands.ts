@@ -60,3 +60,7 @@ export async function updateSettings(
   await updateNumberSeries(context, numberSeries);
   await deleteUnusedAttachments(context, [previous.logoId, previous.stampId]);
 }
+
+export async function setLabelSheet({ transaction }: CommandContext, labelSheetId: string): Promise<void> {
+  await transaction.updateTable('settings').set({ labelSheetId }).execute();
+}

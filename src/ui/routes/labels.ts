@@ -1,1 +1,3 @@
-export type LabelRoutes = Record<never, 'labels'>;
+import type { LabelSelection } from '../../core/documents';
+
+export type LabelRoutes = { Labels: LabelSelection };

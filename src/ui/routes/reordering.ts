@@ -1,1 +1,1 @@
-export type ReorderingRoutes = Record<never, 'reordering'>;
+export type ReorderingRoutes = { Reorder: undefined };

@@ -14,6 +14,8 @@ import * as productScreens from '../screens/products';
 import * as settingsScreens from '../screens/settings';
 import * as backupScreens from '../screens/backup';
 import * as documentScreens from '../screens/documents';
+import * as labelScreens from '../screens/labels';
+import * as reorderingScreens from '../screens/reordering';
 import * as scannerScreens from '../screens/scanner';
 import * as spreadsheetScreens from '../screens/spreadsheets';
 import * as statisticsScreens from '../screens/statistics';
@@ -31,6 +33,8 @@ const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   ...paymentScreens,
   ...backupScreens,
   ...documentScreens,
+  ...labelScreens,
+  ...reorderingScreens,
   ...scannerScreens,
   ...spreadsheetScreens,
   ...statisticsScreens,

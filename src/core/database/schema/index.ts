@@ -8,6 +8,7 @@ import { ORDER_TABLES_SQL, type OrderTables } from './orders';
 import { PARTY_TABLES_SQL, type PartyTables } from './parties';
 import { PAYMENT_TABLES_SQL, type PaymentTables } from './payments';
 import { PRODUCT_TABLES_SQL, type ProductTables } from './products';
+import { REORDERING_TABLES_SQL, type ReorderingTables } from './reordering';
 import { SAMPLE_DATA_TABLES_SQL, type SampleDataTables } from './sample-data';
 import { SETTINGS_TABLES_SQL, type SettingsTables } from './settings';
 import { STOCK_TABLES_SQL, type StockTables } from './stock';
@@ -25,6 +26,7 @@ export type Tables = AttachmentTables &
   SampleDataTables &
   FulfilmentTables &
   PaymentTables &
+  ReorderingTables &
   StockCountTables;
 
 export type Database = Kysely<Tables>;
@@ -45,5 +47,6 @@ export const INITIAL_SCHEMA_SQL = [
   SAMPLE_DATA_TABLES_SQL,
   FULFILMENT_TABLES_SQL,
   PAYMENT_TABLES_SQL,
+  REORDERING_TABLES_SQL,
   STOCK_COUNT_TABLES_SQL,
 ].join('');

@@ -18,6 +18,8 @@ export interface SettingsTables {
     /** Whether the sale prices of products, and of new sales orders, include tax. */
     hasTaxInclusivePrices: Generated<boolean>;
     paperSize: 'a4' | 'letter';
+    /** The sheet that barcode labels were last made for. */
+    labelSheetId: string | null;
     hasStockAlerts: Generated<boolean>;
     hasPaymentTracking: Generated<boolean>;
   };
@@ -45,6 +47,7 @@ export const SETTINGS_TABLES_SQL = `
     hasTaxInclusivePrices INTEGER NOT NULL DEFAULT 0 CHECK (hasTaxInclusivePrices IN (0, 1)),
     paperSize TEXT NOT NULL CHECK (paperSize IN ('a4', 'letter')),
     hasPaymentTracking INTEGER NOT NULL DEFAULT 0 CHECK (hasPaymentTracking IN (0, 1)),
+    labelSheetId TEXT,
     hasStockAlerts INTEGER NOT NULL DEFAULT 1 CHECK (hasStockAlerts IN (0, 1))
   ) STRICT;
 

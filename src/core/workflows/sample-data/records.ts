@@ -1,9 +1,15 @@
 import type { CommandContext } from '../../database';
 import { PRICE_SCALE, getCurrencyScale, normalizeText } from '../../lib';
 import { type PartyRole, saveParty, toPartyInput } from '../../parties';
-import { type Product, getProduct, saveCategory, saveProduct, toProductInput } from '../../products';
+import {
+  type Product,
+  createInStoreBarcode,
+  getProduct,
+  saveCategory,
+  saveProduct,
+  toProductInput,
+} from '../../products';
 import { getSettings, isCompanySetUp, updateSettings } from '../../settings';
-import { createInStoreBarcode } from './barcode';
 import { CATEGORIES, COMPANY, CUSTOMERS, PHONE_PREFIX, type PartyEntry } from './catalogue';
 
 export interface StockItem {

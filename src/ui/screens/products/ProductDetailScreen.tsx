@@ -36,7 +36,14 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           onPress: () => navigation.navigate('ProductEdit', { productId }),
         },
       ]}
-      menuActions={productActions}
+      menuActions={[
+        {
+          label: t('labels.title'),
+          icon: 'barcode',
+          onPress: () => navigation.navigate('Labels', { productId }),
+        },
+        ...productActions,
+      ]}
       footer={
         <ButtonRow>
           <Button

@@ -8,6 +8,7 @@ import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
 import { DatasheetField } from './DatasheetRow';
 import { PackFields } from './PackFields';
+import { PreferredSupplierField } from './PreferredSupplierField';
 import { useSalePriceLabels } from './useSalePriceLabels';
 
 interface ProductFormProps {
@@ -59,6 +60,7 @@ export function ProductForm(props: ProductFormProps): ReactNode {
         <NumberField name="minStock" label={t('products.minStock')} />
         <NumberField name="maxStock" label={t('products.maxStock')} />
       </FieldRow>
+      <PreferredSupplierField productId={props.initialValues.id} />
 
       <SectionTitle>{t('devices.attachments')}</SectionTitle>
       <ImageField name="photo" />

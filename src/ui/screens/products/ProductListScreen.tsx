@@ -47,12 +47,25 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
           onPress: () => navigation.navigate('Catalogue'),
         },
         {
+          label: t('labels.title'),
+          icon: 'barcode',
+          onPress: () => navigation.navigate('Labels', { filter }),
+        },
+        {
           label: t('common.showArchived'),
           icon: 'archive-outline',
           onPress: () => updateFilter({ isArchived: true, hasAlert: false }),
         },
       ]}
-      floatingAction={{ label: t('common.add'), onPress: addProduct }}
+      floatingAction={
+        filter.hasAlert && productCount > 0
+          ? {
+              label: t('reordering.title'),
+              icon: 'truck-outline',
+              onPress: () => navigation.navigate('Reorder'),
+            }
+          : { label: t('common.add'), onPress: addProduct }
+      }
     >
       <ListToolbar
         searchField={

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getParty } from '../../../core/parties';
 import type { Product } from '../../../core/products';
 import { Card, Divider, Row, Text, ValueRow } from '../../components';
 import { StockBadge } from '../../components/products/StockBadge';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useRecord } from '../../hooks';
+import { OpenQuantityTiles } from './OpenQuantityTiles';
 import { ProductPhoto } from './ProductPhoto';
 import { ProductPriceRows } from './ProductPriceRows';
 
@@ -12,6 +14,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatQuantity } = useFormatters();
   const { stockQty, minStock, maxStock, unit } = product;
+  const preferredSupplier = useRecord(getParty, product.preferredSupplierId);
   return (
     <Card>
       <Row gap="lg">
@@ -28,6 +31,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
           </Row>
         </View>
       </Row>
+      <OpenQuantityTiles product={product} />
       <Divider />
       <ProductPriceRows product={product} />
       <ValueRow label={t('products.tax')} value={formatPercent(product.taxPct)} />
@@ -36,6 +40,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
       <ValueRow label={t('categories.category')} value={product.categoryName} />
       <ValueRow label={t('products.minStock')} value={minStock !== null && formatQuantity(minStock, unit)} />
       <ValueRow label={t('products.maxStock')} value={maxStock !== null && formatQuantity(maxStock, unit)} />
+      <ValueRow label={t('reordering.preferredSupplier')} value={preferredSupplier?.name} />
     </Card>
   );
 }

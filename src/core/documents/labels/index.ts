@@ -1,0 +1,4 @@
+export * from './label-document';
+export * from './model';
+export * from './queries';
+export * from './sheets';

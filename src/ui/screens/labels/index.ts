@@ -1,0 +1,1 @@
+export { LabelsScreen as Labels } from './LabelsScreen';

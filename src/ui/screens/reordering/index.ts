@@ -1,0 +1,1 @@
+export { ReorderScreen as Reorder } from './ReorderScreen';
