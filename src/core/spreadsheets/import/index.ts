@@ -9,7 +9,7 @@ export {
   listColumnTargets,
 } from './columns/mapping';
 export * from './commit';
-export { createRejectedRowTable, getColumnName } from './issues';
+export { createRejectedRowTable, listUnmappedColumnNames } from './issues';
 export type { FieldTexts, ImportIssue } from './model';
 export type { PlannedRow } from './planning/model';
 export * from './preview';

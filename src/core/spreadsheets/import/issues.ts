@@ -1,8 +1,9 @@
 import { type AppError, groupBy } from '../../lib';
 import type { Table } from '../table';
 import type { ImportTable } from './columns/locate-table';
+import { findColumnTarget } from './columns/mapping';
 import type { ImportIssue, ImportIssues } from './model';
-import { getCellText, getColumnLetter } from './reading/sheet';
+import { getCellText, getColumnLetter, isFilled } from './reading/sheet';
 import { expandVariantRows } from './rows/variants';
 
 export interface RejectedRowLabels {
@@ -37,8 +38,15 @@ export function mergeIssues(
 }
 
 /** Returns the column's header, or its letter where it has none. */
-export function getColumnName({ headers }: ImportTable, columnIndex: number): string {
+function getColumnName({ headers }: ImportTable, columnIndex: number): string {
   return headers[columnIndex] || getColumnLetter(columnIndex);
+}
+
+/** Returns the names of the columns that have values but are not imported. */
+export function listUnmappedColumnNames(table: ImportTable): string[] {
+  return [...table.headers.keys()]
+    .filter((index) => !findColumnTarget(table.mapping, index) && table.bodyRows.some(({ cells }) => isFilled(cells[index])))
+    .map((index) => getColumnName(table, index));
 }
 
 /** Returns the rows with `errors` under the file's own headers, so that they can be corrected and imported. */

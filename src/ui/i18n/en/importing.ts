@@ -15,6 +15,7 @@ export const importing = {
   columnsMatched_other: '{{matchedCount, number}} of {{count, number}} columns matched',
   column: 'Column {{letter}}',
   notImported: 'Not imported',
+  unmappedColumns: 'Not imported: {{names}}',
   sheet: 'Sheet',
   headerRow: 'Column names are in',
   noHeaderRow: 'No row',

@@ -40,7 +40,7 @@ export const PARTY_ALIASES: EverydayAliases = {
     ar: 'البريد الإلكتروني, الإيميل, البريد',
   },
   phone: {
-    en: `phone number, phone no, telephone, telephone number, tel, tel no, phone 1, main phone, work phone,
+    en: `phone number, phone numbers, phone no, telephone, telephone number, tel, tel no, phone 1, main phone, work phone,
       business phone, contact number, contact no, contact phone, customer phone, supplier phone, mobile,
       mobile phone, mobile number, mobile no, cell, cell phone, home phone, whatsapp`,
     fr: 'numéro de téléphone, n° de téléphone, téléphone fixe, tél fixe, téléphone portable, tél portable, portable, gsm',

@@ -12,7 +12,7 @@ export type EverydayAliases = Partial<Record<ColumnTarget, LocalizedPhrases & { 
 export interface SystemAliases {
   /** The headers that together identify the system's files. */
   signature: PhraseList;
-  /** Replaces the everyday aliases of each target that it names. Later columns back up an empty cell. */
+  /** These win over the everyday aliases, and later ones back up an empty cell. `''` leaves a target unmapped. */
   aliases: Partial<Record<ColumnTarget, PhraseList>>;
 }
 

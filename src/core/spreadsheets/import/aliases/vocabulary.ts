@@ -3,14 +3,20 @@ import type { SpreadsheetEntity } from '../../entities';
 import type { PhraseList } from './types';
 
 /** Words of a header that do not change its meaning. */
-export const FILLER_WORDS: PhraseList = 'the, of, in, de, du, d, la, l, à, en, del, el';
+export const FILLER_WORDS: PhraseList = `the, of, in, per, and, default, standard, std, base, main, primary, business,
+  de, du, d, la, l, à, au, en, et, par, pour, del, el, por, y, pro, je, und, 1, pcs, each, pièce, stk, stück, kg,
+  euro, euros, rs, rp, ksh, kr, fr, dh, dhs, da, dt, cfa, fcfa, ريال, بالريال, درهم, دينار, جنيه`;
+
+/** In brackets, these words make a header something else, as in "Stock (value)". */
+export const DISTINGUISHING_WORDS: PhraseList = `value, amount, sold, ordered, reserved, received, damaged, shipping,
+  delivery, valeur, montant, vendu, vendue, livraison, valor, importe, vendida, wert, betrag, verkauft, قيمة, مبلغ`;
 
 /** Phrases that qualify a price. A longer phrase precedes the shorter ones that it contains. */
 export const NET_QUALIFIERS: PhraseList = `excluding tax, excluding vat, excl tax, excl vat, excl gst, ex tax, ex vat,
-  ex gst, tax excluded, tax excl, before tax, net, hors taxes, hors taxe, htva, ht, h t, sin iva, neto, netto,
+  ex gst, tax excluded, tax excl, before tax, net, hors taxes, hors taxe, htva, ht, sin iva, neto, netto,
   ohne mwst, exkl mwst, zzgl mwst, قبل الضريبة, بدون ضريبة, غير شامل الضريبة`;
 export const GROSS_QUALIFIERS: PhraseList = `including tax, including vat, incl tax, incl vat, incl gst, inc tax,
-  inc vat, inc gst, tax included, tax incl, with tax, gross, ttc, t t c, tvac, con iva, iva incluido, brutto, inkl mwst,
+  inc vat, inc gst, tax included, tax incl, with tax, gross, ttc, tvac, con iva, iva incluido, brutto, inkl mwst,
   شامل الضريبة, بعد الضريبة`;
 /** Names of a price that includes tax by definition. */
 export const GROSS_PRICE_NAMES: PhraseList = 'bruttopreis, pvp, uvp, rrp, mrp';

@@ -28,6 +28,8 @@ test.each([
   'sku;NAME *;purchase_price;Sale-Price;STOCK',
   'Item #;Item;Price (cost);Price (EUR);QtyOnHand',
   'Réf.;Désignation;Prix achat H.T.;Prix de vente HT (€);Qté',
+  'Code / Ref;Product;Cost Rs;Sales Price / Rate;Stock pcs',
+  'Référence;Libellé;P.A.;P.U. HT;Quantité en kg',
   'Código;Descripción;Costo;Precio venta;Existencias',
   'Art.-Nr.;Bezeichnung;EK netto;VK in EUR;Bestand [Stk]',
   'كود الصنف;إسم الصنف;سعر شراء;سعر البيع;الكميه',
@@ -82,7 +84,7 @@ test.each([
   ],
   [
     'Zoho',
-    'Item ID,Item Name,Rate,Purchase Rate,Purchase Account,Intra State Tax Rate,Opening Stock,Stock On Hand\n71,Switch,INR 16.60,INR 15.45,Goods,18,4,',
+    'Item ID,SKU,Item Name,Rate,Purchase Rate,Purchase Account,Intra State Tax Rate,Opening Stock,Stock On Hand\n71,,Switch,INR 16.60,INR 15.45,Goods,18,4,',
     [{ sku: '', salePrice: '16.6', purchasePrice: '15.45', taxPct: '18', stockQty: '4' }],
   ],
   [
@@ -145,6 +147,10 @@ test.each([
   const preview = await previewFile(store, `${headerLine}\nMug;1;2`);
   expect(listValues(preview)).toMatchObject([{ salePrice }]);
   expect(formatIssues(preview.warnings)).toEqual(expectedWarnings);
+});
+
+test.each(['Stock (value)', 'Qty (sold)', 'Tax (amount)', 'In stock?', 'Net quantity', 'Qty/Box', 'No.', 'Total price'])('does not import the column %s', (header) => {
+  expect(createColumnMatcher('products')(['Name', header]).mapping).toEqual({ name: [0] });
 });
 
 test('picks the sheet that is named after the entity, unless another is chosen', async () => {

@@ -1,6 +1,6 @@
 import { CURRENCIES, normalizeText } from '../../../lib';
 import { type PhraseList, splitPhrases } from '../aliases/types';
-import { FILLER_WORDS, GROSS_PRICE_NAMES, GROSS_QUALIFIERS, NET_QUALIFIERS } from '../aliases/vocabulary';
+import { DISTINGUISHING_WORDS, FILLER_WORDS, GROSS_PRICE_NAMES, GROSS_QUALIFIERS, NET_QUALIFIERS } from '../aliases/vocabulary';
 
 export interface HeaderAnalysis {
   /** The keys under which the header can match an alias, the most literal one first. */
@@ -9,6 +9,8 @@ export interface HeaderAnalysis {
 }
 
 const BRACKETED_TEXT_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
+/** A letter and its dot within an abbreviation such as P.U. */
+const INITIAL_PATTERN = /\b([a-z])\.(?=[a-z]\b)/g;
 const ARABIC_ARTICLE_PATTERN = /^ال/;
 const ARABIC_TEXT_PATTERN = /[\u0600-\u06FF]+/g;
 
@@ -25,6 +27,7 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
   const fillerWords = createPhraseKeys(FILLER_WORDS);
   const netPattern = createPhrasePattern(NET_QUALIFIERS);
   const grossPattern = createPhrasePattern(GROSS_QUALIFIERS, GROSS_PRICE_NAMES);
+  const distinguishingPattern = createPhrasePattern(DISTINGUISHING_WORDS);
   const qualifierPattern = createPhrasePattern(NET_QUALIFIERS, GROSS_QUALIFIERS);
 
   /** Also ignores word order, filler words, a currency code and a tax qualifier. */
@@ -41,7 +44,7 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
 
   return (header) => {
     const spacedHeader = header.replace(/([a-z])([A-Z])/g, '$1 $2');
-    const plainHeader = header.replace(BRACKETED_TEXT_PATTERN, ' ');
+    const plainHeader = header.replace(BRACKETED_TEXT_PATTERN, (text) => distinguishingPattern.test(splitWords(text).join(' ')) ? text : ' ');
     const looseTexts = [header, spacedHeader, plainHeader, plainHeader.replace(ARABIC_TEXT_PATTERN, ' ')];
     const words = splitWords(header).join(' ');
     return {
@@ -53,7 +56,7 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return normalizeText(text).replace(INITIAL_PATTERN, '$1').match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 function createPhrasePattern(...phraseLists: PhraseList[]): RegExp {

@@ -41,6 +41,8 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
   const systems = listSystemPatterns(entity);
 
   function findEverydayAlias(header: string): Alias | undefined {
+    // "In stock?" holds a flag, not a quantity.
+    if (header.endsWith('?')) return undefined;
     const { keys, taxQualifier } = analyzeHeader(header);
     const keyIndex = keys.findIndex((key) => everydayAliases.has(key));
     const alias = everydayAliases.get(keys[keyIndex] ?? '');
@@ -52,22 +54,31 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
     };
   }
 
+  /** Matches a header such as "EAN / Barcode", whose parts all mean the same. */
+  function findSynonymAlias(header: string): Alias | undefined {
+    const [alias, ...otherAliases] = header.includes('/') ? header.split('/').map(findEverydayAlias) : [];
+    return otherAliases.every((other) => other?.target === alias?.target) ? alias : undefined;
+  }
+
   return (rowTexts, sampleRows = []) => {
     const headers = rowTexts.map((text) =>
       text.length > MAX_HEADER_LENGTH || /^[\d.,-]*$/.test(text) ? '' : text,
     );
     const keys = headers.map(createHeaderKey);
-    const system = systems.find(({ signature }) =>
-      signature.every((pattern) => keys.some((key) => pattern.test(key))),
-    );
+    const system = systems.find(({ signature }) => signature.every(hasHeader));
+
+    function hasHeader(pattern: RegExp): boolean {
+      return keys.some((key) => pattern.test(key));
+    }
 
     function findAlias(header: string, key: string): Alias | undefined {
       for (const [target, patterns] of system?.patternsByTarget ?? []) {
         const rank = patterns.findIndex((pattern) => pattern.test(key));
         if (rank >= 0) return { target, rank };
       }
-      const alias = findEverydayAlias(header);
-      return alias && system?.patternsByTarget.has(alias.target) ? undefined : alias;
+      const alias = findEverydayAlias(header) ?? findSynonymAlias(header);
+      const patterns = alias && system?.patternsByTarget.get(alias.target);
+      return patterns && (patterns.length === 0 || patterns.some(hasHeader)) ? undefined : alias;
     }
 
     const candidates = headers.flatMap((header, columnIndex): Candidate[] => {
@@ -94,7 +105,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
     for (const target of listColumnTargets(entity)) {
       const rivals = candidatesByTarget.get(target);
       if (!rivals) continue;
-      const chosen = chooseCandidates(target, rivals, Boolean(system?.patternsByTarget.has(target)));
+      const chosen = chooseCandidates(target, rivals, system?.patternsByTarget.get(target)?.some(hasHeader) ?? false);
       match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
       match.warnings.push(...listWarnings(entity, chosen, rivals));
     }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listUnmappedColumnNames } from '../../../../core/spreadsheets';
 import { Avatar, ListRow, RowGroup, Text, joinDetails } from '../../../components';
 import type { ImportSession } from './useImportSession';
 
@@ -26,9 +27,17 @@ export function FileCard({ fileName, preview, onPress }: FileCardProps): ReactNo
     ),
     onPress,
   };
+  const unmappedNames = preview ? listUnmappedColumnNames(preview.table) : [];
   return (
-    <RowGroup>
-      <ListRow title={fileName} leading={<Avatar icon="file-table-outline" />} {...details} />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow title={fileName} leading={<Avatar icon="file-table-outline" />} {...details} />
+      </RowGroup>
+      {unmappedNames.length > 0 && (
+        <Text variant="caption" color="neutral" numberOfLines={2}>
+          {t('importing.unmappedColumns', { names: joinDetails(...unmappedNames) })}
+        </Text>
+      )}
+    </>
   );
 }

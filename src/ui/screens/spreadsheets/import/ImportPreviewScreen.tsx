@@ -10,6 +10,7 @@ import {
   ScrollContent,
   Text,
 } from '../../../components';
+import { usePlatform } from '../../../hooks';
 import { translateError } from '../../../i18n';
 import type { ScreenProps } from '../../../routes';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -23,6 +24,7 @@ export function ImportPreviewScreen({
   navigation,
 }: ScreenProps<'ImportPreview'>): ReactNode {
   const { t } = useTranslation();
+  const { filePicker } = usePlatform();
   const session = useImportSession(params);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   const { preview } = session;
@@ -35,6 +37,11 @@ export function ImportPreviewScreen({
 
   function closeScreen(): void {
     if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function pickAnotherFile(): Promise<void> {
+    const file = await filePicker.pickFile('any');
+    if (file) navigation.replace('ImportPreview', { ...params, file });
   }
 
   const fileCard = <FileCard fileName={params.file.name} preview={preview} onPress={openColumns} />;
@@ -64,7 +71,7 @@ export function ImportPreviewScreen({
               action={
                 preview
                   ? { label: t('importing.chooseColumns'), onPress: openColumns }
-                  : { label: t('importing.chooseAnotherFile'), onPress: closeScreen }
+                  : { label: t('importing.chooseAnotherFile'), onPress: pickAnotherFile }
               }
             />
           ) : (

@@ -17,6 +17,8 @@ import { translateError } from '../../../i18n';
 import { TARGET_LABEL_KEYS } from './target-labels';
 
 const MAX_DETAIL_LINE_COUNT = 10;
+/** Longer old and new values would wrap at the end of a row, so they go below its title. */
+const MAX_TRAILING_LENGTH = 14;
 
 interface IssueRowProps {
   issue: ImportIssue;
@@ -54,7 +56,7 @@ export function ChangeRow({ row, field }: { row: PlannedRow; field: EntityField 
     oldValue: formatValue(field, row.record?.values[field]),
     newValue: formatValue(field, row.values[field]),
   };
-  if (!isNumberField(field)) {
+  if (!isNumberField(field) || values.oldValue.length + values.newValue.length > MAX_TRAILING_LENGTH) {
     const subtitle = t('importing.fieldChange', { field: label, ...values });
     return <ListRow title={title} subtitle={subtitle} subtitleLineCount={MAX_DETAIL_LINE_COUNT} />;
   }
