@@ -45,7 +45,10 @@ function getColumnName({ headers }: ImportTable, columnIndex: number): string {
 /** Returns the names of the columns that have values but are not imported. */
 export function listUnmappedColumnNames(table: ImportTable): string[] {
   return [...table.headers.keys()]
-    .filter((index) => !findColumnTarget(table.mapping, index) && table.bodyRows.some(({ cells }) => isFilled(cells[index])))
+    .filter(
+      (index) =>
+        !findColumnTarget(table.mapping, index) && table.bodyRows.some(({ cells }) => isFilled(cells[index])),
+    )
     .map((index) => getColumnName(table, index));
 }
 

@@ -11,6 +11,7 @@ declare module '../../lib/errors' {
     importFileEncrypted: NoParameters;
     importFileUnsupported: NoParameters;
     importTooManyRows: { maxRowCount: number };
+    importTooManyColumns: { maxColumnCount: number };
     quoteUnclosed: { rowNumber: number };
     nameColumnMissing: NoParameters;
     skuColumnMissing: NoParameters;

@@ -100,6 +100,7 @@ export const importErrors = {
   importFileEncrypted: 'The file is protected by a password. Save a copy without one.',
   importFileUnsupported: 'The file is not a spreadsheet. Choose an .xlsx, .xls or CSV file.',
   importTooManyRows: 'The sheet has more than {{maxRowCount, number}} rows. Split it into smaller files.',
+  importTooManyColumns: 'The file has more than {{maxColumnCount, number}} columns.',
   quoteUnclosed: 'A quote (") in row {{rowNumber}} is never closed. Close or remove it.',
   nameColumnMissing: 'No Name column was found.',
   skuColumnMissing: 'No SKU, Barcode or Name column was found.',

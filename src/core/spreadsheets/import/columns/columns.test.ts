@@ -149,7 +149,16 @@ test.each([
   expect(formatIssues(preview.warnings)).toEqual(expectedWarnings);
 });
 
-test.each(['Stock (value)', 'Qty (sold)', 'Tax (amount)', 'In stock?', 'Net quantity', 'Qty/Box', 'No.', 'Total price'])('does not import the column %s', (header) => {
+test.each([
+  'Stock (value)',
+  'Qty (sold)',
+  'Tax (amount)',
+  'In stock?',
+  'Net quantity',
+  'Qty/Box',
+  'No.',
+  'Total price',
+])('does not import the column %s', (header) => {
   expect(createColumnMatcher('products')(['Name', header]).mapping).toEqual({ name: [0] });
 });
 

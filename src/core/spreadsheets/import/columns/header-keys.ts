@@ -1,6 +1,12 @@
 import { CURRENCIES, normalizeText } from '../../../lib';
 import { type PhraseList, splitPhrases } from '../aliases/types';
-import { DISTINGUISHING_WORDS, FILLER_WORDS, GROSS_PRICE_NAMES, GROSS_QUALIFIERS, NET_QUALIFIERS } from '../aliases/vocabulary';
+import {
+  DISTINGUISHING_WORDS,
+  FILLER_WORDS,
+  GROSS_PRICE_NAMES,
+  GROSS_QUALIFIERS,
+  NET_QUALIFIERS,
+} from '../aliases/vocabulary';
 
 export interface HeaderAnalysis {
   /** The keys under which the header can match an alias, the most literal one first. */
@@ -44,7 +50,9 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
 
   return (header) => {
     const spacedHeader = header.replace(/([a-z])([A-Z])/g, '$1 $2');
-    const plainHeader = header.replace(BRACKETED_TEXT_PATTERN, (text) => distinguishingPattern.test(splitWords(text).join(' ')) ? text : ' ');
+    const plainHeader = header.replace(BRACKETED_TEXT_PATTERN, (text) =>
+      distinguishingPattern.test(splitWords(text).join(' ')) ? text : ' ',
+    );
     const looseTexts = [header, spacedHeader, plainHeader, plainHeader.replace(ARABIC_TEXT_PATTERN, ' ')];
     const words = splitWords(header).join(' ');
     return {
@@ -56,7 +64,11 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeText(text).replace(INITIAL_PATTERN, '$1').match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (
+    normalizeText(text)
+      .replace(INITIAL_PATTERN, '$1')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }
 
 function createPhrasePattern(...phraseLists: PhraseList[]): RegExp {

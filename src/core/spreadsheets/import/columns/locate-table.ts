@@ -80,10 +80,9 @@ export function locateTable(
     getCellText(headerRow?.cells[columnIndex]),
   );
 
-  const chosenMapping = options.mapping ?? findRememberedMapping(headers);
-  const { mapping, warnings } = chosenMapping
-    ? { mapping: chosenMapping, warnings: [] }
-    : matchColumns(headers, bodyRows.slice(0, SAMPLE_ROW_COUNT));
+  const match = matchColumns(headers, bodyRows.slice(0, SAMPLE_ROW_COUNT));
+  const mapping = options.mapping ?? findRememberedMapping(headers) ?? match.mapping;
+  const warnings = match.warnings.filter(({ field, columnIndex }) => field && mapping[field]?.[0] === columnIndex);
   return {
     sheet,
     headerRowNumber,

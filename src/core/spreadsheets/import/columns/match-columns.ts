@@ -105,7 +105,11 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
     for (const target of listColumnTargets(entity)) {
       const rivals = candidatesByTarget.get(target);
       if (!rivals) continue;
-      const chosen = chooseCandidates(target, rivals, system?.patternsByTarget.get(target)?.some(hasHeader) ?? false);
+      const chosen = chooseCandidates(
+        target,
+        rivals,
+        system?.patternsByTarget.get(target)?.some(hasHeader) ?? false,
+      );
       match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
       match.warnings.push(...listWarnings(entity, chosen, rivals));
     }

@@ -36,34 +36,14 @@ export async function commitProducts(
   const barcodeReleases: ProductWrite[] = [];
   const movements: NewMovement[] = [];
   for (const row of rows) {
-    const {
-      id = context.generateId(),
-      name,
-      sku,
-      barcode,
-      unit,
-      purchasePrice,
-      salePrice,
-      taxPct,
-      minStock,
-      maxStock,
-    } = row.parsed;
+    const { photo, datasheet, id = context.generateId(), ...values } = row.parsed;
     const stored = storedProducts.get(id);
     const product = {
       id,
-      name,
-      sku,
-      barcode,
-      unit,
-      purchasePrice,
-      salePrice,
-      taxPct,
-      minStock,
-      maxStock,
-      categoryId: categories.get(createCaseKey(row.values.category ?? ''))?.id ?? null,
-      ...toPackValues(stored),
       photoId: stored?.photoId ?? null,
       datasheetId: stored?.datasheetId ?? null,
+      ...values,
+      categoryId: categories.get(createCaseKey(row.values.category ?? ''))?.id ?? null,
     };
     products.push(product);
     if (stored?.barcode && row.changes.barcode !== undefined)

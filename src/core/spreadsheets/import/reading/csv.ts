@@ -1,4 +1,4 @@
-import { AppError, groupBy } from '../../../lib';
+import { AppError, MAX_LONG_TEXT_LENGTH, groupBy } from '../../../lib';
 import { unescapeFormula } from '../../csv-writer';
 import { findBest } from '../ranking';
 import {
@@ -19,6 +19,8 @@ interface CsvRecord {
 const SEPARATORS = ['\t', ';', '|', ','];
 const SEPARATOR_DECLARATION_PATTERN = /^"?sep=([\t;|,])"?(?:\r\n?|\n)/i;
 const SAMPLE_LENGTH = 50_000;
+/** As in Excel and LibreOffice. */
+const MAX_COLUMN_COUNT = 16_384;
 /** A spreadsheet's error values in the app's languages, such as `#N/A`, `#DIV/0!` and `#¡VALOR!`. */
 const CELL_ERROR_PATTERN = /^(?:#(?:N\/[AD]|NV|[¡¿]?[A-ZÜ/0]{3,9}[!?])|Err:\d{3})$/;
 /** `="007"` and `'007`, which other systems write to keep leading zeros. */
@@ -65,8 +67,9 @@ function detectSeparator(sample: string, countKnownHeaders: (fields: string[]) =
  * splits the latter at its inner separators, and reads all rows after an unclosed quote as one cell.
  */
 function* splitRecords(text: string, separator: string): Generator<CsvRecord> {
+  // Unbounded, the repetition of doubled quotes can overflow the stack.
   const fieldPattern = new RegExp(
-    `(?: *"([^"]*(?:""[^"]*)*)" *|([^${separator}\\r\\n]*))([${separator}]|\\r\\n?|\\n|$)`,
+    `(?: *"([^"]*(?:""[^"]*){0,${MAX_LONG_TEXT_LENGTH}})" *|([^${separator}\\r\\n]*))([${separator}]|\\r\\n?|\\n|$)`,
     'y',
   );
   while (fieldPattern.lastIndex < text.length) {
@@ -77,6 +80,8 @@ function* splitRecords(text: string, separator: string): Generator<CsvRecord> {
       const plainText = match?.[2]?.trim() ?? '';
       record.fields.push(match?.[1]?.replaceAll('""', '"').trim() ?? plainText);
       record.hasUnclosedQuote ||= plainText.startsWith('"') && plainText.split('"').length % 2 === 0;
+      if (record.fields.length > MAX_COLUMN_COUNT) {
+ throw new AppError('importTooManyColumns', { maxColumnCount: MAX_COLUMN_COUNT }); }
     } while (match?.[3] === separator);
     yield record;
   }

@@ -106,6 +106,7 @@ test.each([
     () => padWorkbook(createWorkbook({ List: createNameRows(11_000) }), 9),
     'importTooManyRows',
   ],
+  ['16,385 columns', () => `Name${','.repeat(16_384)}`, 'importTooManyColumns'],
   ['no name column', () => 'SKU,Price\nA,1\n', 'nameColumnMissing'],
 ])('refuses %s', async (_, createFile, code) => {
   await expect(previewFile(store, createFile())).rejects.toMatchObject({ code });
