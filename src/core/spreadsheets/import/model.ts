@@ -37,6 +37,7 @@ declare module '../../lib/errors' {
     currencyDiffers: { currency: string };
     taxRateBelowOne: { text: string };
     priceIncludesTax: NoParameters;
+    priceExcludesTax: NoParameters;
     columnAmbiguous: { otherHeader: string };
     recordArchived: { name: string };
     recordDeleted: { name: string };

@@ -53,7 +53,9 @@ export async function previewImport(
 ): Promise<ImportPreview | RefusedImport> {
   const { entity, spreadsheet, options } = request;
   const { decimalSeparator, useFileValues = false, keepStock = false } = options;
-  const table = locateTable(spreadsheet, entity, options, await loadRememberedMappings(database, entity));
+  const { currency, hasTaxInclusivePrices } = await getSettings(database);
+  const findRememberedMapping = await loadRememberedMappings(database, entity);
+  const table = locateTable(spreadsheet, entity, options, findRememberedMapping, hasTaxInclusivePrices);
   const { mapping } = table;
   const dataRows = selectDataRows(spreadsheet, table, entity);
   const isTooLong =
@@ -64,7 +66,6 @@ export async function previewImport(
     : findMissingColumn(entity, mapping);
   if (refusal) return { ...request, table, refusal };
 
-  const { currency } = await getSettings(database);
   const conversion = await convertRows(
     expandVariantRows(dataRows.rows, mapping),
     { entity, mapping, currency, decimalSeparator, isLiteral: spreadsheet.exportId !== null },

@@ -124,6 +124,7 @@ export const importErrors = {
   currencyDiffers: 'Prices here are in {{currency}}, which is not your currency. They are not converted.',
   taxRateBelowOne: '{{text}} is read as less than 1%. For twenty percent, write 20.',
   priceIncludesTax: 'These prices seem to include tax, and the app adds tax on top of a price.',
+  priceExcludesTax: 'These prices seem to exclude tax, and your sale prices include it.',
   columnAmbiguous: 'This column is used, and “{{otherHeader}}” is not. You can change that under Columns.',
   recordArchived: '{{name}} is updated but stays archived.',
   recordDeleted: '{{name}} was deleted after the export and is left out.',

@@ -162,6 +162,18 @@ test.each([
   expect(createColumnMatcher('products')(['Name', header]).mapping).toEqual({ name: [0] });
 });
 
+test('prefers the price with tax where sale prices include it', async () => {
+  await store.runCommand(({ transaction }) =>
+    transaction.updateTable('settings').set({ hasTaxInclusivePrices: true }).execute(),
+  );
+  const preview = await previewFile(store, 'Nom;PA HT;PA TTC;Prix HT;Prix TTC\nMug;5;6;10;12');
+  expect(listValues(preview)).toMatchObject([{ purchasePrice: '5', salePrice: '12' }]);
+  expect(preview.warnings).toEqual([]);
+  expect(formatIssues((await previewFile(store, 'Nom;Prix HT\nMug;10')).warnings)).toEqual([
+    '1 salePrice priceExcludesTax',
+  ]);
+});
+
 test('picks the sheet that is named after the entity, unless another is chosen', async () => {
   const bytes = createWorkbook({ Clients: [['Nom', 'Tél'], ['Léa']], Fournisseurs: [['Nom'], ['Bois SA']] });
   expect(listValues(await previewFile(store, bytes, { entity: 'suppliers' }))).toMatchObject([

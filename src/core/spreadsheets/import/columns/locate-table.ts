@@ -49,8 +49,9 @@ export function locateTable(
   entity: SpreadsheetEntity,
   options: TableOptions,
   findRememberedMapping: MappingFinder,
+  hasTaxInclusivePrices: boolean,
 ): ImportTable {
-  const matchColumns = createColumnMatcher(entity);
+  const matchColumns = createColumnMatcher(entity, hasTaxInclusivePrices);
   const sheetNameKeys = createPhraseKeys(SHEET_NAMES[entity]);
 
   function scoreHeader({ cells }: SheetRow): number {
@@ -82,7 +83,9 @@ export function locateTable(
 
   const match = matchColumns(headers, bodyRows.slice(0, SAMPLE_ROW_COUNT));
   const mapping = options.mapping ?? findRememberedMapping(headers) ?? match.mapping;
-  const warnings = match.warnings.filter(({ field, columnIndex }) => field && mapping[field]?.[0] === columnIndex);
+  const warnings = match.warnings.filter(
+    ({ field, columnIndex }) => field && mapping[field]?.[0] === columnIndex,
+  );
   return {
     sheet,
     headerRowNumber,

@@ -23,7 +23,8 @@ export type ColumnMatcher = (headers: readonly string[], sampleRows?: readonly S
 interface Candidate extends Alias {
   columnIndex: number;
   header: string;
-  isGross: boolean;
+  /** True for a price that includes tax where the app's do not, or the reverse. */
+  hasOtherTaxMode: boolean;
 }
 
 const MAX_HEADER_LENGTH = 120;
@@ -35,7 +36,7 @@ const FALLBACK_TARGETS: readonly ColumnTarget[] = ['barcode', 'email', 'phone'];
 const PRICE_TARGETS: readonly ColumnTarget[] = ['purchasePrice', 'salePrice'];
 const CODE_PATTERN = /^\S*\d\S*$|^[\d\s+()/.-]+$/;
 
-export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
+export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePrices = false): ColumnMatcher {
   const analyzeHeader = createHeaderAnalyzer();
   const everydayAliases = indexEverydayAliases(entity, analyzeHeader);
   const systems = listSystemPatterns(entity);
@@ -50,7 +51,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
     if (!alias || (taxQualifier && !PRICE_TARGETS.includes(alias.target))) return undefined;
     return {
       ...alias,
-      rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier === 'net' ? VAGUE_RANK / 2 : 0),
+      rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier ? VAGUE_RANK / 2 : 0),
     };
   }
 
@@ -84,15 +85,17 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
     const candidates = headers.flatMap((header, columnIndex): Candidate[] => {
       const alias = header && findAlias(header, keys[columnIndex] ?? '');
       if (!alias) return [];
-      const isGross = analyzeHeader(header).taxQualifier === 'gross';
-      const isUnsuitable = isGross || (alias.target === 'name' && holdsOnlyCodes(sampleRows, columnIndex));
+      const otherTaxMode = hasTaxInclusivePrices && alias.target === 'salePrice' ? 'net' : 'gross';
+      const hasOtherTaxMode = analyzeHeader(header).taxQualifier === otherTaxMode;
+      const isUnsuitable =
+        hasOtherTaxMode || (alias.target === 'name' && holdsOnlyCodes(sampleRows, columnIndex));
       return [
         {
           ...alias,
           rank: alias.rank + (isUnsuitable ? UNSUITABLE_PENALTY : 0),
           columnIndex,
           header,
-          isGross,
+          hasOtherTaxMode,
         },
       ];
     });
@@ -111,7 +114,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity): ColumnMatcher {
         system?.patternsByTarget.get(target)?.some(hasHeader) ?? false,
       );
       match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
-      match.warnings.push(...listWarnings(entity, chosen, rivals));
+      match.warnings.push(...listWarnings(entity, chosen, rivals, hasTaxInclusivePrices));
     }
     return match;
   };
@@ -130,19 +133,26 @@ function chooseCandidates(target: ColumnTarget, rivals: Candidate[], isSystemTar
   return rivals.slice(0, 1);
 }
 
-/** Warns where a number could come from another column just as well, or where a price includes tax. */
+/** Warns where a number could come from another column just as well, or where a price has the other tax mode. */
 function listWarnings(
   entity: SpreadsheetEntity,
   chosen: Candidate[],
   rivals: Candidate[],
+  hasTaxInclusivePrices: boolean,
 ): ColumnMatch['warnings'] {
   const [best] = chosen;
   const column = ENTITY_COLUMNS[entity].find(({ field }) => field === best?.target);
   if (!best || column?.scale === undefined) return [];
-  const rival = rivals.find((other) => !chosen.includes(other) && other.isGross === best.isGross);
+  const rival = rivals.find(
+    (other) => !chosen.includes(other) && other.hasOtherTaxMode === best.hasOtherTaxMode,
+  );
   const reasons = [
     rival && new AppError('columnAmbiguous', { otherHeader: rival.header }),
-    best.isGross && new AppError('priceIncludesTax', {}),
+    best.hasOtherTaxMode &&
+      new AppError(
+        hasTaxInclusivePrices && best.target === 'salePrice' ? 'priceExcludesTax' : 'priceIncludesTax',
+        {},
+      ),
   ];
   return reasons.flatMap((reason) =>
     reason ? [{ field: column.field, columnIndex: best.columnIndex, reason }] : [],

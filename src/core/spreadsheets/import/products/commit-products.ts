@@ -7,7 +7,7 @@ import {
   indexBy,
   parseDecimal,
 } from '../../../lib';
-import { type ProductWrite, insertCategories, toPackValues, writeProducts } from '../../../products';
+import { type ProductWrite, insertCategories, writeProducts } from '../../../products';
 import { type NewMovement, postMovements, splitSignedQuantity } from '../../../stock';
 import type { PlannedRow } from '../planning/model';
 import type { ProductPlan } from './plan-products';

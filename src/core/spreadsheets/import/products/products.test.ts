@@ -117,6 +117,17 @@ test('swaps two barcodes, but takes none from a rejected row', async () => {
   ]);
 });
 
+test('keeps the fields that have no column', async () => {
+  await editMug({ packName: 'Case', packSize: '6', packSalePrice: '55' });
+  await importFile(store, 'SKU,Price\nMUG,12');
+  expect(await store.runQuery(getProduct, mugId)).toMatchObject({
+    salePrice: 120_000,
+    packName: 'Case',
+    packSize: 6_000,
+    packSalePrice: 550_000,
+  });
+});
+
 test('updates an archived product with a warning', async () => {
   await store.runCommand(setProductArchived, mugId, true);
   expect(formatIssues((await importFile(store, 'SKU,Price\nMUG,12')).warnings)).toEqual([

@@ -81,7 +81,8 @@ function* splitRecords(text: string, separator: string): Generator<CsvRecord> {
       record.fields.push(match?.[1]?.replaceAll('""', '"').trim() ?? plainText);
       record.hasUnclosedQuote ||= plainText.startsWith('"') && plainText.split('"').length % 2 === 0;
       if (record.fields.length > MAX_COLUMN_COUNT) {
- throw new AppError('importTooManyColumns', { maxColumnCount: MAX_COLUMN_COUNT }); }
+        throw new AppError('importTooManyColumns', { maxColumnCount: MAX_COLUMN_COUNT });
+      }
     } while (match?.[3] === separator);
     yield record;
   }
