@@ -18,6 +18,12 @@ const MISSING_INTL_CONSTRUCTORS = [
   'Segmenter',
 ];
 
+const UNSETTLED_COMMANDS = {
+  group: ['**/orders', '**/fulfilment'],
+  importNamePattern: '^((complete|cancel|revise)Order|closeOrderShort|record(Delivery|Return))$',
+  message: 'Use its AndSettle command from core/workflows, which also updates the balance.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'dev/public', 'test-results', 'android', 'ios']),
   expo,
@@ -61,6 +67,11 @@ module.exports = defineConfig([
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
       ],
     },
+  },
+  {
+    files: ['{src/ui,src/core/workflows,bench,scripts}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'src/core/workflows/settlement.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [UNSETTLED_COMMANDS] }] },
   },
   { files: ['**/*.test.{ts,tsx}'], extends: [jest.configs['flat/recommended']] },
 ]);

@@ -1,5 +1,12 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Database, type TableRow, type Tables, iteratePages, selectPage } from '../database';
+import {
+  type Database,
+  type TableRow,
+  type Tables,
+  iteratePages,
+  selectPage,
+  selectValues,
+} from '../database';
 import type { Amount } from '../lib';
 import { findOpeningBalance, sumEntries } from './entries';
 import type { Account } from './model';
@@ -12,27 +19,43 @@ interface Debt extends Pick<TableRow<'ledgerEntries'>, 'id' | 'date' | 'orderId'
   netAmount: Amount;
 }
 
+type OpenItem = TableRow<'openItems'>;
+/** By order ID, with null for the opening balance. */
+type DebtAmounts = Map<string | null, Amount>;
+
 const DEBT_PAGE_SIZE = 200;
 
 /**
- * Derives the unpaid debts from the ledger alone, so that a reversal or a refund has no allocation to undo.
- * Money on account pays the oldest debts first, which leaves the balance on the newest ones.
+ * Returns the account's open items after `newEntries`. A payment on account pays the oldest open debts, and its
+ * reversal or refund reopens the newest paid ones. A new debt takes no money from another, whatever its date.
  */
 export async function calculateOpenItems(
   database: Database,
   account: Account,
-): Promise<TableRow<'openItems'>[]> {
-  const openItems: TableRow<'openItems'>[] = [];
+  newEntries: readonly TableRow<'ledgerEntries'>[],
+): Promise<OpenItem[]> {
+  const openItems = new Map<string, OpenItem>();
   let remainingAmount = await getBalanceWithoutDeposits(database, account);
-  if (remainingAmount <= 0) return openItems;
-  for await (const { id, orderId, dueDate, payableAmount, netAmount } of iterateDebts(database, account.id)) {
-    const unpaidAmount = Math.min(netAmount, remainingAmount);
-    const isPartPaid = unpaidAmount < payableAmount;
-    openItems.push({ entryId: id, accountId: account.id, orderId, dueDate, unpaidAmount, isPartPaid });
-    remainingAmount -= unpaidAmount;
-    if (remainingAmount === 0) break;
+
+  async function assignRemainingAmount(debts: AsyncIterable<Debt>, limits?: DebtAmounts): Promise<void> {
+    if (remainingAmount <= 0) return;
+    for await (const { id, orderId, dueDate, payableAmount, netAmount } of debts) {
+      const assignedAmount = openItems.get(id)?.unpaidAmount ?? 0;
+      const limit = limits ? (limits.get(orderId) ?? 0) : netAmount;
+      const unpaidAmount = Math.min(assignedAmount + remainingAmount, netAmount, limit);
+      if (unpaidAmount <= 0) continue;
+      const isPartPaid = unpaidAmount < payableAmount;
+      openItems.set(id, { entryId: id, accountId: account.id, orderId, dueDate, unpaidAmount, isPartPaid });
+      remainingAmount -= unpaidAmount - assignedAmount;
+      if (remainingAmount === 0) return;
+    }
   }
-  return openItems;
+
+  const limits = await calculateOpenAmounts(database, account.id, newEntries);
+  const openOrderIds = [...limits.keys()].filter((orderId) => orderId !== null);
+  await assignRemainingAmount(iterateDebts(database, account.id, openOrderIds), limits);
+  await assignRemainingAmount(iterateDebts(database, account.id));
+  return [...openItems.values()];
 }
 
 /** Sums what no single order holds: payments on account, opening credit, excess on orders and released deposits. */
@@ -57,12 +80,35 @@ export async function getBalanceWithoutDeposits(
   );
 }
 
-/** Yields the debts with a positive `netAmount`, newest first. The opening balance counts as the oldest. */
-async function* iterateDebts(database: Database, accountId: string): AsyncGenerator<Debt> {
-  const query = selectOrderDebts(database, accountId);
+/** Applies to the stored open items the entries that belong to one debt, and leaves out those on account. */
+async function calculateOpenAmounts(
+  database: Database,
+  accountId: string,
+  newEntries: readonly TableRow<'ledgerEntries'>[],
+): Promise<DebtAmounts> {
+  const openItems = await database
+    .selectFrom('openItems')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .execute();
+  const amounts = new Map(openItems.map((item) => [item.orderId, item.unpaidAmount]));
+  for (const { type, orderId, amount } of newEntries)
+    if (orderId || type === 'openingBalance') amounts.set(orderId, (amounts.get(orderId) ?? 0) + amount);
+  return amounts;
+}
+
+/** Yields the debts with a positive `netAmount`: all orders or only `orderIds`, newest first, then the opening balance. */
+async function* iterateDebts(
+  database: Database,
+  accountId: string,
+  orderIds?: string[],
+): AsyncGenerator<Debt> {
+  const query = orderIds
+    ? selectOrderDebts(database).where('orderId', 'in', selectValues(orderIds))
+    : selectOrderDebts(database).where('accountId', '=', accountId);
   const pages = iteratePages(
     (page) => selectPage(query, { table: 'ledgerEntries', columns: ['date', 'id'], direction: 'desc' }, page),
-    DEBT_PAGE_SIZE,
+    orderIds?.length ?? DEBT_PAGE_SIZE,
   );
   for await (const debts of pages) yield* debts.filter((debt) => debt.netAmount > 0);
   const opening = await findOpeningBalance(database, accountId);
@@ -70,16 +116,12 @@ async function* iterateDebts(database: Database, accountId: string): AsyncGenera
     yield { ...opening, payableAmount: opening.amount, netAmount: opening.amount };
 }
 
-function selectOrderDebts(
-  database: Database,
-  accountId: string,
-): SelectQueryBuilder<Tables, 'ledgerEntries', Debt> {
+function selectOrderDebts(database: Database): SelectQueryBuilder<Tables, 'ledgerEntries', Debt> {
   const orderSum = sql`select sum(amount) from ledgerEntries as related where related.orderId = ledgerEntries.orderId`;
   return database
     .selectFrom('ledgerEntries')
     .select(['id', 'date', 'orderId', 'dueDate'])
     .select(sql<Amount>`(${orderSum} and related.type in ('order', 'creditNote'))`.as('payableAmount'))
     .select(sql<Amount>`(${orderSum})`.as('netAmount'))
-    .where('accountId', '=', accountId)
     .where('type', '=', 'order');
 }

@@ -32,7 +32,8 @@ export async function postEntries(
     .filter((entry) => entry.amount !== 0)
     .map((entry) => ({ ...ENTRY_DEFAULTS, ...entry, id: generateId(), accountId: account.id }));
   await insertRows(transaction, 'ledgerEntries', rows);
+  const openItems = await calculateOpenItems(transaction, account, rows);
   await transaction.deleteFrom('openItems').where('accountId', '=', account.id).execute();
-  await insertRows(transaction, 'openItems', await calculateOpenItems(transaction, account));
+  await insertRows(transaction, 'openItems', openItems);
   return account;
 }

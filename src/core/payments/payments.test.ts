@@ -48,6 +48,29 @@ describe('payments', () => {
     expect(await account.getBalance()).toBe(40);
   });
 
+  test('on account stay with their orders when an older debt is added or reopened', async () => {
+    const paidId = await account.addOrder(50, { date: '2026-03-08' });
+    const partPaidId = await account.addOrder(50);
+    await account.addPayment(70);
+    const olderId = await account.addOrder(100, { date: '2026-03-01' });
+    await account.addOpeningBalance(500);
+    await account.addPayment(100, { orderId: olderId });
+    await account.reverseLastEntry('payment');
+    const listStatuses = () => Promise.all([olderId, paidId, partPaidId].map((id) => account.getStatus(id)));
+    expect(await listStatuses()).toEqual([
+      ['unpaid', 100],
+      ['paid', 0],
+      ['partPaid', 30],
+    ]);
+    await account.addRefund(25);
+    expect(await listStatuses()).toEqual([
+      ['unpaid', 100],
+      ['partPaid', 5],
+      ['unpaid', 50],
+    ]);
+    expect(await account.getBalance()).toBe(655);
+  });
+
   test('beyond an order become credit that pays the next order', async () => {
     const orderId = await account.addOrder(100);
     await account.addPayment(130, { orderId });

@@ -1,6 +1,6 @@
 import type { Command } from '../database';
 import { closeOrderShort, recordDelivery, recordReturn } from '../fulfilment';
-import { cancelOrder, completeOrder } from '../orders';
+import { cancelOrder, completeOrder, reviseOrder } from '../orders';
 import { settlePendingDocuments } from '../payments';
 
 /** Wraps a command that ends an order or issues a credit note. Unwrapped, it cannot commit where a balance changes. */
@@ -16,6 +16,7 @@ function addSettlement<Arguments extends unknown[], Result>(
 
 export const completeOrderAndSettle = addSettlement(completeOrder);
 export const cancelOrderAndSettle = addSettlement(cancelOrder);
+export const reviseOrderAndSettle = addSettlement(reviseOrder);
 export const recordDeliveryAndSettle = addSettlement(recordDelivery);
 export const closeOrderShortAndSettle = addSettlement(closeOrderShort);
 export const recordReturnAndSettle = addSettlement(recordReturn);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { getDraft, reviseOrder } from '../../../src/core/orders';
+import { getDraft } from '../../../src/core/orders';
 import { ensureWalkInCustomer } from '../../../src/core/parties';
-import { completeDraft, confirmDraft } from '../../../src/core/workflows';
+import { reviseOrderAndSettle, completeDraft, confirmDraft } from '../../../src/core/workflows';
 
 const WALK_IN_NAMES = ['Walk-in customer', 'Client de passage'];
 
@@ -19,7 +19,7 @@ export const commands = {
   completeDraft: async (picker) => [completeDraft, ...(await pickArguments(picker))],
   ensureWalkInCustomer: ({ pickItem }) => [ensureWalkInCustomer, pickItem(WALK_IN_NAMES)],
   reviseOrder: async ({ pickId, getBoolean }) => [
-    reviseOrder,
+    reviseOrderAndSettle,
     await pickId('orders', { status: 'confirmed' }),
     { allowDeliveryReversal: getBoolean(0.7), allowNegativeStock: true },
   ],

@@ -29,7 +29,7 @@ export interface PaymentTables {
     /** A reversal has the type of this entry and the opposite amount. */
     reversedEntryId: string | null;
   };
-  /** The orders and opening balances that are not paid in full, derived from the ledger. */
+  /** The orders and opening balances that are not paid in full. */
   openItems: {
     entryId: string;
     accountId: string;

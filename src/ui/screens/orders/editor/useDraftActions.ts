@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../../../core/lib';
-import { type Draft, type OrderInput, cancelOrder, deleteDraft } from '../../../../core/orders';
-import { completeDraft, confirmDraft } from '../../../../core/workflows';
+import { type Draft, type OrderInput, deleteDraft } from '../../../../core/orders';
+import { cancelOrderAndSettle, completeDraft, confirmDraft } from '../../../../core/workflows';
 import {
   type Action,
   useAppNavigation,
@@ -93,7 +93,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   }
 
   const cancelAction = useCancelAction(async () => {
-    await store.runCommand(cancelOrder, await flushDraft());
+    await store.runCommand(cancelOrderAndSettle, await flushDraft());
     setExit({});
   });
 
