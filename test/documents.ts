@@ -1,4 +1,9 @@
-import { renderCatalogueHtml, renderOrderHtml } from '../src/core/documents';
+import {
+  renderCatalogueHtml,
+  renderCreditNoteHtml,
+  renderDeliveryNoteHtml,
+  renderOrderHtml,
+} from '../src/core/documents';
 import { createFormatters } from '../src/core/lib';
 import { createI18n } from '../src/ui/i18n';
 import {
@@ -6,6 +11,7 @@ import {
   createDocumentLabels,
   createOrderLabels,
 } from '../src/ui/i18n/document-labels';
+import { createCreditNoteLabels, createDeliveryNoteLabels } from '../src/ui/i18n/fulfilment-labels';
 
 const { t } = createI18n();
 
@@ -77,4 +83,12 @@ export function renderOrder(document, options = {}) {
 
 export function renderCatalogue(catalogue, options = {}) {
   return renderCatalogueHtml(catalogue, createCatalogueLabels(t), { ...DEFAULT_OPTIONS, ...options });
+}
+
+export function renderDeliveryNote(document) {
+  return renderDeliveryNoteHtml(document, createDeliveryNoteLabels(t, document), DEFAULT_OPTIONS);
+}
+
+export function renderCreditNote(document) {
+  return renderCreditNoteHtml(document, createCreditNoteLabels(t, document), DEFAULT_OPTIONS);
 }

@@ -1,1 +1,4 @@
-export type FulfilmentRoutes = Record<never, 'fulfilment'>;
+export type FulfilmentRoutes = {
+  Delivery: { orderId: string };
+  Return: { orderId: string };
+};

@@ -29,7 +29,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
         <>
           <Text variant="strong">{formatAmount(order.total, order.currency)}</Text>
           <Row gap="xs" style={styles.badges}>
-            <OrderStatusBadge status={order.status} />
+            <OrderStatusBadge {...order} />
             <PaymentStatusBadge order={order} />
           </Row>
         </>

@@ -1,28 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import type { OrderWithFulfilment } from '../../../core/fulfilment';
+import type { CancelOptions } from '../../../core/orders';
 import { type Action, useFeedback } from '../../hooks';
+import { useOrderCancellation } from './useOrderCancellation';
 
-/** Returns the "Cancel order" action, which asks before it calls `cancelOrder`. */
-export function useCancelAction(cancelOrder: () => Promise<unknown>): Action {
+/** Returns the "Cancel order" action, which asks before it calls `cancelOrder`. A draft needs no `order`. */
+export function useCancelAction(
+  cancelOrder: (options: CancelOptions) => Promise<unknown>,
+  order?: OrderWithFulfilment,
+): Action {
   const { t } = useTranslation();
-  const { confirmAction, showMessage } = useFeedback();
+  const { showMessage } = useFeedback();
+  const runCancellation = useOrderCancellation(order);
+  const label = t('orders.cancelOrder');
 
   async function requestCancellation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('orders.cancelTitle'),
-      message: t('orders.cancelMessage'),
-      confirmLabel: t('orders.cancelOrder'),
-      cancelLabel: t('orders.keepOrder'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await cancelOrder();
+    await runCancellation(
+      {
+        title: t('orders.cancelTitle'),
+        message: t('orders.cancelMessage'),
+        confirmLabel: label,
+        isDestructive: true,
+      },
+      cancelOrder,
+    );
     showMessage(t('orders.cancelledMessage'));
   }
 
-  return {
-    label: t('orders.cancelOrder'),
-    icon: 'cancel',
-    isDestructive: true,
-    onPress: requestCancellation,
-  };
+  return { label, icon: 'cancel', isDestructive: true, onPress: requestCancellation };
 }

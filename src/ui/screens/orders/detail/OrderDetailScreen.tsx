@@ -1,17 +1,17 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type OrderWithFulfilment, getOrderWithFulfilment } from '../../../../core/fulfilment';
 import { createSearchKey } from '../../../../core/lib';
-import {
-  type Order,
-  calculateStoredTotals,
-  canApplyAction,
-  cancelOrder,
-  getOrder,
-} from '../../../../core/orders';
+import { calculateStoredTotals, canApplyAction } from '../../../../core/orders';
+import { cancelOrderAndSettle } from '../../../../core/workflows';
 import { Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { OrderPaymentCard } from '../../../components/payments/OrderPaymentCard';
 import { useAppNavigation, useDatabaseQuery, useStore } from '../../../hooks';
 import type { ScreenProps } from '../../../routes';
+import { CreditNoteSection } from '../fulfilment/CreditNoteSection';
+import { DeliverySection } from '../fulfilment/DeliverySection';
+import { useFulfilmentActions } from '../fulfilment/useFulfilmentActions';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { OrderTotalsView } from '../OrderTotalsView';
@@ -24,7 +24,7 @@ import { useReviseAction } from './useReviseAction';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
-  const orderQuery = useDatabaseQuery(getOrder, route.params.orderId);
+  const orderQuery = useDatabaseQuery(getOrderWithFulfilment, route.params.orderId);
   return (
     <QueryScreen title={t('orders.order')} query={orderQuery}>
       {(order) => <OrderDetail order={order} />}
@@ -32,21 +32,30 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   );
 }
 
-function OrderDetail({ order }: { order: Order }): ReactNode {
+function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateStoredTotals(order), [order]);
+  const fulfilmentActions = useFulfilmentActions(order);
   const repeatAction = useRepeatAction(() => order.id);
   const reviseAction = useReviseAction(order);
-  const cancelAction = useCancelAction(() => store.runCommand(cancelOrder, order.id));
+  const cancelAction = useCancelAction(
+    (options) => store.runCommand(cancelOrderAndSettle, order.id, options),
+    order,
+  );
 
   return (
     <Screen
       title={order.number ?? t(`orders.kind.${order.kind}`)}
-      badge={<OrderStatusBadge status={order.status} />}
-      menuActions={[repeatAction, reviseAction, canApplyAction(order, 'cancel') && cancelAction]}
+      badge={<OrderStatusBadge {...order} />}
+      menuActions={[
+        ...fulfilmentActions,
+        repeatAction,
+        reviseAction,
+        canApplyAction(order, 'cancel') && cancelAction,
+      ]}
       footer={
         <>
           <OrderTotalsView totals={totals} currency={currency} />
@@ -63,11 +72,14 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
               order={order}
               onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
             />
+            <OrderPaymentCard order={order} />
             <OrderDocumentCard order={order} />
+            <DeliverySection order={order} />
+            <CreditNoteSection order={order} />
           </>
         }
         renderRow={(line) => (
-          <OrderLineRow line={line} amount={totals.lines[line.lineIndex]?.amount ?? 0} currency={currency} />
+          <OrderLineRow order={order} line={line} amount={totals.lines[line.lineIndex]?.amount ?? 0} />
         )}
         footer={
           order.notes !== null && (

@@ -1,24 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { type Order, canApplyAction, reviseOrder } from '../../../../core/orders';
+import type { OrderWithFulfilment } from '../../../../core/fulfilment';
+import { canApplyAction } from '../../../../core/orders';
+import { reviseOrderAndSettle } from '../../../../core/workflows';
 import { type Action, useAppNavigation, useFeedback, useStore } from '../../../hooks';
+import { useOrderCancellation } from '../useOrderCancellation';
 
 /** Returns the "Revise" action of a confirmed order. It asks first, because the cancellation is final. */
-export function useReviseAction(order: Order): Action | false {
+export function useReviseAction(order: OrderWithFulfilment): Action | false {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
-  const { confirmAction, showMessage } = useFeedback();
+  const { showMessage } = useFeedback();
+  const runCancellation = useOrderCancellation(order);
   const number = order.number ?? '';
 
   async function requestRevision(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const confirmation = {
       title: t('orders.revision.title', { number }),
       message: t('orders.revision.message', { number }),
       confirmLabel: t('orders.revision.action'),
-      cancelLabel: t('orders.keepOrder'),
-    });
-    if (!isConfirmed) return;
-    const orderId = await store.runCommand(reviseOrder, order.id);
+    };
+    const orderId = await runCancellation(confirmation, (options) =>
+      store.runCommand(reviseOrderAndSettle, order.id, options),
+    );
     showMessage(t('orders.revision.createdMessage', { number }));
     navigation.replace('OrderEdit', { orderId });
   }
