@@ -80,6 +80,7 @@ export async function recordReturn(
   if (details.isRestocked) {
     const movements = quantities.map(({ line, qty }) => ({
       ...createOrderMovement(order.kind, { line, qty: -qty }),
+      creditNoteId: creditNote.id,
       note: creditNote.number,
     }));
     await postMovements(context, movements, options);

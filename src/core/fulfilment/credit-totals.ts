@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { type Amount, type Quantity, roundQuotientSum, sumBy } from '../lib';
+import { type Amount, type Quantity, prorateInteger, sumBy } from '../lib';
 import {
   type LineQuantity,
   type Order,
@@ -61,16 +60,11 @@ function calculateCumulativeShares(
 ): Shares {
   if (!isTaxInclusive)
     return {
-      netShare: prorateAmount(netShare, qty, baseQty),
-      taxShare: prorateAmount(taxShare, qty, baseQty),
+      netShare: prorateInteger(netShare, qty, baseQty),
+      taxShare: prorateInteger(taxShare, qty, baseQty),
     };
   // The tax follows the rounded gross amount rather than `qty`, so that the net amount never decreases.
-  const grossAmount = prorateAmount(netShare + taxShare, qty, baseQty);
-  const taxAmount = prorateAmount(taxShare, grossAmount, netShare + taxShare);
+  const grossAmount = prorateInteger(netShare + taxShare, qty, baseQty);
+  const taxAmount = prorateInteger(taxShare, grossAmount, netShare + taxShare);
   return { netShare: grossAmount - taxAmount, taxShare: taxAmount };
-}
-
-function prorateAmount(amount: Amount, numerator: number, denominator: number): Amount {
-  if (numerator === denominator) return amount;
-  return roundQuotientSum([{ dividend: new Big(amount).times(numerator), divisor: denominator }]);
 }

@@ -6,6 +6,7 @@ export * from './errors';
 export * from './fields';
 export * from './formatters';
 export type * from './progress';
+export * from './proration';
 export * from './text';
 export * from './typed-number';
 export * from './validation';

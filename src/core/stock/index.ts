@@ -1,4 +1,6 @@
+export { getAverageCost } from './accounts';
 export * from './commands';
+export { toUnitCost } from './costing';
 export * from './ledger';
 export * from './model';
 export * from './queries';

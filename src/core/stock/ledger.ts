@@ -1,13 +1,18 @@
 import { sql } from 'kysely';
-import { type CommandContext, type NewTableRow, type TableRow, insertRows } from '../database';
-import { AppError, type Instant, type Quantity, assertStorable } from '../lib';
+import { type CommandContext, type Database, type NewTableRow, type TableRow, insertRows } from '../database';
+import { AppError, type Instant, indexBy, requireRow } from '../lib';
+import { type StockAccount, applyMovement, readAccounts, writeBalances } from './accounts';
+import { listCostOrigins } from './cost-origins';
 import { type StockOptions, type StockShortage, getSignedQuantity } from './model';
 
 /** `date` defaults to the current time. */
-export type NewMovement = Omit<NewTableRow<'movements'>, 'id' | 'date'> & { date?: Instant };
+export type NewMovement = Omit<NewTableRow<'movements'>, 'id' | 'date' | 'currency' | 'unitCost' | 'cost'> & {
+  date?: Instant;
+};
 
 /**
- * Records `movements` and updates their products' stock. Every stock change goes through here.
+ * Costs and records `movements`, of which at most one may belong to each order line, and updates their
+ * products' stock and value. Every stock change goes through here.
  * Throws `stockShortage` where the sum for a product lowers its stock below zero, unless allowed.
  */
 export async function postMovements(
@@ -15,42 +20,64 @@ export async function postMovements(
   movements: readonly NewMovement[],
   { allowNegativeStock = false }: StockOptions = {},
 ): Promise<void> {
-  const differences = new Map<string, Quantity>();
-  for (const movement of movements) {
-    differences.set(
-      movement.productId,
-      assertStorable((differences.get(movement.productId) ?? 0) + getSignedQuantity(movement)),
-    );
-  }
-
-  const { rows: products } = await sql<{ id: string; name: string; unit: string; stockQty: Quantity }>`
-    update products set stockQty = stockQty + (difference.value ->> 1)
-    from jsonb_each(${JSON.stringify([...differences])}) as difference
-    where products.id = difference.value ->> 0
-    returning id, name, unit, stockQty`.execute(transaction);
-  if (products.length < differences.size) throw new AppError('notFound', {});
-
-  const shortages: StockShortage[] = [];
-  for (const { id, name, unit, stockQty } of products) {
-    const requestedQty = -(differences.get(id) ?? 0);
-    if (assertStorable(stockQty) < 0 && requestedQty > 0) {
-      shortages.push({ productName: name, unit, availableQty: stockQty + requestedQty, requestedQty });
-    }
-  }
-  if (shortages.length > 0 && !allowNegativeStock) throw new AppError('stockShortage', { shortages });
-
+  const accounts = await readAccounts(transaction, new Set(movements.map(({ productId }) => productId)));
+  const accountsById = indexBy(accounts, ({ product }) => product.id);
+  const origins = await listCostOrigins(transaction, movements);
   const currentTime = clock.getTime();
-  const rows = movements.map((movement): TableRow<'movements'> => ({
-    id: generateId(),
-    productId: movement.productId,
-    type: movement.type,
-    qty: movement.qty,
-    date: movement.date ?? currentTime,
-    note: movement.note ?? null,
-    source: movement.source,
-    orderId: movement.orderId ?? null,
-    orderLineId: movement.orderLineId ?? null,
-    reversedMovementId: movement.reversedMovementId ?? null,
-  }));
+  const rows = movements.map((movement, movementIndex): TableRow<'movements'> => {
+    const { productId, type, qty, date = currentTime, source } = movement;
+    const account = requireRow(accountsById.get(productId));
+    return {
+      id: generateId(),
+      productId,
+      type,
+      qty,
+      date,
+      note: movement.note ?? null,
+      source,
+      orderId: movement.orderId ?? null,
+      orderLineId: movement.orderLineId ?? null,
+      creditNoteId: movement.creditNoteId ?? null,
+      reversedMovementId: movement.reversedMovementId ?? null,
+      ...applyMovement(account, getSignedQuantity(movement), date, origins[movementIndex]),
+    };
+  });
+
+  const shortages = allowNegativeStock ? [] : listShortages(accounts);
+  if (shortages.length > 0) throw new AppError('stockShortage', { shortages });
+
+  const revaluations = accounts.flatMap((account) => account.newRevaluations);
+  await writeBalances(transaction, accounts);
   await insertRows(transaction, 'movements', rows);
+  await insertRows(transaction, 'revaluations', revaluations);
+  await addDeliveredCosts(transaction, rows);
+}
+
+function listShortages(accounts: readonly StockAccount[]): StockShortage[] {
+  return accounts
+    .filter(({ product, balance }) => balance.qty < Math.min(0, product.stockQty))
+    .map(({ product: { name, unit, stockQty }, balance }) => ({
+      productName: name,
+      unit,
+      availableQty: stockQty,
+      requestedQty: stockQty - balance.qty,
+    }));
+}
+
+/** Keeps the cost of each line beside its net amount, so that a margin report needs no movement of a delivery. */
+async function addDeliveredCosts(
+  transaction: Database,
+  movements: readonly TableRow<'movements'>[],
+): Promise<void> {
+  const rows = movements
+    .filter(({ orderLineId, creditNoteId }) => orderLineId && !creditNoteId)
+    .map(({ orderLineId, currency, type, cost }) => [orderLineId, currency, type === 'input' ? cost : -cost]);
+  if (rows.length === 0) return;
+  await sql`
+    update orderLines set deliveredCost = deliveredCost + (
+      select (movement.value ->> 2) * iif(kind = 'sale', -1, 1) from orders
+      where orders.id = orderLines.orderId and currency = movement.value ->> 1
+    )
+    from jsonb_each(${JSON.stringify(rows)}) as movement
+    where orderLines.id = movement.value ->> 0`.execute(transaction);
 }

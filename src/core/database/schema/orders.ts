@@ -42,6 +42,8 @@ export interface OrderTables {
     baseQty: Quantity;
     /** The base units received or delivered so far. */
     deliveredQty: Generated<Quantity>;
+    /** The cost of `deliveredQty`; null where it was costed in another currency than the order's. */
+    deliveredCost: Generated<Amount | null>;
     unitPrice: Price;
     discountPct: Percent;
     taxPct: Percent;
@@ -108,6 +110,7 @@ export const ORDER_TABLES_SQL = `
     qty INTEGER NOT NULL CHECK (qty > 0),
     baseQty INTEGER NOT NULL CHECK (baseQty > 0 AND baseQty * 1000 = qty * coalesce(packSize, 1000)),
     deliveredQty INTEGER NOT NULL DEFAULT 0 CHECK (deliveredQty BETWEEN 0 AND baseQty),
+    deliveredCost INTEGER DEFAULT 0,
     unitPrice INTEGER NOT NULL CHECK (unitPrice >= 0),
     discountPct INTEGER NOT NULL CHECK (discountPct BETWEEN 0 AND 100000),
     taxPct INTEGER NOT NULL CHECK (taxPct BETWEEN 0 AND 100000),

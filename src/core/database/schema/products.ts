@@ -1,5 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Instant, Percent, Price, Quantity } from '../../lib';
+import type { Amount, Instant, Percent, Price, Quantity } from '../../lib';
 
 export interface ProductTables {
   categories: {
@@ -31,6 +31,13 @@ export interface ProductTables {
     packBarcodeKey: string | null;
     preferredSupplierId: string | null;
     stockQty: Generated<Quantity>;
+    /** `stockQty` at moving average cost. */
+    stockValue: Generated<Amount>;
+    /** The currency of `stockValue` and of the average cost; null before the first movement. */
+    costCurrency: string | null;
+    /** The average cost as an exact fraction: `averageCostQty` costs this amount. */
+    averageCostAmount: Amount | null;
+    averageCostQty: Quantity | null;
     minStock: Quantity | null;
     maxStock: Quantity | null;
     /** Set whether or not the trader has alerts turned on. */
@@ -72,6 +79,10 @@ export const PRODUCT_TABLES_SQL = `
     packBarcodeKey TEXT,
     preferredSupplierId TEXT REFERENCES parties ON DELETE SET NULL,
     stockQty INTEGER NOT NULL DEFAULT 0,
+    stockValue INTEGER NOT NULL DEFAULT 0,
+    costCurrency TEXT,
+    averageCostAmount INTEGER CHECK (averageCostAmount >= 0),
+    averageCostQty INTEGER CHECK (averageCostQty > 0),
     minStock INTEGER CHECK (minStock >= 0),
     maxStock INTEGER CHECK (maxStock >= 0),
     alert TEXT AS (CASE WHEN stockQty <= minStock THEN 'low' WHEN stockQty >= maxStock THEN 'over' END),

@@ -43,7 +43,8 @@ const productInput = fc.record({
   barcode: text,
   category: text,
   unit: text,
-  purchasePrice: createDecimalArbitrary(4),
+  // Keeps the stock value within the stored limit.
+  purchasePrice: createDecimalArbitrary(4, 10 ** 10),
   salePrice: createDecimalArbitrary(4),
   taxPct: createDecimalArbitrary(3, 100_000),
   minStock: createDecimalArbitrary(3),

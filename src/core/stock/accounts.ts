@@ -1,0 +1,135 @@
+import { sql } from 'kysely';
+import { type Database, type TableRow, selectValues } from '../database';
+import { type Instant, type Price, type Quantity, assertStorable } from '../lib';
+import type { CostOrigin } from './cost-origins';
+import {
+  type CostRate,
+  type StockBalance,
+  calculateMovementCosting,
+  createOpeningBalance,
+  toCostRate,
+  toUnitCost,
+} from './costing';
+
+type ProductCosts = Pick<TableRow<'products'>, 'costCurrency' | 'averageCostAmount' | 'averageCostQty'>;
+type MovementCosts = Pick<TableRow<'movements'>, 'currency' | 'unitCost' | 'cost'>;
+
+/** A product's stock and value while movements are posted to it. */
+export interface StockAccount {
+  product: Pick<TableRow<'products'>, 'id' | 'name' | 'unit' | 'purchasePrice' | 'stockQty'>;
+  /** The currency setting, which is that of `product.purchasePrice`. */
+  priceCurrency: string;
+  /** The currency of `balance`. */
+  currency: string;
+  balance: StockBalance;
+  lastMovementDate: Instant | null;
+  newRevaluations: TableRow<'revaluations'>[];
+}
+
+function getAverageRate({ averageCostAmount: amount, averageCostQty: qty }: ProductCosts): CostRate | null {
+  return amount === null || qty === null ? null : { amount, qty };
+}
+
+/** Returns the average cost of one unit in `product.costCurrency`, or null while no input has set it. */
+export function getAverageCost(product: ProductCosts): Price | null {
+  const rate = getAverageRate(product);
+  return rate && product.costCurrency ? toUnitCost(rate, product.costCurrency) : null;
+}
+
+export async function readAccounts(
+  database: Database,
+  productIds: Iterable<string>,
+): Promise<StockAccount[]> {
+  const products = await database
+    .selectFrom('products')
+    .select(['id', 'name', 'unit', 'purchasePrice', 'stockQty', 'stockValue'])
+    .select(['costCurrency', 'averageCostAmount', 'averageCostQty'])
+    .select([
+      sql<string>`(select currency from settings)`.as('priceCurrency'),
+      sql<Instant | null>`(select max(date) from movements where productId = products.id)`.as(
+        'lastMovementDate',
+      ),
+    ])
+    .where('id', 'in', selectValues(productIds))
+    .execute();
+  return products.map((product) => ({
+    product,
+    priceCurrency: product.priceCurrency,
+    currency: product.costCurrency ?? product.priceCurrency,
+    balance: { qty: product.stockQty, value: product.stockValue, averageRate: getAverageRate(product) },
+    lastMovementDate: product.lastMovementDate,
+    newRevaluations: [],
+  }));
+}
+
+/**
+ * Applies a movement to `account` and returns its costs. An `origin` in a currency that is neither the
+ * account's nor the setting is ignored, because no exchange rate is known.
+ */
+export function applyMovement(
+  account: StockAccount,
+  difference: Quantity,
+  date: Instant,
+  origin: CostOrigin | undefined,
+): MovementCosts {
+  const { product, priceCurrency } = account;
+  // A revaluation corrects the sum of all movements, so a backdated movement must not date it before any of them.
+  const revaluationDate = Math.max(date, account.lastMovementDate ?? date);
+  account.lastMovementDate = revaluationDate;
+
+  function addRevaluation(qty: Quantity, value: number): void {
+    if (qty === 0 && value === 0) return;
+    account.newRevaluations.push({
+      productId: product.id,
+      date: revaluationDate,
+      currency: account.currency,
+      qty,
+      value,
+    });
+  }
+
+  const purchaseRate = toCostRate(product.purchasePrice, priceCurrency);
+  // In a former currency the average replaces the purchase price, for the orders and reversals in that currency.
+  const formerRate =
+    account.currency !== priceCurrency && origin?.currency === account.currency
+      ? account.balance.averageRate
+      : null;
+  if (account.currency !== priceCurrency && !formerRate) {
+    addRevaluation(-account.balance.qty, -account.balance.value);
+    account.currency = priceCurrency;
+    account.balance = createOpeningBalance(account.balance.qty, purchaseRate);
+    addRevaluation(account.balance.qty, account.balance.value);
+  }
+
+  const { currency } = account;
+  const source = origin?.currency === currency ? origin.source : undefined;
+  const { rate, cost, balance } = calculateMovementCosting(
+    account.balance,
+    difference,
+    formerRate ?? purchaseRate,
+    source,
+  );
+  addRevaluation(0, assertStorable(balance.value - account.balance.value - Math.sign(difference) * cost));
+  account.balance = balance;
+  return { currency, unitCost: toUnitCost(rate, currency), cost };
+}
+
+export async function writeBalances(transaction: Database, accounts: readonly StockAccount[]): Promise<void> {
+  const rows = accounts.map(({ product, currency, balance: { qty, value, averageRate } }) => [
+    product.id,
+    qty,
+    value,
+    currency,
+    averageRate?.amount,
+    averageRate?.qty,
+  ]);
+  await sql`
+    update products set
+      stockQty = balance.value ->> 1,
+      stockValue = balance.value ->> 2,
+      costCurrency = balance.value ->> 3,
+      averageCostAmount = balance.value ->> 4,
+      averageCostQty = balance.value ->> 5
+    from jsonb_each(${JSON.stringify(rows)}) as balance
+    where products.id = balance.value ->> 0`.execute(transaction);
+}
