@@ -1,4 +1,4 @@
-import { getOrder, getOrderSummary } from '../src/core/orders';
+import { getOrderSummary } from '../src/core/orders';
 import {
   getBalance,
   getPaymentStatus,

@@ -1,13 +1,6 @@
 import assert from 'node:assert/strict';
-import {
-  cancelOrder,
-  completeOrder,
-  confirmOrder,
-  deleteDraft,
-  markOrderSent,
-  saveDraft,
-  signOrder,
-} from '../../../src/core/orders';
+import { confirmOrder, deleteDraft, markOrderSent, saveDraft, signOrder } from '../../../src/core/orders';
+import { cancelOrderAndSettle, completeOrderAndSettle } from '../../../src/core/workflows';
 
 const NEXT_STATUSES = {
   draft: ['draft', 'confirmed', 'completed', 'cancelled', 'deleted'],
@@ -41,12 +34,12 @@ export const commands = {
   deleteDraft: async ({ pickId }) => [deleteDraft, await pickId('orders', { status: 'draft' })],
   confirmOrder: async ({ pickId }) => [confirmOrder, await pickId('orders', { status: 'draft' })],
   completeOrder: async ({ pickId, getBoolean }) => [
-    completeOrder,
+    completeOrderAndSettle,
     await pickId('orders', { status: 'confirmed' }),
     { allowNegativeStock: getBoolean(0.7) },
   ],
   cancelOrder: async ({ pickId, getBoolean }) => [
-    cancelOrder,
+    cancelOrderAndSettle,
     await pickId('orders'),
     { allowDeliveryReversal: getBoolean(0.8), allowNegativeStock: getBoolean(0.7) },
   ],
