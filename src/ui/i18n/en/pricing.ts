@@ -9,7 +9,7 @@ export const pricing = {
     salePrice: 'Pack sale price',
     salePriceWithTax: 'Pack sale price with tax',
     purchasePrice: 'Pack purchase price',
-    priceHint: 'Leave a price empty to charge what the contents cost one by one.',
+    priceHint: 'An empty price is the pack size times the unit price.',
     barcode: 'Pack barcode',
     single: 'Single',
   },
@@ -34,8 +34,8 @@ export const pricing = {
       'Convert adds tax to each sale price and rounds it, so customers pay about what they do now. Keep the prices if they already include tax. Existing orders do not change.',
     toExclusive:
       'Convert takes the tax out of each sale price, so customers pay about what they do now. If you keep the prices, tax is added on top of them. Existing orders do not change.',
-    convert: 'Convert prices',
-    keep: 'Keep prices',
+    convert: 'Convert',
+    keep: 'Keep',
   },
   exportHeaders: {
     packSize: 'Pack size',
