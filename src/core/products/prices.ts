@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { CommandContext } from '../database';
+import type { CommandContext, TableRow } from '../database';
 import {
   FULL_PERCENT,
   PRICE_SCALE,
@@ -11,7 +11,6 @@ import {
   toScaledInteger,
 } from '../lib';
 import { type Settings, type SettingsInput, getSettings, updateSettings } from '../settings';
-import type { Product } from './model';
 import type { Pack } from './packs';
 
 const PACK_PRICE_FIELDS = { salePrice: 'packSalePrice', purchasePrice: 'packPurchasePrice' } as const;
@@ -20,7 +19,7 @@ const MAX_ROUNDING_RATIO = 0.01;
 
 /** Returns the price of one `pack`, or of one base unit. A pack without its own price costs as much as its contents. */
 export function getListPrice(
-  product: Product,
+  product: TableRow<'products'>,
   field: 'salePrice' | 'purchasePrice',
   pack: Pack | null,
 ): Price {
