@@ -22,6 +22,8 @@ export interface Formatters {
   formatPlainAmount: (amount: Amount, currency: string) => string;
   formatPrice: (price: Price, currency: string) => string;
   formatQuantity: (quantity: Quantity, unit?: string) => string;
+  /** Like `formatQuantity`, with a plus sign before an increase. */
+  formatSignedQuantity: (quantity: Quantity, unit?: string) => string;
   formatPercent: (percent: Percent) => string;
   /** Formats a signed percentage, and null as a dash. */
   formatVariation: (variation: Percent | null) => string;
@@ -59,6 +61,10 @@ export function createFormatters(locale: string): Formatters {
     });
   }
 
+  function formatQuantity(quantity: Quantity, unit?: string): string {
+    return formatScaled(quantity, QUANTITY_SCALE) + (unit ? NO_BREAK_SPACE + unit : '');
+  }
+
   function formatVariation(variation: Percent | null): string {
     if (variation === null) return '—';
     const text = formatScaled(variation, PERCENT_SCALE + 2, { style: 'percent', minimumFractionDigits: 1 });
@@ -91,8 +97,8 @@ export function createFormatters(locale: string): Formatters {
       return formatScaled(amount, scale, { minimumFractionDigits: scale });
     },
     formatPrice: (price, currency) => formatMoney(price, PRICE_SCALE, currency),
-    formatQuantity: (quantity, unit) =>
-      formatScaled(quantity, QUANTITY_SCALE) + (unit ? NO_BREAK_SPACE + unit : ''),
+    formatQuantity,
+    formatSignedQuantity: (quantity, unit) => (quantity > 0 ? '+' : '') + formatQuantity(quantity, unit),
     formatPercent: (percent) => formatScaled(percent, PERCENT_SCALE + 2, { style: 'percent' }),
     formatVariation,
     formatDate,

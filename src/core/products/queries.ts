@@ -71,7 +71,7 @@ export async function getProductUsage(database: Database, id: string): Promise<P
   };
 }
 
-function filterProducts(
+export function filterProducts(
   database: Database,
   { searchText, categoryId, hasAlert, isArchived = false }: ProductFilter,
 ): ProductQuery {

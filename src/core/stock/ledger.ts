@@ -39,6 +39,7 @@ export async function postMovements(
       orderLineId: movement.orderLineId ?? null,
       creditNoteId: movement.creditNoteId ?? null,
       reversedMovementId: movement.reversedMovementId ?? null,
+      isFromStockCount: movement.isFromStockCount ?? false,
       ...applyMovement(account, getSignedQuantity(movement), date, origins[movementIndex]),
     };
   });

@@ -22,6 +22,10 @@ export function getMovementExportLabels(t: TFunction): MovementExportLabels {
     sheetName: t('movements.title'),
     headers: t('exporting.headers', GROUP_OPTIONS),
     types: t('movements.type', GROUP_OPTIONS),
-    sources: { ...t('movements.source', GROUP_OPTIONS), reversal: t('movements.reversal') },
+    sources: {
+      ...t('movements.source', GROUP_OPTIONS),
+      reversal: t('movements.reversal'),
+      stockCount: t('stockCount.title'),
+    },
   };
 }

@@ -1,1 +1,1 @@
-export type StockCountRoutes = Record<never, 'stock-count'>;
+export type StockCountRoutes = { StockCount: undefined; StockCountReview: undefined };

@@ -19,6 +19,7 @@ import * as reorderingScreens from '../screens/reordering';
 import * as scannerScreens from '../screens/scanner';
 import * as spreadsheetScreens from '../screens/spreadsheets';
 import * as statisticsScreens from '../screens/statistics';
+import * as stockCountScreens from '../screens/stock-count';
 import { DarkModeContext } from '../theme';
 
 /** Each feature's index exports its screens under their route names. */
@@ -38,6 +39,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   ...scannerScreens,
   ...spreadsheetScreens,
   ...statisticsScreens,
+  ...stockCountScreens,
 };
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Amount, Instant, Price, Quantity } from '../../lib';
 
 export interface StockTables {
@@ -15,6 +16,7 @@ export interface StockTables {
     creditNoteId: string | null;
     /** The movement that this one reverses. */
     reversedMovementId: string | null;
+    isFromStockCount: Generated<boolean>;
     currency: string;
     unitCost: Price;
     /** The cost of all of `qty`. Reports sum this, because `unitCost` is rounded. */
@@ -46,6 +48,7 @@ export const STOCK_TABLES_SQL = `
     orderLineId TEXT REFERENCES orderLines (id),
     creditNoteId TEXT REFERENCES creditNotes,
     reversedMovementId TEXT REFERENCES movements,
+    isFromStockCount INTEGER NOT NULL DEFAULT 0 CHECK (isFromStockCount IN (0, 1)),
     currency TEXT NOT NULL,
     unitCost INTEGER NOT NULL CHECK (unitCost >= 0),
     cost INTEGER NOT NULL CHECK (cost >= 0),

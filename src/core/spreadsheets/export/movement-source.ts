@@ -16,7 +16,7 @@ interface ExportedMovement extends Pick<
   Movement,
   'date' | 'productSku' | 'productName' | 'type' | 'qty' | 'unit' | 'orderNumber' | 'note'
 > {
-  source: MovementSource | 'reversal';
+  source: MovementSource | 'reversal' | 'stockCount';
 }
 
 export interface MovementExportLabels {
@@ -71,7 +71,10 @@ function listExportedMovements(
     .select(['products.sku as productSku', 'products.name as productName', 'products.unit'])
     .select('orders.number as orderNumber')
     .select(
-      sql<ExportedMovement['source']>`iif(reversedMovementId is null, source, 'reversal')`.as('source'),
+      sql<ExportedMovement['source']>`case
+        when isFromStockCount then 'stockCount'
+        when reversedMovementId is not null then 'reversal'
+        else source end`.as('source'),
     );
   return selectPage(query, { table: 'movements', columns: ['date', 'id'], direction: 'desc' }, page);
 }

@@ -20,18 +20,19 @@ interface MovementRowProps {
 
 export function MovementRow({ movement, isProductHidden }: MovementRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatQuantity } = useFormatters();
+  const { formatDateTime, formatSignedQuantity } = useFormatters();
   const { showActions, showMessage } = useFeedback();
   const navigation = useAppNavigation();
   const store = useStore();
   const runStockChange = useShortageConfirmation();
   const { productId, orderId } = movement;
   const isInput = movement.type === 'input';
-  const quantityText = (isInput ? '+' : '') + formatQuantity(getSignedQuantity(movement), movement.unit);
+  const quantityText = formatSignedQuantity(getSignedQuantity(movement), movement.unit);
 
   function describeOrigin(): string {
     if (movement.isReversed) return t('movements.reversed');
     if (movement.reversedMovementId) return t('movements.reversal');
+    if (movement.isFromStockCount) return t('stockCount.title');
     return movement.orderNumber ?? t(`movements.source.${movement.source}`);
   }
 

@@ -22,6 +22,7 @@ import { FeatureTiles } from './FeatureTiles';
 import { MonthCard } from './MonthCard';
 import { SampleDataControls } from './SampleDataControls';
 import { SetUpCard } from './SetUpCard';
+import { StockCountNotice } from './StockCountNotice';
 import { useWalkInTranslation } from './useWalkInTranslation';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             {!isCompanySetUp(settings) && <SetUpCard />}
             <SampleDataControls />
             <BackupReminder />
+            <StockCountNotice />
             <MonthCard dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
             {settings.hasPaymentTracking && <BalanceCard />}

@@ -4,6 +4,7 @@ import { getProduct } from '../../../core/products';
 import { type MovementFilter, listMovements } from '../../../core/stock';
 import { Chip, DateRangeChip, ListToolbar, OptionChip, PagedList, Screen } from '../../components';
 import { MovementRow } from '../../components/movements/MovementRow';
+import { useStockCountAction } from '../../components/products/useStockCountAction';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useRecord } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { useMovementExportAction } from './useMovementExportAction';
@@ -17,11 +18,13 @@ export function MovementListScreen({ navigation }: ScreenProps<'MovementList'>):
   const movements = useInfiniteDatabaseQuery(listMovements, filter);
   const product = useRecord(getProduct, filter.productId);
   const exportAction = useMovementExportAction(filter);
+  const stockCountAction = useStockCountAction();
 
   return (
     <Screen
       title={t('movements.title')}
       actions={[exportAction]}
+      menuActions={[stockCountAction]}
       floatingAction={{
         label: t('common.add'),
         onPress: () => navigation.navigate('MovementEntry', { type: filter.type ?? 'input' }),

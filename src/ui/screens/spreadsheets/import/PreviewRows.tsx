@@ -48,7 +48,7 @@ export function IssueRow({ issue, table, isError }: IssueRowProps): ReactNode {
 
 export function ChangeRow({ row, field }: { row: PlannedRow; field: EntityField }): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
+  const { formatQuantity, formatSignedQuantity } = useFormatters();
   const formatValue = useValueFormatter();
   const title = row.record?.values.name ?? '';
   const label = t(TARGET_LABEL_KEYS[field]);
@@ -70,7 +70,7 @@ export function ChangeRow({ row, field }: { row: PlannedRow; field: EntityField 
           <Text variant="strong">{t('importing.change', values)}</Text>
           {difference !== 0 && (
             <Text variant="caption" color="neutral">
-              {(difference > 0 ? '+' : '') + formatQuantity(difference)}
+              {formatSignedQuantity(difference)}
             </Text>
           )}
         </>

@@ -1,0 +1,2 @@
+export { StockCountReviewScreen as StockCountReview } from './StockCountReviewScreen';
+export { StockCountScreen as StockCount } from './StockCountScreen';
