@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RevisionLink, canApplyAction } from '../../../core/orders';
-import { Avatar, ListRow } from '../../components';
-import { OrderStatusBadge } from '../../components/orders/OrderStatusBadge';
+import { Avatar, Icon, ListRow } from '../../components';
 import { useAppNavigation } from '../../hooks';
 
 /** Replaces the current screen with the linked order, so that following links never opens a draft in two editors. */
 export function RevisionLinkRow({ link }: { link: RevisionLink }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, number, status, isReplacement } = link;
+  const { id, number, isReplacement } = link;
   return (
     <ListRow
       title={
@@ -18,7 +17,7 @@ export function RevisionLinkRow({ link }: { link: RevisionLink }): ReactNode {
           : t('orders.revision.replacedByDraft')
       }
       leading={<Avatar icon="file-replace-outline" />}
-      trailing={<OrderStatusBadge status={status} />}
+      trailing={<Icon name="chevron-right" />}
       onPress={() =>
         navigation.replace(canApplyAction(link, 'edit') ? 'OrderEdit' : 'OrderDetail', { orderId: id })
       }

@@ -5,6 +5,7 @@ import { type Draft, type OrderInput, deleteDraft } from '../../../../core/order
 import { cancelOrderAndSettle, completeDraft, confirmDraft } from '../../../../core/workflows';
 import {
   type Action,
+  type OptionalList,
   useAppNavigation,
   useAsyncHandler,
   useDiscardGuard,
@@ -23,7 +24,7 @@ interface DraftActions {
   confirmOrderAction: Action;
   /** "Complete" for a sale, and "Confirm and email" for a purchase. The other one is in `menuActions`. */
   primaryAction: Action;
-  menuActions: Action[];
+  menuActions: OptionalList<Action>;
   /** Set while a footer action runs, and once any action has succeeded. The draft must not change then. */
   isClosing: boolean;
 }
@@ -115,7 +116,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
         icon: 'file-document-outline',
         onPress: async () => previewOrder(await flushDraft()),
       },
-      repeatAction,
+      draft.lines.length > 0 && repeatAction,
       cancelAction,
       {
         label: t('orders.deleteDraft'),
