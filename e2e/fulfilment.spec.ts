@@ -1,6 +1,7 @@
 import { read, utils } from 'xlsx';
 import {
   chooseMenuAction,
+  fillFields,
   getButton,
   getField,
   getHeading,
@@ -11,6 +12,7 @@ import {
   pressButton,
   pressDialogButton,
   returnToHome,
+  submitForm,
 } from './support/controls';
 import { captureSharedFile, readComposedMail } from './support/devices';
 import { expectPreviewText, readPdfPages } from './support/documents';
@@ -202,8 +204,15 @@ test('workflow: a dealer whose supplier delivers in parts', async ({ page }) => 
   ]);
 });
 
-test('refuses bad quantities, and asks before it reverses deliveries', async ({ page }) => {
+test('refuses bad input, and asks before it reverses deliveries', async ({ page }) => {
   const dialog = page.getByRole('dialog');
+  await openTile(page, 'Settings');
+  await expect(getButton(page, 'Credit note numbers')).toBeVisible();
+  await fillFields(page, { 'Company name': 'Harbour Goods', 'Purchase prefix': 'PC-' });
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Give each series its own prefix.')).toBeVisible();
+  await submitForm(page, { 'Purchase prefix': 'PO-', 'Supplier credit prefix': 'DN-' });
+
   await createRecords(page);
   await confirmOrder(page, 'purchase', { Tyre: 10 });
   await chooseMenuAction(page, 'Receive part');
@@ -217,7 +226,9 @@ test('refuses bad quantities, and asks before it reverses deliveries', async ({ 
     await pressDialogButton(page, 'OK');
   }
   await fillQuantities(page, { Tyre: 4 });
-  await getButton(page, 'Save delivery').dblclick();
+  // The second tap of a double tap arrives after the screen has closed, where Complete now is.
+  const { x, y, width } = await getButton(page, 'Save delivery').boundingBox();
+  await page.mouse.dblclick(x + width - 20, y + 20, { delay: 100 });
   await expect(getRow(page, 'Tyre')).toContainText('4 of 10 pcs received');
   await recordMovement(page, 'Tyre', 'output', '1');
   await expectStock(page, { Tyre: 3 });
@@ -235,7 +246,7 @@ test('refuses bad quantities, and asks before it reverses deliveries', async ({ 
   await chooseMenuAction(page, 'Cancel order');
   await pressDialogButton(page, 'Close short');
   await expect(getText(page, 'Completed')).toBeVisible();
-  await expect(getRow(page, 'PC-00001')).toContainText(
+  await expect(getRow(page, 'DN-00001')).toContainText(
     formatCents(-calculateFigures('purchase', { Tyre: 3 }).gross),
   );
   await expectStock(page, { Tyre: 7 - 1 });

@@ -31,6 +31,7 @@ export function QuantityStepper({
       <TextInput
         aria-label={t('orders.quantityOf', { name })}
         inputMode="decimal"
+        placeholder="0"
         selectTextOnFocus
         value={text}
         onChangeText={changeText}

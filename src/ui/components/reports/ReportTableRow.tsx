@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../theme';
-import { Text, Touchable, ValueRow, joinDetails } from '../base';
+import { Text, Touchable, ValueRow } from '../base';
 import type { Cell } from './table-cells';
 import { ROW_PADDING, type TableLayout } from './table-layout';
 

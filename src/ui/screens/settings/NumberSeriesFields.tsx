@@ -1,26 +1,27 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type SettingsInput, listNumberSeries } from '../../../core/settings';
+import { type SeriesName, type SettingsInput, listNumberSeries } from '../../../core/settings';
 import { Button, FieldRow, NumberField, TextField } from '../../components';
 import { useDatabaseQuery } from '../../hooks';
 
-/** A credit note series stays hidden until it has issued a number or has an error, or the trader asks for it. */
+/** The credit note series stay hidden until one has issued a number or has an error, or the trader asks for them. */
 export function NumberSeriesFields(): ReactNode {
   const { t } = useTranslation();
   const { errors } = useFormikContext<SettingsInput>();
   const { data: seriesList = [] } = useDatabaseQuery(listNumberSeries);
   const [isExpanded, setIsExpanded] = useState(false);
-  const hiddenIndexes = seriesList.flatMap(({ name, lastIssuedNumber }, index) =>
-    !isExpanded && name.endsWith('Credit') && lastIssuedNumber === 0 ? [index] : [],
+  const isCreditSeriesRelevant = seriesList.some(
+    ({ name, lastIssuedNumber }, index) =>
+      isCreditSeries(name) && (lastIssuedNumber > 0 || errors.numberSeries?.[index]),
   );
-  if (hiddenIndexes.some((index) => errors.numberSeries?.[index])) setIsExpanded(true);
+  if (isCreditSeriesRelevant && !isExpanded) setIsExpanded(true);
 
   return (
     <>
       {seriesList.map(
         ({ name }, index) =>
-          !hiddenIndexes.includes(index) && (
+          (isExpanded || !isCreditSeries(name)) && (
             <FieldRow key={name}>
               <TextField
                 name={`numberSeries.${index}.prefix`}
@@ -36,7 +37,7 @@ export function NumberSeriesFields(): ReactNode {
             </FieldRow>
           ),
       )}
-      {hiddenIndexes.length > 0 && (
+      {!isExpanded && (
         <Button
           variant="text"
           label={t('fulfilment.creditNote.showNumbering')}
@@ -45,4 +46,8 @@ export function NumberSeriesFields(): ReactNode {
       )}
     </>
   );
+}
+
+function isCreditSeries(name: SeriesName): boolean {
+  return name === 'saleCredit' || name === 'purchaseCredit';
 }

@@ -4,7 +4,7 @@ import { sumBy } from '../../../core/lib';
 import { type ComparisonReport, type Report, calculateVariation } from '../../../core/statistics';
 import { ReportHeadline } from '../../components/reports';
 import { useFormatters } from '../../hooks';
-import { CreditRows } from '../../components/orders/CreditRows';
+import { CreditRows } from './CreditRows';
 
 export function TotalHeadline({ report }: { report: Exclude<Report, ComparisonReport> }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Order, canApplyAction } from '../../../../core/orders';
@@ -7,7 +8,7 @@ import { useFeedback, useOrderPdf, useShortageConfirmation, useStore } from '../
 import { NextSaleButton } from './NextSaleButton';
 import { SignButton } from './SignButton';
 
-/** The buttons appear where Confirm or Complete was, so they must not take the second tap of a double tap. */
+/** The buttons appear where Confirm, Complete or Save was, so they must not take the second tap of a double tap. */
 const ENABLE_DELAY_MS = 400;
 
 export function OrderButtons({ order }: { order: Order }): ReactNode {
@@ -16,17 +17,18 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
   const { showMessage } = useFeedback();
   const { previewOrder } = useOrderPdf();
   const runStockChange = useShortageConfirmation();
-  const [settledStatus, setSettledStatus] = useState<Order['status']>();
-  const isDisabled = settledStatus !== order.status;
+  const isFocused = useIsFocused();
+  const [settledState, setSettledState] = useState<{ status: Order['status']; isFocused: boolean }>();
+  const isDisabled = settledState?.status !== order.status;
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledStatus(order.status), ENABLE_DELAY_MS);
+    const timer = setTimeout(() => setSettledState({ status: order.status, isFocused }), ENABLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [order.status]);
+  }, [order.status, isFocused]);
 
   async function submitCompletion(): Promise<void> {
     await runStockChange((options) => store.runCommand(completeOrderAndSettle, order.id, options));
-    setSettledStatus(undefined);
+    setSettledState(undefined);
     showMessage(t('orders.completedMessage', { number: order.number ?? '' }));
   }
 
@@ -46,7 +48,7 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
           grow={1}
           icon="check"
           label={t('orders.complete')}
-          isDisabled={isDisabled}
+          isDisabled={isDisabled || !settledState.isFocused}
           onPress={submitCompletion}
         />
       )}

@@ -10,7 +10,15 @@ import {
   returnSchema,
 } from '../../../../core/fulfilment';
 import { recordReturnAndSettle } from '../../../../core/workflows';
-import { DateField, QueryScreen, SwitchField, TextField, ValueRow, useFormField } from '../../../components';
+import {
+  DateField,
+  FieldRow,
+  QueryScreen,
+  SwitchField,
+  TextField,
+  ValueRow,
+  useFormField,
+} from '../../../components';
 import {
   useFormatters,
   useInitialDatabaseQuery,
@@ -60,8 +68,10 @@ export function ReturnScreen({ navigation, route }: ScreenProps<'Return'>): Reac
             label={t(`fulfilment.return.restock.${order.kind}`)}
             hint={t(`fulfilment.return.restockHint.${order.kind}`)}
           />
-          <DateField name="date" label={t('common.date')} />
-          <TextField name="notes" label={t('common.notes')} />
+          <FieldRow>
+            <DateField name="date" label={t('common.date')} />
+            <TextField name="notes" label={t('common.notes')} />
+          </FieldRow>
         </QuantityFormScreen>
       )}
     </QueryScreen>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Amount } from '../../../core/lib';
-import { Column, ValueRow } from '../base';
+import { Column, ValueRow } from '../../components';
 import { useFormatters } from '../../hooks';
 
 interface CreditRowsProps {
