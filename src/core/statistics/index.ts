@@ -1,5 +1,7 @@
 export * from './comparison';
+export * from './costing-tables';
 export * from './dashboard';
+export * from './margins';
 export * from './model';
 export * from './periods';
 export * from './rankings';
@@ -7,3 +9,4 @@ export * from './report';
 export * from './report-table';
 export type * from './table-model';
 export * from './tax-summary';
+export * from './valuation';

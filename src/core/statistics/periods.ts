@@ -51,17 +51,30 @@ export async function sumByPeriod(
   });
   sums.sort((a, b) => (a.id < b.id ? -1 : 1));
 
-  const [firstRange, lastRange] = [sums[0], sums.at(-1)].map(
-    (sum) => sum && getPeriodRange(sum.firstDate, unit),
-  );
-  const dateRange =
-    scope.dateRange ?? (firstRange && lastRange && { from: firstRange.from, to: lastRange.to });
-  if (!dateRange) return [];
   const sumsById = indexBy(sums, (sum) => sum.id);
-  return listPeriods(dateRange, unit).map((period) => ({
+  return listReportPeriods(scope, unit, sums[0]?.firstDate, sums.at(-1)?.firstDate).map((period) => ({
     ...period,
     ...addSums([sumsById.get(period.id) ?? EMPTY_SUM]),
   }));
+}
+
+/** Lists the periods of `dateRange`, or without one those from `firstDate` to `lastDate`. */
+export function listReportPeriods(
+  { dateRange }: StatisticsScope,
+  unit: CalendarUnit,
+  firstDate: CalendarDate | undefined,
+  lastDate: CalendarDate | undefined,
+): Period[] {
+  if (dateRange) return listPeriods(dateRange, unit);
+  if (!firstDate || !lastDate) return [];
+  return listPeriods(
+    { from: getPeriodRange(firstDate, unit).from, to: getPeriodRange(lastDate, unit).to },
+    unit,
+  );
+}
+
+export function getPeriodId(date: CalendarDate, unit: CalendarUnit): string {
+  return date.slice(0, PERIOD_ID_LENGTHS[unit]);
 }
 
 /** Splits `dateRange` at the start of each day, month or year. */
@@ -70,7 +83,7 @@ export function listPeriods(dateRange: DateRange, unit: CalendarUnit): Period[] 
   for (let from = dateRange.from; ;) {
     const periodEnd = unit === 'day' ? from : getPeriodRange(from, unit).to;
     const to = periodEnd < dateRange.to ? periodEnd : dateRange.to;
-    periods.push({ id: from.slice(0, PERIOD_ID_LENGTHS[unit]), dateRange: { from, to } });
+    periods.push({ id: getPeriodId(from, unit), dateRange: { from, to } });
     if (to === dateRange.to) return periods;
     from = addToDate(to, 1, 'day');
   }

@@ -1,56 +1,31 @@
-import { getPeriodRange, requireRow } from '../lib';
+import { requireRow } from '../lib';
 import type { OrderFilter } from '../orders';
 import { buildComparisonTable } from './comparison-table';
 import { createCreditColumns } from './credit-columns';
+import {
+  type GroupDescription,
+  describeParties,
+  describePeriods,
+  describeProducts,
+} from './group-descriptions';
 import { type OrderSum, toCreditFilter, toOrderFilter } from './model';
-import { type PeriodSum, containsDate } from './periods';
-import type { Report, ReportOfType, ReportSummary } from './report';
-import type { ReportColumn, ReportLocale, ReportRow, ReportTable } from './table-model';
+import type { Report, ReportSummary } from './report';
+import type { ReportColumn, ReportLocale, ReportTable } from './table-model';
 import { buildTaxTable } from './tax-table';
 
-/** The part of a table that precedes its order count and amount. */
-interface GroupDescription<Sum> {
-  labelTitle: string;
-  exportColumns: ReportColumn[];
-  describeRow: (sum: Sum) => Omit<ReportRow, 'links'> & { filter: OrderFilter; filterLabel?: string };
-}
-
 export function buildReportTable(report: Report, locale: ReportLocale): ReportTable {
-  const { labels, formatters } = locale;
+  const { labels } = locale;
   switch (report.type) {
     case 'comparison':
       return buildComparisonTable(report, locale);
     case 'taxRate':
       return buildTaxTable(report, locale);
     case 'period':
-      return buildSumTable(report, locale, describePeriods(report, locale));
+      return buildSumTable(report, locale, describePeriods(report.unit, report.request.today, locale));
     case 'party':
-      return buildSumTable(report, locale, {
-        labelTitle: labels.party[report.scope.kind],
-        exportColumns: [{ title: labels.company, type: 'text' }],
-        describeRow: ({ id, name, company }) => ({
-          label: name,
-          detail: company,
-          values: [company],
-          filter: { partyId: id },
-        }),
-      });
+      return buildSumTable(report, locale, describeParties(report.scope.kind, locale));
     case 'product':
-      return buildSumTable(report, locale, {
-        labelTitle: labels.product,
-        exportColumns: [
-          { title: labels.sku, type: 'text' },
-          { title: labels.quantity, type: 'quantity' },
-          { title: labels.unit, type: 'text' },
-        ],
-        describeRow: ({ id, name, sku, qty, unit }) => ({
-          label: name,
-          detail: `${sku} · ${formatters.formatQuantity(qty, unit)}`,
-          values: [sku, qty, unit],
-          filter: { productId: id },
-          filterLabel: name,
-        }),
-      });
+      return buildSumTable(report, locale, describeProducts(locale));
     case 'category':
       return buildSumTable(report, locale, {
         labelTitle: labels.category,
@@ -105,30 +80,6 @@ function buildSumTable<Sum extends OrderSum>(
         ...credits.listValues(total),
       ],
       links: [{ filter: createFilter(total) }],
-    },
-  };
-}
-
-function describePeriods(
-  { unit, request }: ReportOfType<'period'>,
-  { labels, formatters }: ReportLocale,
-): GroupDescription<PeriodSum> {
-  return {
-    labelTitle: labels[unit],
-    exportColumns: [
-      { title: labels.from, type: 'date' },
-      { title: labels.to, type: 'date' },
-    ],
-    describeRow({ dateRange }) {
-      const label = formatters.formatDateRange(getPeriodRange(dateRange.from, unit));
-      const coveredDays = formatters.formatDateRange(dateRange);
-      return {
-        label,
-        detail: coveredDays === label ? null : coveredDays,
-        note: containsDate(dateRange, request.today) ? labels.unfinished : null,
-        values: [dateRange.from, dateRange.to],
-        filter: { dateRange },
-      };
     },
   };
 }

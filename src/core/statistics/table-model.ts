@@ -6,7 +6,7 @@ export type ReportValue = number | string | null;
 
 export interface ReportColumn {
   title: string;
-  type: 'text' | 'date' | 'count' | 'quantity' | 'amount' | 'variation';
+  type: 'text' | 'date' | 'count' | 'quantity' | 'amount' | 'price' | 'percent' | 'variation';
   /** A `subline` shares the screen cell of the column before it. */
   placement?: 'subline' | 'exportOnly';
 }
@@ -29,6 +29,8 @@ export interface ReportRow {
   /** One for each column. */
   values: ReportValue[];
   links: OrderLink[];
+  /** The product that the row opens instead of orders. */
+  productId?: string;
 }
 
 /** The one source of a table on the screen and in its export. Rows are built on demand, as there can be 50,000. */

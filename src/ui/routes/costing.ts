@@ -1,1 +1,4 @@
-export type CostingRoutes = Record<never, 'costing'>;
+export type CostingRoutes = {
+  StockValue: { categoryId?: string };
+  Margins: undefined;
+};

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import type { ReportTable } from '../../../core/statistics';
-import { useFormatters, useLayoutWidth } from '../../hooks';
+import type { ReportRow, ReportTable } from '../../../core/statistics';
+import { useAppNavigation, useFormatters, useLayoutWidth } from '../../hooks';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../base';
 import { CardList, type CardListProps } from '../lists';
@@ -27,9 +27,10 @@ interface ReportTableListProps extends Pick<
 /** The list's padding and the card's border, on both sides. */
 const TABLE_INSET = 2 * (SPACING.lg + 1);
 
-/** A screen's scrolling body: `header`, then a virtualized table whose rows open their orders. */
+/** A screen's scrolling body: `header`, then a virtualized table whose rows open their orders or product. */
 export function ReportTableList({ table, ...listProps }: ReportTableListProps): ReactNode {
   const formatters = useFormatters();
+  const navigation = useAppNavigation();
   const openOrders = useOpenOrders();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, onLayout] = useLayoutWidth(windowWidth);
@@ -38,6 +39,11 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
     () => table && calculateTableLayout(table, formatters, width - TABLE_INSET, fontScale),
     [table, formatters, width, fontScale],
   );
+
+  function getPressHandler({ links, productId }: ReportRow): (() => void) | undefined {
+    if (productId) return () => navigation.navigate('ProductDetail', { productId });
+    return links.length > 0 ? () => openOrders(links) : undefined;
+  }
 
   function renderRow({ rowIndex }: ListItem): ReactNode {
     if (!table || !layout) return null;
@@ -59,7 +65,7 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
           detail={joinDetails(row.detail, row.note)}
           cells={formatCells(table, row.values, formatters)}
           layout={layout}
-          onPress={row.links.length > 0 ? () => openOrders(row.links) : undefined}
+          onPress={getPressHandler(row)}
         />
       )
     );

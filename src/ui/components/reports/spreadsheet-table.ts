@@ -1,4 +1,4 @@
-import { PERCENT_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../../core/lib';
+import { PERCENT_SCALE, PRICE_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../../core/lib';
 import type { Table, TableColumn } from '../../../core/spreadsheets';
 import type { ReportColumn, ReportTable } from '../../../core/statistics';
 
@@ -18,7 +18,9 @@ export function toSpreadsheetTable(name: string, table: ReportTable): Table {
 function toSpreadsheetColumn({ title, type }: ReportColumn, currency: string): TableColumn {
   if (type === 'amount')
     return { header: `${title} (${currency})`, type: 'money', scale: getCurrencyScale(currency) };
-  if (type === 'variation') return { header: `${title} (%)`, type: 'number', scale: PERCENT_SCALE };
+  if (type === 'price') return { header: `${title} (${currency})`, type: 'money', scale: PRICE_SCALE };
+  if (type === 'percent' || type === 'variation')
+    return { header: `${title} (%)`, type: 'number', scale: PERCENT_SCALE };
   if (type === 'quantity') return { header: title, type: 'number', scale: QUANTITY_SCALE };
   return { header: title, type: type === 'count' ? 'number' : type };
 }

@@ -26,7 +26,8 @@ export function formatCells(
   columns.forEach(({ title, type, placement }, columnIndex) => {
     if (placement === 'exportOnly') return;
     const value = values[columnIndex] ?? null;
-    const tone = type === 'variation' || !value ? getVariationTone(Number(value)) : undefined;
+    const hasTone = type === 'variation' || !value || (type === 'percent' && Number(value) < 0);
+    const tone = hasTone ? getVariationTone(Number(value)) : undefined;
     const line = { title, text: formatValue(value, type, currency, formatters), tone };
     if (placement === 'subline') cells.at(-1)?.push(line);
     else cells.push([line]);
@@ -47,6 +48,8 @@ function formatValue(
   if (value === null) return '—';
   if (typeof value === 'string') return type === 'date' ? formatters.formatDate(value) : value;
   if (type === 'amount') return formatters.formatPlainAmount(value, currency);
+  if (type === 'price') return formatters.formatPrice(value, currency);
+  if (type === 'percent') return formatters.formatPercent(value);
   if (type === 'variation') return formatters.formatVariation(value);
   return type === 'quantity' ? formatters.formatQuantity(value) : formatters.formatCount(value);
 }

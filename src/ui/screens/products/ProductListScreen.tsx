@@ -42,6 +42,11 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
       title={t('products.title')}
       menuActions={[
         {
+          label: t('costing.valuation.title'),
+          icon: 'warehouse',
+          onPress: () => navigation.navigate('StockValue', { categoryId: filter.categoryId }),
+        },
+        {
           label: t('documents.catalogue.menuAction'),
           icon: 'book-open-page-variant-outline',
           onPress: () => navigation.navigate('Catalogue'),

@@ -7,6 +7,7 @@ import { Card, Divider, Row, Text, ValueRow } from '../../components';
 import { StockBadge } from '../../components/products/StockBadge';
 import { useFormatters, useRecord } from '../../hooks';
 import { OpenQuantityTiles } from './OpenQuantityTiles';
+import { ProductCostRows } from './ProductCostRows';
 import { ProductPhoto } from './ProductPhoto';
 import { ProductPriceRows } from './ProductPriceRows';
 
@@ -34,6 +35,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
       <OpenQuantityTiles product={product} />
       <Divider />
       <ProductPriceRows product={product} />
+      <ProductCostRows product={product} />
       <ValueRow label={t('products.tax')} value={formatPercent(product.taxPct)} />
       <ValueRow label={t('products.sku')} value={product.sku} />
       <ValueRow label={t('products.barcode')} value={product.barcode} />

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requireRow } from '../../../core/lib';
 import { type ComparisonReport, type Report, type ReportOfType, sumYear } from '../../../core/statistics';
-import { Text } from '../../components';
-import { BarChart, PeriodChart, RankingChart } from '../../components/charts';
+import { BarChart, PeriodChart } from '../../components/charts';
 import { useFormatters } from '../../hooks';
-
-const TOP_ENTRY_COUNT = 5;
+import { TopRowsChart } from './report-parts';
 
 export function ReportChart({ report }: { report: Report }): ReactNode {
   const { currency } = report.scope;
@@ -43,23 +41,20 @@ function TopEntriesChart({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const entries =
-    report.type === 'taxRate'
-      ? report.rows
-          .map((row) => ({ label: formatPercent(row.taxPct), value: row.taxAmount }))
-          .sort((a, b) => b.value - a.value)
-          .slice(0, TOP_ENTRY_COUNT)
-      : report.rows
-          .slice(0, TOP_ENTRY_COUNT)
-          .map((row) => ({ label: row.name ?? t('statistics.table.noCategory'), value: row.amount }));
+  const { currency } = report.scope;
+  if (report.type === 'taxRate')
+    return (
+      <TopRowsChart
+        rows={[...report.rows].sort((a, b) => b.taxAmount - a.taxAmount)}
+        currency={currency}
+        toEntry={(row) => ({ label: formatPercent(row.taxPct), value: row.taxAmount })}
+      />
+    );
   return (
-    <>
-      <RankingChart label={t('statistics.chart')} currency={report.scope.currency} entries={entries} />
-      {report.rows.length > entries.length && (
-        <Text variant="caption" color="neutral">
-          {t('statistics.topEntries', { topCount: entries.length })}
-        </Text>
-      )}
-    </>
+    <TopRowsChart<(typeof report.rows)[number]>
+      rows={report.rows}
+      currency={currency}
+      toEntry={(row) => ({ label: row.name ?? t('statistics.table.noCategory'), value: row.amount })}
+    />
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GROUPINGS, type Grouping, type Report, type ReportRequest } from '../../../core/statistics';
 import { Chip, Column, DateRangeChip, SegmentedControl } from '../../components';
 import { CurrencyChip } from '../../components/reports';
-import { SPACING } from '../../theme';
+import { GroupingChips } from './GroupingChips';
+import { FilterChips } from './report-parts';
 import type { RequestUpdater } from './useReportRequest';
 import { YearsChip } from './YearsChip';
 
@@ -38,26 +39,8 @@ export function ReportControls({ request, report, onChange, children }: ReportCo
         onChange={(value) => onChange({ kind: value })}
       />
       <View>
-        <ScrollView
-          horizontal
-          role="group"
-          aria-label={t('statistics.groupingLabel')}
-          showsHorizontalScrollIndicator={false}
-          style={styles.groupings}
-          contentContainerStyle={styles.groupingChips}
-        >
-          {GROUPINGS.map((grouping) => (
-            <Chip
-              key={grouping}
-              label={t(
-                grouping === 'party' ? `statistics.table.party.${kind}` : `statistics.table.${grouping}`,
-              )}
-              isSelected={grouping === request.grouping}
-              onPress={() => chooseGrouping(grouping)}
-            />
-          ))}
-        </ScrollView>
-        <View style={styles.filters}>
+        <GroupingChips kind={kind} options={GROUPINGS} value={request.grouping} onChange={chooseGrouping} />
+        <FilterChips>
           {isComparison && report?.type === 'comparison' ? (
             <YearsChip
               options={report.selectableYears}
@@ -82,15 +65,9 @@ export function ReportControls({ request, report, onChange, children }: ReportCo
               onChange={(currency) => onChange({ currency })}
             />
           )}
-        </View>
+        </FilterChips>
       </View>
       {children}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  groupings: { marginHorizontal: -SPACING.lg },
-  groupingChips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Report, buildReportTable, getReport, hasOrders, isTruncated } from '../../../core/statistics';
-import { EmptyState, ErrorState, LoadingState, Screen, Text } from '../../components';
+import { Screen } from '../../components';
 import { ReportTableList, useReportLocale } from '../../components/reports';
 import { useDatabaseQuery } from '../../hooks';
+import type { ScreenProps } from '../../routes';
+import { ReportNote, ReportPlaceholder } from './report-parts';
 import { ReportCard } from './ReportCard';
 import { ReportControls } from './ReportControls';
 import { useExportAction } from './useExportAction';
@@ -11,7 +13,7 @@ import { useReportRequest } from './useReportRequest';
 
 const LINE_REPORT_TYPES: readonly Report['type'][] = ['product', 'category'];
 
-export function StatisticsScreen(): ReactNode {
+export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): ReactNode {
   const { t } = useTranslation();
   const locale = useReportLocale();
   const [request, updateRequest] = useReportRequest();
@@ -19,26 +21,28 @@ export function StatisticsScreen(): ReactNode {
   const report = query.isSuccess && hasOrders(query.data) ? query.data : undefined;
   const table = useMemo(() => report && buildReportTable(report, locale), [report, locale]);
   const exportAction = useExportAction(report, table);
-
-  function renderPlaceholder(): ReactElement {
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    if (query.isPending || query.isPlaceholderData) return <LoadingState />;
-    const showAllDates = {
-      label: t('statistics.showAllDates'),
-      onPress: () => updateRequest({ dateRange: undefined }),
-    };
-    return (
-      <EmptyState
-        icon="chart-bar"
-        title={t('statistics.empty')}
-        message={t('statistics.emptyHint')}
-        action={request.dateRange && !request.isComparison ? showAllDates : undefined}
-      />
-    );
-  }
+  const showAllDates = {
+    label: t('statistics.showAllDates'),
+    onPress: () => updateRequest({ dateRange: undefined }),
+  };
 
   return (
-    <Screen title={t('statistics.title')} actions={[exportAction]}>
+    <Screen
+      title={t('statistics.title')}
+      actions={[exportAction]}
+      menuActions={[
+        {
+          label: t('costing.margins.title'),
+          icon: 'chart-line',
+          onPress: () => navigation.navigate('Margins'),
+        },
+        {
+          label: t('costing.valuation.title'),
+          icon: 'warehouse',
+          onPress: () => navigation.navigate('StockValue', {}),
+        },
+      ]}
+    >
       <ReportTableList
         table={table}
         header={
@@ -48,16 +52,20 @@ export function StatisticsScreen(): ReactNode {
         }
         footer={
           report &&
-          LINE_REPORT_TYPES.includes(report.type) && (
-            <Text variant="caption" color="neutral">
-              {t('statistics.sharedOrdersNote')}
-            </Text>
-          )
+          LINE_REPORT_TYPES.includes(report.type) && <ReportNote text={t('statistics.sharedOrdersNote')} />
         }
         onEndReached={() =>
           report && !query.isPlaceholderData && isTruncated(report) && updateRequest({ rowLimit: undefined })
         }
-        placeholder={renderPlaceholder()}
+        placeholder={
+          <ReportPlaceholder
+            query={query}
+            icon="chart-bar"
+            title={t('statistics.empty')}
+            message={t('statistics.emptyHint')}
+            action={request.dateRange && !request.isComparison ? showAllDates : undefined}
+          />
+        }
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ export function useReportRequest(): [ReportRequest, RequestUpdater] {
   ];
 }
 
-function getDefaultRange(grouping: Grouping, today: CalendarDate): DateRange | undefined {
+export function getDefaultRange(grouping: Grouping, today: CalendarDate): DateRange | undefined {
   if (grouping === 'year') return undefined;
   return grouping === 'day' ? getPeriodRange(today, 'month') : getLastTwelveMonths(today);
 }

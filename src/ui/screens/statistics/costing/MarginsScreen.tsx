@@ -1,0 +1,116 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  INITIAL_ROW_LIMIT,
+  MARGIN_GROUPINGS,
+  type MarginRequest,
+  type ReportTable,
+  buildMarginTable,
+  getMarginReport,
+} from '../../../../core/statistics';
+import { Column, DateRangeChip, Screen } from '../../../components';
+import { CurrencyChip, ReportTableList, toSpreadsheetTable } from '../../../components/reports';
+import { useDatabaseQuery, useSettings, useSpreadsheetExport, useStore, useToday } from '../../../hooks';
+import { GroupingChips } from '../GroupingChips';
+import { FilterChips, ReportNote, ReportPlaceholder } from '../report-parts';
+import { getDefaultRange } from '../useReportRequest';
+import { MarginCard } from './MarginCard';
+import { useCostingLocale } from './useCostingLocale';
+
+export function MarginsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useSettings();
+  const { exportTables } = useSpreadsheetExport();
+  const store = useStore();
+  const today = useToday();
+  const locale = useCostingLocale();
+  const [choices, setChoices] = useState<Partial<MarginRequest>>({});
+  const { grouping = 'month' } = choices;
+  const request = { grouping, currency, today, dateRange: getDefaultRange(grouping, today), ...choices };
+  const query = useDatabaseQuery(getMarginReport, request);
+  const report = query.isSuccess && query.data.currencies.length > 0 ? query.data : undefined;
+  const table = useMemo(() => report && buildMarginTable(report, locale), [report, locale]);
+  const title = t('costing.margins.title');
+
+  function updateRequest(changes: Partial<MarginRequest>): void {
+    setChoices((current) => ({ ...current, rowLimit: INITIAL_ROW_LIMIT, ...changes }));
+  }
+
+  function exportReport({ labelTitle }: ReportTable): Promise<void> {
+    const period = request.dateRange
+      ? locale.formatters.formatDateRange(request.dateRange)
+      : t('statistics.allDates');
+    return exportTables(
+      t('statistics.exportTitle', { kind: title, grouping: labelTitle, period }),
+      async () => {
+        const fullReport = await store.runQuery(getMarginReport, { ...request, rowLimit: undefined });
+        return [toSpreadsheetTable(title, buildMarginTable(fullReport, locale))];
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={[
+        table && {
+          label: t('statistics.export'),
+          icon: 'export-variant',
+          onPress: () => exportReport(table),
+        },
+      ]}
+    >
+      <ReportTableList
+        table={table}
+        header={
+          <Column gap="xs">
+            <View>
+              <GroupingChips
+                kind="sale"
+                options={MARGIN_GROUPINGS}
+                value={grouping}
+                onChange={(value) => updateRequest({ grouping: value })}
+              />
+              <FilterChips>
+                <DateRangeChip
+                  value={request.dateRange}
+                  onChange={(dateRange) => updateRequest({ dateRange })}
+                />
+                {report && (
+                  <CurrencyChip
+                    currencies={report.currencies}
+                    value={report.scope.currency}
+                    onChange={(value) => updateRequest({ currency: value })}
+                  />
+                )}
+              </FilterChips>
+            </View>
+            {report && <MarginCard report={report} isLoading={query.isPlaceholderData} />}
+          </Column>
+        }
+        footer={report && <ReportNote text={t('costing.margins.explanation')} />}
+        onEndReached={() =>
+          report &&
+          !query.isPlaceholderData &&
+          report.rows.length === request.rowLimit &&
+          updateRequest({ rowLimit: undefined })
+        }
+        placeholder={
+          <ReportPlaceholder
+            query={query}
+            icon="chart-line"
+            title={t('costing.margins.empty')}
+            message={t('statistics.emptyHint')}
+            action={
+              request.dateRange && {
+                label: t('statistics.showAllDates'),
+                onPress: () => updateRequest({ dateRange: undefined }),
+              }
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
