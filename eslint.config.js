@@ -19,7 +19,7 @@ const MISSING_INTL_CONSTRUCTORS = [
 ];
 
 const UNSETTLED_COMMANDS = {
-  group: ['**/orders', '**/fulfilment'],
+  regex: '(core|[.][.])/(orders|fulfilment)$',
   importNamePattern: '^((complete|cancel|revise)Order|closeOrderShort|record(Delivery|Return))$',
   message: 'Use its AndSettle command from core/workflows, which also updates the balance.',
 };
