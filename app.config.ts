@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import permissionTexts from './src/ui/i18n/translations/permissions.json';
 
 const APPLICATION_ID = 'app.stockorders.manager';
 
@@ -12,7 +13,7 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 const CAMERA_OPTIONS = {
-  cameraPermission: 'The camera scans barcodes and takes photos of your products, logo and stamp.',
+  cameraPermission: permissionTexts.en.ios.NSCameraUsageDescription,
   microphonePermission: false,
 };
 
@@ -27,19 +28,18 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  locales: permissionTexts,
   plugins: [
     ['expo-camera', { ...CAMERA_OPTIONS, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
         ...CAMERA_OPTIONS,
-        photosPermission: 'The picture that you choose becomes a product photo, your logo or your stamp.',
+        photosPermission: permissionTexts.en.ios.NSPhotoLibraryUsageDescription,
       },
     ],
-    [
-      'expo-contacts',
-      { contactsPermission: 'The contact that you choose fills in a customer’s or supplier’s details.' },
-    ],
+    ['expo-contacts', { contactsPermission: permissionTexts.en.ios.NSContactsUsageDescription }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: true }],
     'expo-mail-composer',
     './plugins/with-android-permissions.ts',
     './plugins/with-icloud-exclusion.ts',

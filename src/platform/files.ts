@@ -1,3 +1,5 @@
+import { removeBidiControls } from '../core/lib';
+
 /** A file in the app's cache, whose content stays outside JavaScript memory. It lasts until the next launch. */
 export interface CachedFile {
   uri: string;
@@ -28,8 +30,9 @@ const MAX_STEM_LENGTH = 78;
 const EXTENSION_PATTERN = /\.[\w-]{1,20}$/;
 const UNSAFE_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{N} ._()&+,'’–-]+/gu;
 
-/** Returns `name` without the characters that a file system, a URI or a mail header gives a meaning. */
-export function sanitizeFileName(name: string): string {
+/** Returns `text` without the characters that a file system, a URI or a mail header gives a meaning. */
+export function sanitizeFileName(text: string): string {
+  const name = removeBidiControls(text);
   const extension = EXTENSION_PATTERN.exec(name)?.[0] ?? '';
   const stem = name
     .slice(0, Math.min(name.length - extension.length, MAX_STEM_LENGTH))

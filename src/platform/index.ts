@@ -16,8 +16,9 @@ export * from './files';
 export * from './images';
 
 export interface DeviceLocale extends RegionDefaults {
-  /** BCP 47, as in `fr-CA`. */
-  languageTag: string;
+  /** The preferred locales in order, as BCP 47 tags such as `fr-CA`. */
+  languageTags: readonly string[];
+  isMondayFirst: boolean;
 }
 
 /** Everything that the app needs from the device. An entry point chooses the adapters. */

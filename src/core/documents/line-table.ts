@@ -1,4 +1,4 @@
-import { type Amount, type Formatters, QUANTITY_SCALE } from '../lib';
+import { type Amount, type Formatters, QUANTITY_SCALE, markParagraph } from '../lib';
 import type { LineQuantity, OrderSums } from '../orders';
 import { formatPack, getPack } from '../products';
 import type { StyledText } from './blocks';
@@ -50,7 +50,12 @@ export function createProductColumns(
           ['body', line.productName],
           [
             'caption',
-            pack ? `${line.productSku} · ${formatPack(pack, line.unit, formatters)}` : line.productSku,
+            pack
+              ? markParagraph(
+                  `${line.productSku} · ${formatPack(pack, line.unit, formatters)}`,
+                  formatters.direction,
+                )
+              : line.productSku,
           ],
         ];
       },

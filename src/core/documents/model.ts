@@ -1,4 +1,4 @@
-import type { Formatters, NoParameters } from '../lib';
+import type { Formatters, NoParameters, TextDirection } from '../lib';
 import type { PaperSize } from '../settings';
 
 declare module '../lib/errors' {
@@ -7,8 +7,6 @@ declare module '../lib/errors' {
     printTimedOut: NoParameters;
   }
 }
-
-export type TextDirection = 'ltr' | 'rtl';
 
 /** In points, like every length in this module. */
 export interface PageFormat {

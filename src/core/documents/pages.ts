@@ -1,4 +1,5 @@
 import Mustache from 'mustache';
+import { markParagraph, removeBidiControls } from '../lib';
 import { type Block, createSpacer, createTextCell, layOutRow, mergeBlocks, splitByHeight } from './blocks';
 import {
   type DocumentOptions,
@@ -49,7 +50,13 @@ export function renderHtmlDocument(
   pages: readonly string[],
   { language, direction }: Pick<DocumentOptions, 'language' | 'direction'>,
 ): string {
-  return Mustache.render(DOCUMENT_TEMPLATE, { title, pages, language, direction, stylesheet: STYLESHEET });
+  return Mustache.render(DOCUMENT_TEMPLATE, {
+    title: removeBidiControls(title),
+    pages,
+    language,
+    direction,
+    stylesheet: STYLESHEET,
+  });
 }
 
 /** Paginates in code, because printing on iOS neither repeats a table header nor numbers pages. */
@@ -59,7 +66,9 @@ export function renderPages(
 ): PrintableDocument {
   const pageFormat = PAGE_FORMATS[options.paperSize];
   const width = getContentWidth(options);
-  const titleCell = createTextCell(width - PAGE_NUMBER_WIDTH, [['caption', title]]);
+  const titleCell = createTextCell(width - PAGE_NUMBER_WIDTH, [
+    ['caption', markParagraph(title, options.direction)],
+  ]);
 
   function createFooter(pageNumber: number, pageCount: number): Block {
     const pageLabel = options.labels.formatPageNumber(pageNumber, pageCount);

@@ -1,4 +1,4 @@
-import type { TextDirection } from './model';
+import { type TextDirection, detectDirection } from '../lib';
 
 export interface Font {
   size: number;
@@ -33,8 +33,6 @@ const DEFAULT_GLYPH_WIDTH = 1.35;
 const BOLD_WIDTH_FACTOR = 1.08;
 const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) => estimateGlyphWidth(String.fromCharCode(code)));
 
-const STRONG_CHARACTER_PATTERN = /[\p{L}\u061C\u200E\u200F]/u;
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
 export function estimateTextWidth(text: string, { size, isBold }: Font): number {
@@ -83,8 +81,4 @@ function wrapParagraph(paragraph: string, font: Font, maxWidth: number): string[
 function estimateGlyphWidth(character: string): number {
   const [baseCharacter = character] = character.normalize('NFD');
   return GLYPH_WIDTHS.find(([pattern]) => pattern.test(baseCharacter))?.[1] ?? DEFAULT_GLYPH_WIDTH;
-}
-
-function detectDirection(paragraph: string): TextDirection {
-  return RIGHT_TO_LEFT_PATTERN.test(STRONG_CHARACTER_PATTERN.exec(paragraph)?.[0] ?? '') ? 'rtl' : 'ltr';
 }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { removeBidiControls } from './bidi';
 import { type CalendarDate, isCalendarDate } from './dates';
 import {
   FULL_PERCENT,
@@ -11,7 +12,7 @@ import {
   parseDecimal,
 } from './decimal';
 import { AppError } from './errors';
-import { isPrintableAscii } from './text';
+import { isPrintableAscii, normalizeDigits } from './text';
 import { AMBIGUOUS_NUMBER } from './typed-number';
 import { createField } from './validation';
 
@@ -47,6 +48,11 @@ export function parseText(text: string): string {
 
 export function parseLongText(text: string): string {
   return assertMaxLength(text, MAX_LONG_TEXT_LENGTH);
+}
+
+/** Groups of Arabic-Indic digits would be shown in reverse order. */
+export function parsePhone(text: string): string {
+  return normalizeDigits(parseText(text));
 }
 
 export function parseEmail(text: string): string {
@@ -88,7 +94,7 @@ export function parsePercent(text: string): Percent {
 
 function cleanText(text: string): string {
   if (isPrintableAscii(text)) return text;
-  return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTER_PATTERN, '').trim();
+  return removeBidiControls(text).replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTER_PATTERN, '').trim();
 }
 
 function assertMaxLength(text: string, maxLength: number): string {

@@ -1,3 +1,4 @@
+import { DIRECTION_MARKS, type TextDirection, detectDirection, isolateText } from './bidi';
 import { type Amount, getCurrencyScale } from './currency';
 import { type CalendarDate, type DateRange, type Instant, getPeriodRange } from './dates';
 import {
@@ -12,7 +13,9 @@ import type { DecimalSeparator } from './typed-number';
 
 /** Formats stored values for one locale. No function rounds, because the platforms round differently. */
 export interface Formatters {
-  locale: string;
+  dateLocale: string;
+  /** In a right-to-left locale the results hold direction marks, so they are for display only. */
+  direction: TextDirection;
   decimalSeparator: DecimalSeparator;
   formatCount: (count: number) => string;
   /** Formats `scaledInteger / 10^scale` without trailing zeros. */
@@ -38,13 +41,15 @@ const MONTH_OPTIONS: Intl.DateTimeFormatOptions = { month: 'short', year: 'numer
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
-export function createFormatters(locale: string): Formatters {
+export function createFormatters(dateLocale: string, numberLocale = dateLocale): Formatters {
   const getNumberFormat = memoizeByOptions(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(numberLocale, options),
   );
   const getDateFormat = memoizeByOptions(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(dateLocale, { ...options, calendar: 'gregory' }),
   );
+  const direction = detectDirection(formatDate('2000-01-01'));
 
   function formatScaled(value: number, scale: number, options?: Intl.NumberFormatOptions): string {
     // Adding 0 turns -0 into 0.
@@ -53,22 +58,30 @@ export function createFormatters(locale: string): Formatters {
       .replace('-', MINUS_SIGN);
   }
 
+  /** The plus sign takes the position and the direction marks of the locale's minus sign. */
+  function formatSigned(value: number, scale: number, options?: Intl.NumberFormatOptions): string {
+    return value > 0
+      ? formatScaled(-value, scale, options).replace(MINUS_SIGN, '+')
+      : formatScaled(value, scale, options);
+  }
+
   function formatMoney(value: number, scale: number, currency: string): string {
-    return formatScaled(value, scale, {
+    const text = formatScaled(value, scale, {
       style: 'currency',
       currency,
       minimumFractionDigits: getCurrencyScale(currency),
     });
+    // Without the mark, `US$` at the end of a right-to-left amount is shown as `$US`.
+    return direction === 'rtl' ? text.replace(/[A-Z]\p{Sc}/u, `$&${DIRECTION_MARKS.ltr}`) : text;
   }
 
-  function formatQuantity(quantity: Quantity, unit?: string): string {
-    return formatScaled(quantity, QUANTITY_SCALE) + (unit ? NO_BREAK_SPACE + unit : '');
+  function appendUnit(number: string, unit?: string): string {
+    return unit ? isolateText(number, direction) + NO_BREAK_SPACE + isolateText(unit, direction) : number;
   }
 
   function formatVariation(variation: Percent | null): string {
     if (variation === null) return '—';
-    const text = formatScaled(variation, PERCENT_SCALE + 2, { style: 'percent', minimumFractionDigits: 1 });
-    return variation > 0 ? `+${text}` : text;
+    return formatSigned(variation, PERCENT_SCALE + 2, { style: 'percent', minimumFractionDigits: 1 });
   }
 
   function formatDate(date: CalendarDate, options = DATE_OPTIONS): string {
@@ -83,11 +96,14 @@ export function createFormatters(locale: string): Formatters {
       : hasWholeMonths
         ? MONTH_OPTIONS
         : DATE_OPTIONS;
-    return [...new Set([formatDate(from, options), formatDate(to, options)])].join(' – ');
+    return [...new Set([formatDate(from, options), formatDate(to, options)])]
+      .map((text) => isolateText(text, direction))
+      .join(' – ');
   }
 
   return {
-    locale,
+    dateLocale,
+    direction,
     decimalSeparator: formatScaled(15, 1).includes(',') ? ',' : '.',
     formatCount: (count) => formatScaled(count, 0),
     formatDecimal: formatScaled,
@@ -97,8 +113,8 @@ export function createFormatters(locale: string): Formatters {
       return formatScaled(amount, scale, { minimumFractionDigits: scale });
     },
     formatPrice: (price, currency) => formatMoney(price, PRICE_SCALE, currency),
-    formatQuantity,
-    formatSignedQuantity: (quantity, unit) => (quantity > 0 ? '+' : '') + formatQuantity(quantity, unit),
+    formatQuantity: (quantity, unit) => appendUnit(formatScaled(quantity, QUANTITY_SCALE), unit),
+    formatSignedQuantity: (quantity, unit) => appendUnit(formatSigned(quantity, QUANTITY_SCALE), unit),
     formatPercent: (percent) => formatScaled(percent, PERCENT_SCALE + 2, { style: 'percent' }),
     formatVariation,
     formatDate,

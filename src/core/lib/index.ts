@@ -1,3 +1,4 @@
+export * from './bidi';
 export * from './collections';
 export * from './currency';
 export * from './dates';

@@ -1,3 +1,4 @@
+import { removeBidiControls } from './bidi';
 import { normalizeDigits } from './text';
 
 export type DecimalSeparator = '.' | ',';
@@ -18,7 +19,11 @@ export function interpretTypedNumber(
   input: string,
   localeSeparator: DecimalSeparator,
 ): [string] | [string, string] {
-  const text = normalizeDigits(input).trim().replace('\u066B', localeSeparator).replaceAll('\u066C', ' ');
+  const text = normalizeDigits(removeBidiControls(input))
+    .trim()
+    .replaceAll('\u060C', ',')
+    .replace('\u066B', localeSeparator)
+    .replaceAll('\u066C', ' ');
   const groupSeparator = SINGLE_GROUP_PATTERN.exec(text)?.[1];
   if (groupSeparator && groupSeparator !== localeSeparator) {
     return [text.replace(groupSeparator, ''), text.replace(groupSeparator, '.')];

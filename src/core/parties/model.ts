@@ -8,6 +8,7 @@ import {
   parseEmail,
   parseLongText,
   parseNonNegativeDecimal,
+  parsePhone,
   parseText,
 } from '../lib';
 
@@ -34,7 +35,7 @@ export const partySchema = z.object({
   name: createRequiredField(parseText),
   company: createOptionalField(parseText),
   email: createOptionalField(parseEmail),
-  phone: createOptionalField(parseText),
+  phone: createOptionalField(parsePhone),
   address: createOptionalField(parseLongText),
   taxId: createOptionalField(parseText),
   notes: createOptionalField(parseLongText),

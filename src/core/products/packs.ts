@@ -12,6 +12,7 @@ import {
   parsePrice,
   parseText,
   toDecimalText,
+  isolateText,
 } from '../lib';
 import { createBarcodeKey, parseBarcode } from './barcodes';
 
@@ -49,8 +50,12 @@ export function findPackByBarcode(product: TableRow<'products'>, barcode: string
 }
 
 /** Returns text such as `Case (24 pcs)`. */
-export function formatPack({ name, size }: Pack, unit: string, { formatQuantity }: Formatters): string {
-  return `${name} (${formatQuantity(size, unit)})`;
+export function formatPack(
+  { name, size }: Pack,
+  unit: string,
+  { direction, formatQuantity }: Formatters,
+): string {
+  return `${isolateText(name, direction)} (${formatQuantity(size, unit)})`;
 }
 
 export function toPackValues(product: Partial<PackValues> = {}): PackValues {

@@ -64,3 +64,8 @@ export async function updateSettings(
 export async function setLabelSheet({ transaction }: CommandContext, labelSheetId: string): Promise<void> {
   await transaction.updateTable('settings').set({ labelSheetId }).execute();
 }
+
+/** A `language` of null follows the device. */
+export async function setLanguage({ transaction }: CommandContext, language: string | null): Promise<void> {
+  await transaction.updateTable('settings').set({ language }).execute();
+}

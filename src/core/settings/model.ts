@@ -10,6 +10,7 @@ import {
   parseEmail,
   parseLongText,
   parsePercent,
+  parsePhone,
   parseText,
   toDecimalText,
 } from '../lib';
@@ -29,7 +30,7 @@ export const settingsSchema = z.object({
   address: createOptionalField(parseLongText),
   taxId: createOptionalField(parseText),
   email: createOptionalField(parseEmail),
-  phone: createOptionalField(parseText),
+  phone: createOptionalField(parsePhone),
   logo: attachmentField,
   stamp: attachmentField,
   currency: createRequiredField(parseCurrencyCode),

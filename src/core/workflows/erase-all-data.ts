@@ -11,16 +11,16 @@ export async function listTableNames(database: Database): Promise<TableName[]> {
 
 /**
  * Empties every table except `keptTableNames`, and resets the settings and counters to those of a first launch.
- * The database's ID, currency and paper size stay.
+ * The database's ID, language, currency and paper size stay.
  */
 export async function eraseAllData(
   context: CommandContext,
   keptTableNames: readonly TableName[] = [],
 ): Promise<void> {
-  const { databaseId, currency, paperSize } = await getSettings(context.transaction);
+  const { databaseId, language, currency, paperSize } = await getSettings(context.transaction);
   await emptyTables(context, keptTableNames);
   await initializeSettings(context, { currencyCode: currency, regionCode: null });
-  await context.transaction.updateTable('settings').set({ databaseId, paperSize }).execute();
+  await context.transaction.updateTable('settings').set({ databaseId, language, paperSize }).execute();
 }
 
 export async function emptyTables(

@@ -1,5 +1,4 @@
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
 import { createExpoBackupDirectories } from './backup-directories';
@@ -11,6 +10,7 @@ import { createExpoFilePicker } from './file-picker';
 import { createExpoImageEncoder } from './image-encoder';
 import { createExpoImagePicker } from './image-picker';
 import { playExpoHaptic } from './haptics';
+import { getExpoLocale } from './locale';
 import { createExpoMail } from './mail';
 import { createExpoPrinter } from './printer';
 import { createExpoSharing } from './sharing';
@@ -21,7 +21,7 @@ export function createExpoPlatform(): Platform {
     clock: { getTime: Date.now },
     generateId: createIdGenerator((byteCount) => getRandomValues(new Uint8Array(byteCount))),
     calculateSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
-    locale: getLocales()[0],
+    locale: getExpoLocale(),
     fileCache: createExpoFileCache(),
     filePicker: createExpoFilePicker(),
     backupDirectories: createExpoBackupDirectories(),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isAppError } from '../../core/lib';
+import { isAppError, removeBidiControls } from '../../core/lib';
 import type { CachedFile, MailMessage } from '../../platform';
 import { usePlatform } from './contexts';
 import { useFeedback } from './useFeedback';
@@ -66,5 +66,7 @@ export function useFileDelivery(): FileDelivery {
 
 /** A line break in a header value would start another header. */
 function toHeaderText(text: string): string {
-  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ').trim();
+  return removeBidiControls(text)
+    .replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')
+    .trim();
 }

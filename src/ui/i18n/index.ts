@@ -1,7 +1,10 @@
 import 'intl-pluralrules';
 import { type TFunction, createInstance, type i18n } from 'i18next';
-import { isAppError } from '../../core/lib';
+import { isAppError, isolateText } from '../../core/lib';
 import { en } from './en';
+import { type AppLocale, type Catalogue, resolveLocale } from './languages';
+
+export * from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,15 +12,22 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(): i18n {
+export function createI18n(
+  { language, numberLocale }: AppLocale = resolveLocale('en', []),
+  catalogue: Catalogue = en,
+): i18n {
   const instance = createInstance();
+  const direction = instance.dir(language);
   void instance.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, [language]: { translation: catalogue } },
     initAsync: false,
-    // React and the document templates escape text themselves.
-    interpolation: { escapeValue: false },
+    // Replaces HTML escaping, which React and the document templates do themselves.
+    interpolation: { escape: (value) => isolateText(value, direction) },
   });
+  const numberFormat = new Intl.NumberFormat(numberLocale);
+  instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return instance;
 }
 

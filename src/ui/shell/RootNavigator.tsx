@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, use, useState } from 'react';
+import { useDirection } from '../components';
 import { FormRecovery } from '../components/attachments/form-recovery';
 import { ResultListenersContext } from '../hooks';
 import type { RouteName, Routes, ScreenProps } from '../routes';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactNode {
     <ResultListenersContext value={resultListeners}>
       <NavigationContainer
         theme={use(DarkModeContext) ? DarkTheme : DefaultTheme}
+        direction={useDirection()}
         documentTitle={{ enabled: false }}
       >
         <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>

@@ -14,6 +14,7 @@ import { getSettings } from '../../core/settings';
 import { openStore } from '../../core/workflows';
 import { RestoreOptions } from '../components/backup/RestoreOptions';
 import { SettingsContext, StoreContext, usePlatform } from '../hooks';
+import { LanguageGate } from './LocaleProvider';
 import { RecoveryView } from './RecoveryView';
 import { useDailyMaintenance } from './useDailyMaintenance';
 
@@ -60,13 +61,15 @@ function StoreAttempt({ onRetry, children }: { onRetry: () => void; children: Re
   return (
     <QueryClientProvider client={queryClient}>
       {failure ? (
-        <RecoveryView
-          reason="openFailed"
-          error={isCorruptionError(failure.error) ? new AppError('databaseDamaged', {}) : failure.error}
-          onRetry={onRetry}
-        >
-          <RestoreOptions installBackup={recoverDatabase} />
-        </RecoveryView>
+        <LanguageGate>
+          <RecoveryView
+            reason="openFailed"
+            error={isCorruptionError(failure.error) ? new AppError('databaseDamaged', {}) : failure.error}
+            onRetry={onRetry}
+          >
+            <RestoreOptions installBackup={recoverDatabase} />
+          </RecoveryView>
+        </LanguageGate>
       ) : (
         store && <OpenStoreProvider store={store}>{children}</OpenStoreProvider>
       )}
@@ -82,11 +85,17 @@ function OpenStoreProvider({ store, children }: { store: Store; children: ReactN
 
   if (settings.isPending) return null;
   if (!settings.data)
-    return <RecoveryView reason="openFailed" error={settings.error} onRetry={settings.refetch} />;
+    return (
+      <LanguageGate>
+        <RecoveryView reason="openFailed" error={settings.error} onRetry={settings.refetch} />
+      </LanguageGate>
+    );
   return (
     <StoreContext value={store}>
       <SettingsContext value={settings.data}>
-        <Portal.Host>{children}</Portal.Host>
+        <LanguageGate setting={settings.data.language}>
+          <Portal.Host>{children}</Portal.Host>
+        </LanguageGate>
       </SettingsContext>
     </StoreContext>
   );

@@ -13,6 +13,8 @@ export interface SettingsTables {
     phone: string | null;
     logoId: string | null;
     stampId: string | null;
+    /** A language code; null follows the device. */
+    language: string | null;
     currency: string;
     defaultTaxPct: Generated<Percent>;
     /** Whether the sale prices of products, and of new sales orders, include tax. */
@@ -42,6 +44,7 @@ export const SETTINGS_TABLES_SQL = `
     phone TEXT,
     logoId TEXT REFERENCES attachments,
     stampId TEXT REFERENCES attachments,
+    language TEXT,
     currency TEXT NOT NULL,
     defaultTaxPct INTEGER NOT NULL DEFAULT 0 CHECK (defaultTaxPct BETWEEN 0 AND 100000),
     hasTaxInclusivePrices INTEGER NOT NULL DEFAULT 0 CHECK (hasTaxInclusivePrices IN (0, 1)),

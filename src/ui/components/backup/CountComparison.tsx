@@ -46,4 +46,4 @@ export function CountComparison({ backup: { counts, current } }: { backup: Valid
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 4 }, count: { flex: 3, textAlign: 'right' } });
+const styles = StyleSheet.create({ label: { flex: 4 }, count: { flex: 3, textAlign: 'end' } });

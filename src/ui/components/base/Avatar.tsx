@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { detectDirection } from '../../../core/lib';
 import { type IconName, SIZES, type Tone, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,8 +35,10 @@ export function Avatar({ tone = 'primary', size = SIZES.avatar, ...content }: Av
 
 function getInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  // Two Arabic letters would join into an unintended word.
+  const initialCount = detectDirection(name) === 'rtl' ? 1 : 2;
   return words
-    .slice(0, 2)
+    .slice(0, initialCount)
     .map(([initial]) => initial)
     .join('')
     .toUpperCase();

@@ -1,6 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { type ColorName, type IconName, SIZES, useColors } from '../../theme';
+import { MIRRORED_STYLE, useDirection } from './DirectionView';
+
+const DIRECTIONAL_ICON_PATTERN = /-(left|right)$|^(undo|format-list|truck-outline|walk)/;
 
 interface IconProps {
   name: IconName;
@@ -10,5 +13,14 @@ interface IconProps {
 
 /** Decorative: the control around it carries the accessible name. */
 export function Icon({ name, color = 'text', size = SIZES.icon }: IconProps): ReactNode {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON_PATTERN.test(name);
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColors()[color]}
+      style={isMirrored && MIRRORED_STYLE}
+    />
+  );
 }

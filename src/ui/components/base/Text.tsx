@@ -1,20 +1,30 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { DETAIL_SEPARATOR, markParagraph } from '../../../core/lib';
 import { type ColorName, TYPOGRAPHY, type TextVariant, useColors } from '../../theme';
+import { useDirection } from './DirectionView';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+export function Text({ variant = 'body', color = 'text', style, children, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  return <NativeText {...props} style={[styles.text, styles[variant], { color: colors[color] }, style]} />;
+  const direction = useDirection();
+  return (
+    <NativeText {...props} style={[styles.text, styles[variant], { color: colors[color] }, style]}>
+      {typeof children === 'string' ? markParagraph(children, direction) : children}
+    </NativeText>
+  );
 }
 
 /** Joins the non-empty `parts` of a subtitle with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
-const styles = StyleSheet.create({ ...TYPOGRAPHY, text: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  text: { fontVariant: ['tabular-nums'], textAlign: 'start' },
+});

@@ -2,6 +2,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Button';
 export * from './Chip';
+export * from './DirectionView';
 export * from './Icon';
 export * from './layout';
 export * from './ListRow';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { type Amount, getCurrencyScale } from '../../../core/lib';
 import { useFormatters, useLayoutWidth } from '../../hooks';
 import { type ColorName, SPACING, useColors } from '../../theme';
-import { Column } from '../base';
-import { BandAxis, ValueAxis, measureLabels } from './axes';
+import { Column, DirectionView } from '../base';
+import { BandAxis, GridLines, ValueAxis, measureLabels } from './axes';
 import { ChartLegend } from './ChartLegend';
 import { buildSeriesPath, createValueScale, findBandIndex } from './geometry';
 import { useTicks } from './useTicks';
@@ -32,7 +32,10 @@ const TICK_COUNT = 4;
 const UNSELECTED_OPACITY = 0.5;
 const SERIES_COLORS: ColorName[] = ['primary', 'series2', 'series3', 'series4', 'series5', 'series6'];
 
-/** Vertical bars, which may be negative. A tap, or a slide along the bars, shows their values. */
+/**
+ * Vertical bars, which may be negative. Time runs left to right in every language.
+ * A tap, or a slide along the bars, shows their values.
+ */
 export function BarChart({ label, currency, series, getAxisLabel, getTitle }: BarChartProps): ReactNode {
   const colors = useColors();
   const { formatAmount } = useFormatters();
@@ -70,7 +73,8 @@ export function BarChart({ label, currency, series, getAxisLabel, getTitle }: Ba
 
   return (
     <Column gap="xs">
-      <View
+      <DirectionView
+        direction="ltr"
         accessible
         role="img"
         aria-label={label}
@@ -82,29 +86,32 @@ export function BarChart({ label, currency, series, getAxisLabel, getTitle }: Ba
         onResponderTerminate={() => setTouchX(null)}
       >
         {width > left && (
-          <Svg width={width} height={HEIGHT}>
-            {selectedIndex !== null && (
-              <Rect
-                x={left + selectedIndex * layout.bandWidth - 1}
-                width={layout.bandWidth + 2}
-                height={PLOT_BOTTOM}
-                rx={SPACING.xs}
-                fill={colors.selection}
-              />
-            )}
-            <ValueAxis ticks={ticks} layout={layout} width={width} />
-            {renderBars(0, bandCount, selectedIndex === null ? 1 : UNSELECTED_OPACITY)}
-            {selectedIndex !== null && renderBars(selectedIndex, selectedIndex + 1, 1)}
+          <>
+            <Svg width={width} height={HEIGHT}>
+              {selectedIndex !== null && (
+                <Rect
+                  x={left + selectedIndex * layout.bandWidth - 1}
+                  width={layout.bandWidth + 2}
+                  height={PLOT_BOTTOM}
+                  rx={SPACING.xs}
+                  fill={colors.selection}
+                />
+              )}
+              <GridLines ticks={ticks} layout={layout} width={width} />
+              {renderBars(0, bandCount, selectedIndex === null ? 1 : UNSELECTED_OPACITY)}
+              {selectedIndex !== null && renderBars(selectedIndex, selectedIndex + 1, 1)}
+            </Svg>
+            <ValueAxis ticks={ticks} layout={layout} />
             <BandAxis
               layout={layout}
               width={width}
-              y={HEIGHT - SPACING.xs}
+              y={HEIGHT - SPACING.sm}
               bandCount={bandCount}
               getLabel={getAxisLabel}
             />
-          </Svg>
+          </>
         )}
-      </View>
+      </DirectionView>
       <ChartLegend
         title={selectedIndex === null ? null : getTitle(selectedIndex)}
         entries={series.map(({ label: seriesLabel, values }, seriesIndex) => ({

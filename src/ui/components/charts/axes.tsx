@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { G, Line, Text } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import { Line } from 'react-native-svg';
+import { removeBidiControls } from '../../../core/lib';
 import { useColors } from '../../theme';
+import { Text } from '../base';
 import type { BarLayout } from './geometry';
 
 export interface Tick {
@@ -13,39 +16,44 @@ interface AxisProps {
   width: number;
 }
 
-/** Phones use the first family, and browsers the first that they have. */
-const FONT = { fontFamily: 'System, Roboto, system-ui, sans-serif', fontSize: 11 };
+const LABEL_HEIGHT = 16;
 const CHARACTER_WIDTH = 6.4;
 const LABEL_GAP = 8;
 
 /** Estimates the width of the longest of `labels`, with the gap beside it. */
 export function measureLabels(labels: readonly string[]): number {
-  return Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH + LABEL_GAP;
+  return Math.max(...labels.map((label) => removeBidiControls(label).length)) * CHARACTER_WIDTH + LABEL_GAP;
 }
 
-export function ValueAxis({
+export function GridLines({
   ticks,
   layout: { left, valueScale },
   width,
 }: AxisProps & { ticks: Tick[] }): ReactNode {
   const colors = useColors();
-  return ticks.map(({ value, label }) => {
-    const y = valueScale(value);
-    return (
-      <G key={value}>
-        <Line
-          x1={left}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={value === 0 ? colors.controlOutline : colors.outline}
-        />
-        <Text {...FONT} x={left - LABEL_GAP + 2} y={y + 4} textAnchor="end" fill={colors.neutral}>
-          {label}
-        </Text>
-      </G>
-    );
-  });
+  return ticks.map(({ value }) => (
+    <Line
+      key={value}
+      x1={left}
+      x2={width}
+      y1={valueScale(value)}
+      y2={valueScale(value)}
+      stroke={value === 0 ? colors.controlOutline : colors.outline}
+    />
+  ));
+}
+
+export function ValueAxis({ ticks, layout }: { ticks: Tick[]; layout: BarLayout }): ReactNode {
+  return ticks.map(({ value, label }) => (
+    <AxisLabel
+      key={value}
+      text={label}
+      alignment="end"
+      x={-LABEL_GAP}
+      y={layout.valueScale(value)}
+      width={layout.left + 2}
+    />
+  ));
 }
 
 interface BandAxisProps extends AxisProps {
@@ -62,27 +70,53 @@ export function BandAxis({
   bandCount,
   getLabel,
 }: BandAxisProps): ReactNode {
-  const colors = useColors();
   // Labels between the first and the last can be longer than both.
   const labelWidth = 1.25 * measureLabels([getLabel(0), getLabel(bandCount - 1)]);
   const step = Math.ceil(labelWidth / bandWidth);
   return Array.from({ length: Math.ceil(bandCount / step) }, (_, labelIndex) => {
     const label = getLabel(labelIndex * step);
     const x = left + (labelIndex * step + 0.5) * bandWidth;
-    const halfWidth = (label.length * CHARACTER_WIDTH) / 2;
+    const halfWidth = (measureLabels([label]) - LABEL_GAP) / 2;
     return (
       x + halfWidth <= width && (
-        <Text
+        <AxisLabel
           key={labelIndex}
-          {...FONT}
-          x={Math.max(x, halfWidth)}
+          text={label}
+          alignment="center"
+          x={Math.max(x, halfWidth) - labelWidth}
           y={y}
-          textAnchor="middle"
-          fill={colors.neutral}
-        >
-          {label}
-        </Text>
+          width={2 * labelWidth}
+        />
       )
     );
   });
 }
+
+interface AxisLabelProps {
+  text: string;
+  alignment: 'center' | 'end';
+  /** The start edge and the vertical centre of the label's box. */
+  x: number;
+  y: number;
+  width: number;
+}
+
+/** Native text over the drawing, because SVG text on Android is drawn letter by letter, which breaks Arabic. */
+function AxisLabel({ text, alignment, x, y, width }: AxisLabelProps): ReactNode {
+  return (
+    <Text
+      color="neutral"
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.label, styles[alignment], { start: x, top: y - LABEL_HEIGHT / 2, width }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', fontSize: 11, lineHeight: LABEL_HEIGHT },
+  center: { textAlign: 'center' },
+  end: { textAlign: 'end' },
+});

@@ -1,15 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet } from 'react-native';
+import {
+  DatePickerModal,
+  type TranslationsType,
+  ar,
+  de,
+  en,
+  es,
+  fr,
+  registerTranslation,
+} from 'react-native-paper-dates';
 import { type CalendarDate, type DateRange, getStartOfDay, toCalendarDate } from '../../../core/lib';
+import { useFormatters, usePlatform } from '../../hooks';
+import type { Language } from '../../i18n';
+import { DirectionView } from '../base';
 
-registerTranslation('en', en);
+const PICKER_TRANSLATIONS: Record<Language, TranslationsType> = { en, fr, es, de, ar };
 
 const MODAL_PROPS = {
   visible: true,
   inputEnabled: false,
   allowEditing: false,
-  startWeekOnMonday: true,
   startYear: 1990,
   endYear: 2100,
 };
@@ -22,7 +34,7 @@ interface CalendarProps<Value> {
 
 /** Open while mounted. Tapping a day picks it. */
 export function DateCalendar({ value, onChange, onClose }: CalendarProps<CalendarDate>): ReactNode {
-  const { i18n } = useTranslation();
+  const modalProps = useModalProps();
 
   function pickDate({ date }: { date: Date | undefined }): void {
     onClose();
@@ -30,35 +42,54 @@ export function DateCalendar({ value, onChange, onClose }: CalendarProps<Calenda
   }
 
   return (
-    <DatePickerModal
-      {...MODAL_PROPS}
-      mode="single"
-      locale={i18n.language}
-      date={toLocalDate(value)}
-      onChange={pickDate}
-      onConfirm={pickDate}
-      onDismiss={onClose}
-    />
+    <CalendarFrame>
+      <DatePickerModal
+        {...modalProps}
+        mode="single"
+        date={toLocalDate(value)}
+        onChange={pickDate}
+        onConfirm={pickDate}
+        onDismiss={onClose}
+      />
+    </CalendarFrame>
   );
 }
 
 /** Open while mounted. */
 export function DateRangeCalendar({ value, onChange, onClose }: CalendarProps<DateRange>): ReactNode {
-  const { i18n } = useTranslation();
+  const modalProps = useModalProps();
   return (
-    <DatePickerModal
-      {...MODAL_PROPS}
-      mode="range"
-      locale={i18n.language}
-      startDate={toLocalDate(value?.from)}
-      endDate={toLocalDate(value?.to)}
-      onConfirm={({ startDate, endDate }) => {
-        onClose();
-        if (startDate)
-          onChange({ from: toCalendarDate(startDate), to: toCalendarDate(endDate ?? startDate) });
-      }}
-      onDismiss={onClose}
-    />
+    <CalendarFrame>
+      <DatePickerModal
+        {...modalProps}
+        mode="range"
+        startDate={toLocalDate(value?.from)}
+        endDate={toLocalDate(value?.to)}
+        onConfirm={({ startDate, endDate }) => {
+          onClose();
+          if (startDate)
+            onChange({ from: toCalendarDate(startDate), to: toCalendarDate(endDate ?? startDate) });
+        }}
+        onDismiss={onClose}
+      />
+    </CalendarFrame>
+  );
+}
+
+function useModalProps(): typeof MODAL_PROPS & { locale: string; startWeekOnMonday: boolean } {
+  const { i18n } = useTranslation();
+  const { dateLocale } = useFormatters();
+  // The picker reads its texts by the exact tag while it renders, so an effect would be too late.
+  registerTranslation(dateLocale, PICKER_TRANSLATIONS[i18n.language as Language]);
+  return { ...MODAL_PROPS, locale: dateLocale, startWeekOnMonday: usePlatform().locale.isMondayFirst };
+}
+
+/** The picker draws its arrows and the ends of a range for a left-to-right grid only. */
+function CalendarFrame({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
+      {children}
+    </DirectionView>
   );
 }
 

@@ -12,7 +12,7 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
 }));
 
-const platform = { camera: createExpoCamera(), locale: { languageTag: 'en-IE' } };
+const platform = { camera: createExpoCamera(), locale: { languageTags: ['en-IE'] } };
 
 function Providers({ children }) {
   return (

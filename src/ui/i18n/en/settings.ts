@@ -2,6 +2,8 @@ export const settings = {
   title: 'Settings',
   saved: 'Settings saved',
   company: 'Details on your documents',
+  language: 'Language',
+  deviceLanguage: 'Same as phone',
   companyName: 'Company name',
   pricing: 'Prices and stock',
   currency: 'Currency',

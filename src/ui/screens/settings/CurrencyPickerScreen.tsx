@@ -1,14 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CURRENCIES, createSearchKey, filterBySearch } from '../../../core/lib';
+import { filterBySearch } from '../../../core/lib';
 import { CardList, EmptyState, ListRow, ListToolbar, Screen, SearchField } from '../../components';
 import { useCloseWithResult } from '../../hooks';
+import { listNamedCurrencies } from './currency-names';
 
 export function CurrencyPickerScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const closeWithResult = useCloseWithResult<'CurrencyPicker'>();
   const [searchText, setSearchText] = useState('');
-  const currencies = [...CURRENCIES].map(([id, { name }]) => ({ id, name }));
+  const currencies = useMemo(() => listNamedCurrencies(i18n.language), [i18n.language]);
   return (
     <Screen title={t('settings.currency')}>
       <ListToolbar
@@ -22,7 +23,7 @@ export function CurrencyPickerScreen(): ReactNode {
         }
       />
       <CardList
-        rows={filterBySearch(currencies, searchText, ({ id, name }) => createSearchKey(id, name))}
+        rows={filterBySearch(currencies, searchText, (currency) => currency.searchKey)}
         renderRow={({ id, name }) => (
           <ListRow title={id} subtitle={name} onPress={() => closeWithResult(id)} />
         )}

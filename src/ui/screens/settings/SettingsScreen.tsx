@@ -17,6 +17,7 @@ import { ContactFields } from '../../components/parties/ContactFields';
 import { useDatabaseQuery, useFeedback, useSettings, useStore } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { CurrencyField } from './CurrencyField';
+import { LanguageField } from './LanguageField';
 import { NumberSeriesFields } from './NumberSeriesFields';
 import { PaperSizeField } from './PaperSizeField';
 import { usePriceConversionQuestion } from './usePriceConversionQuestion';
@@ -57,6 +58,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onSaved={() => navigation.goBack()}
         >
           <TextField name="companyName" label={t('settings.companyName')} autoCapitalize="words" />
+          <LanguageField />
 
           <SectionTitle>{t('settings.pricing')}</SectionTitle>
           <FieldRow>
