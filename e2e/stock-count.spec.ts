@@ -65,6 +65,7 @@ test('counts by scan and by list across a restart and a sale, and applies the di
     await expect(getText(page, text)).toBeVisible();
   await pressButton(page, 'Apply count');
   await expect(getText(page, 'Stock corrected for 3 products')).toBeVisible();
+  await openTile(page, 'Movements');
   await expect(getRow(page, 'Stock count')).toHaveText([/Cola.*\+24/, /Oak Board.*−20/, /Blue Mug.*−3/]);
 
   await returnToHome(page);

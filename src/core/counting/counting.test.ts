@@ -14,6 +14,7 @@ import {
   discardStockCount,
   findStockCountSummary,
   listCountItems,
+  listRecentScans,
   recordCountScan,
   setCountedQuantity,
   startStockCount,
@@ -153,7 +154,10 @@ describe('a count of everything', () => {
     for (const productId of [toteId, mugId, toteId]) await scanProduct(productId);
     await typeCount(mugId, '');
     await typeCount(plateId, '4');
-    expect(await listNames({ isScanned: true })).toEqual(['Tote', 'Mug']);
+    expect(await store.runQuery(listRecentScans)).toMatchObject([
+      { name: 'Tote', countedQty: 2000 },
+      { name: 'Mug', countedQty: null },
+    ]);
   });
 });
 

@@ -9,11 +9,23 @@ export interface CountItemFilter {
   status?: CountStatus;
   /** Products entered after this instant match any `status`, so that a row stays while it is typed in. */
   keepEnteredAfter?: Instant;
-  /** Lists only scanned products, the last one first. */
-  isScanned?: boolean;
 }
 
+const RECENT_SCAN_COUNT = 30;
 const DIFFERENCE_QTY = sql<Quantity>`coalesce(countedQty - expectedQty, 0)`;
+
+const ITEM_COLUMNS = [
+  'id',
+  'name',
+  'sku',
+  'unit',
+  'stockQty',
+  'searchKey',
+  'countedQty',
+  'scanNumber',
+  sql<Quantity>`iif(countedQty is null, stockQty, expectedQty)`.as('expectedQty'),
+  DIFFERENCE_QTY.as('differenceQty'),
+] as const;
 
 const STATUS_CONDITIONS = {
   uncounted: sql<SqlBool>`countedQty is null`,
@@ -46,27 +58,32 @@ export async function findStockCountSummary(database: Database): Promise<StockCo
 /** Lists the products that the count covers, by name. */
 export async function listCountItems(
   database: Database,
-  { searchText, status, keepEnteredAfter, isScanned }: CountItemFilter,
+  { searchText, status, keepEnteredAfter }: CountItemFilter,
   page?: PageRequest,
 ): Promise<Page<CountItem>> {
   let query = filterProducts(database, { ...getScope(await findStockCount(database)), searchText })
     .leftJoin('stockCountLines', 'productId', 'products.id')
-    .select(['id', 'name', 'sku', 'unit', 'stockQty', 'searchKey', 'countedQty', 'scanNumber'])
-    .select([
-      sql<Quantity>`iif(countedQty is null, stockQty, expectedQty)`.as('expectedQty'),
-      DIFFERENCE_QTY.as('differenceQty'),
-    ]);
+    .select(ITEM_COLUMNS);
   if (status)
     query = query.where(
       sql<SqlBool>`(${STATUS_CONDITIONS[status]} or enteredAt > ${keepEnteredAfter ?? null})`,
     );
-  return isScanned
-    ? selectPage(
-        query.where('scanNumber', '>', 0),
-        { table: 'stockCountLines', columns: ['scanNumber'], direction: 'desc' },
-        page,
-      )
-    : selectPage(query, { table: 'products', columns: ['searchKey', 'id'], direction: 'asc' }, page);
+  return selectPage(query, { table: 'products', columns: ['searchKey', 'id'], direction: 'asc' }, page);
+}
+
+/** Lists the products that were scanned last, newest first. */
+export async function listRecentScans(database: Database): Promise<CountItem[]> {
+  const products = filterProducts(database, getScope(await findStockCount(database))).selectAll();
+  // CROSS JOIN makes SQLite start from the index of scans, not from all products.
+  return database
+    .selectFrom('stockCountLines')
+    .crossJoin(products.as('products'))
+    .select(ITEM_COLUMNS)
+    .whereRef('products.id', '=', 'productId')
+    .where('scanNumber', 'is not', null)
+    .orderBy('scanNumber', 'desc')
+    .limit(sql.lit(RECENT_SCAN_COUNT))
+    .execute();
 }
 
 export function listCountDifferences(

@@ -3,6 +3,7 @@ import { TEST_DATE, createOrder, createProduct, createTestStore, moveStock } fro
 import { decodeChunks, parseCsvRows, readSheetRecords } from '../../../../test/spreadsheets';
 import { createI18n } from '../../../ui/i18n';
 import { getMovementExportLabels, getOrderExportLabels } from '../../../ui/i18n/export-labels';
+import { applyStockCount, setCountedQuantity, startStockCount } from '../../counting';
 import { AppError } from '../../lib';
 import {
   createMovementSource,
@@ -37,8 +38,8 @@ function loadOrdersAndLines(filter) {
 function insertMovements(movementCount) {
   return store.runCommand(({ transaction, clock }) =>
     sql`with recursive numbers (n) as (select 1 union all select n + 1 from numbers where n < ${movementCount})
-      insert into movements (id, productId, type, qty, date, note, source)
-      select format('%06d', n), ${productId}, 'input', 1000, ${clock.getTime()}, n, 'manual' from numbers`.execute(
+      insert into movements (id, productId, type, qty, date, note, source, currency, unitCost, cost)
+      select format('%06d', n), ${productId}, 'input', 1000, ${clock.getTime()}, n, 'manual', 'EUR', 0, 0 from numbers`.execute(
       transaction,
     ),
   );
@@ -57,6 +58,13 @@ describe('movements', () => {
       '2026-03-10 12:00:00,007,Blue Mug,Output,2.5,-2.5,pcs,Order,SO-00001,',
       '2026-03-10 12:00:00,007,Blue Mug,Input,12,12,pcs,Manual,,',
     ]);
+  });
+
+  test('names a stock count as the source', async () => {
+    await store.runCommand(startStockCount, null);
+    await store.runCommand(setCountedQuantity, { productId, countedQty: '3' });
+    await store.runCommand(applyStockCount);
+    expect(await decodeChunks(exportCsv(await loadMovements()))).toContain('Input,3,3,pcs,Stock count,,');
   });
 
   test('refuses a workbook above 50,000 rows, and writes them all as CSV in batches', async () => {

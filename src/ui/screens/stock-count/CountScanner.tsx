@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listCountItems } from '../../../core/counting';
-import { PagedList } from '../../components';
+import { type CountItem, listRecentScans } from '../../../core/counting';
+import { CardList, EmptyState, QueryView } from '../../components';
 import { BarcodeScanner, useBarcodeResolver } from '../../components/scanner';
-import { useFormatters, useInfiniteDatabaseQuery } from '../../hooks';
+import { useDatabaseQuery, useFormatters } from '../../hooks';
 import { renderCountRow } from './CountRow';
 import { useScanRecorder } from './useScanRecorder';
 
@@ -11,9 +12,11 @@ import { useScanRecorder } from './useScanRecorder';
 export function CountScanner(): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
-  const { resolveBarcode } = useBarcodeResolver(useScanRecorder());
-  const items = useInfiniteDatabaseQuery(listCountItems, { isScanned: true });
-  const lastItem = items.data?.[0];
+  const listRef = useRef<FlashListRef<CountItem>>(null);
+  const recordScan = useScanRecorder(() => listRef.current?.scrollToOffset({ offset: 0 }));
+  const { resolveBarcode } = useBarcodeResolver(recordScan);
+  const scansQuery = useDatabaseQuery(listRecentScans);
+  const lastItem = scansQuery.data?.[0];
   const caption =
     lastItem && lastItem.countedQty !== null
       ? t('stockCount.scanned', {
@@ -21,21 +24,18 @@ export function CountScanner(): ReactNode {
           quantity: formatQuantity(lastItem.countedQty, lastItem.unit),
         })
       : undefined;
+  const placeholder = (
+    <EmptyState icon="barcode-scan" title={t('stockCount.noScans')} message={t('stockCount.noScansHint')} />
+  );
 
   return (
     <>
       <BarcodeScanner isCompact caption={caption} onScan={resolveBarcode} />
-      <PagedList
-        // Returns to the top when another product is scanned.
-        key={lastItem?.id}
-        query={items}
-        renderRow={renderCountRow}
-        emptyState={{
-          icon: 'barcode-scan',
-          title: t('stockCount.noScans'),
-          message: t('stockCount.noScansHint'),
-        }}
-      />
+      <QueryView query={scansQuery}>
+        {(items) => (
+          <CardList ref={listRef} rows={items} renderRow={renderCountRow} placeholder={placeholder} />
+        )}
+      </QueryView>
     </>
   );
 }

@@ -7,7 +7,7 @@ import {
   findStockCountSummary,
   listCountItems,
 } from '../../../core/counting';
-import { Button, ListRow, PagedList, Row, Screen, StatTile, Text, joinDetails } from '../../components';
+import { Button, Card, ListRow, PagedList, Screen, Text, ValueRow, joinDetails } from '../../components';
 import {
   useDatabaseQuery,
   useFeedback,
@@ -73,15 +73,15 @@ function ReviewHeader({ summary }: { summary: StockCountSummary }): ReactNode {
           t('stockCount.started', { date: formatDateTime(summary.startedAt) }),
         )}
       </Text>
-      <Row>
-        <StatTile label={t('stockCount.status.counted')} value={formatCount(countedCount)} />
-        <StatTile
+      <Card>
+        <ValueRow label={t('stockCount.status.counted')} value={formatCount(countedCount)} />
+        <ValueRow label={t('stockCount.status.uncounted')} value={formatCount(productCount - countedCount)} />
+        <ValueRow
+          variant="headline"
           label={t('stockCount.status.different')}
           value={formatCount(differenceCount)}
-          tone={differenceCount > 0 ? 'warning' : undefined}
         />
-        <StatTile label={t('stockCount.status.uncounted')} value={formatCount(productCount - countedCount)} />
-      </Row>
+      </Card>
       <Text variant="caption" color="neutral">
         {t('stockCount.reviewHint')}
       </Text>
