@@ -85,7 +85,6 @@ test('a category count refuses another product, and can be discarded', async ({ 
   await expect(getField(page, 'Barcode')).toBeVisible();
   await submitForm(page, { Name: 'Blue Mug', Barcode: MUG_BARCODE });
 
-  await openTile(page, 'Movements');
   await chooseMenuAction(page, 'Stock count');
   await pressButton(page, 'Count one category');
   await getRow(page, 'Kitchen').click();

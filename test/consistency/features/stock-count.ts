@@ -9,9 +9,15 @@ import {
 import { getPack } from '../../../src/core/products';
 import { getSignedQuantity } from '../../../src/core/stock';
 
+/** Lets a count start on the fixture, which has one in progress. */
+async function restartStockCount(context, categoryId) {
+  await discardStockCount(context);
+  await startStockCount(context, categoryId);
+}
+
 export const commands = {
   startStockCount: async ({ pickId, getBoolean }) => [
-    startStockCount,
+    getBoolean(0.3) ? restartStockCount : startStockCount,
     getBoolean(0.2) ? await pickId('categories') : null,
   ],
   setCountedQuantity: async ({ pickId, pickItem, pickDecimal, getBoolean }) => [

@@ -9,6 +9,7 @@ import {
 } from '../../../core/products';
 import { Chip, ListToolbar, PagedList, Screen } from '../../components';
 import { ProductRow } from '../../components/products/ProductRow';
+import { useStockCountAction } from '../../components/products/useStockCountAction';
 import { ProductSearchField } from '../../components/scanner';
 import {
   useDatabaseQuery,
@@ -28,6 +29,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
   const products = useInfiniteDatabaseQuery(listProducts, filter);
   const { data: productCount = 0 } = useDatabaseQuery(countProducts, filter);
   const category = useRecord(getCategory, filter.categoryId);
+  const stockCountAction = useStockCountAction();
 
   function addProduct(): void {
     navigation.navigate('ProductEdit', {});
@@ -41,6 +43,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
     <Screen
       title={t('products.title')}
       menuActions={[
+        stockCountAction,
         {
           label: t('costing.valuation.title'),
           icon: 'warehouse',
