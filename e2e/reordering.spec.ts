@@ -74,7 +74,7 @@ test('tap budget: order all low products from one supplier, and email the order'
 test('a suggestion without a supplier reopens its one draft, edits included', async ({ page }) => {
   await createProduct(page, { Name: 'Soy Candle', 'Min stock': '5' });
   await createProduct(page, { Name: 'Gift Box', 'Min stock': '0' });
-  await pressButton(page, 'Alerts only');
+  await page.getByRole('checkbox', { name: 'Alerts only' }).click();
   await pressButton(page, 'Reorder');
   await expect(getRow(page, 'Gift Box')).toContainText('Set a max stock above 0 pcs');
 

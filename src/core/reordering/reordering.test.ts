@@ -287,14 +287,12 @@ describe('opening a suggestion again', () => {
   });
 
   test('offers the products past the line limit once the first order is confirmed', async () => {
-    const input = { ...toProductInput({ name: 'Bolt', preferredSupplierId: supplierId }), minStock: '1' };
-    await store.runCommand(async (context) => {
-      for (let index = 0; index < MAX_ORDER_LINE_COUNT + 3; index++)
-        await saveProduct(context, { ...input, sku: `B${index}` });
-    });
-    const { id } = await openSuggestion();
-    expect((await openSuggestion()).lines).toHaveLength(MAX_ORDER_LINE_COUNT);
+    const rows = Array.from({ length: MAX_ORDER_LINE_COUNT + 3 }, (_, index) => `B${index},Bolt,1`);
+    await importFile(store, ['SKU,Name,MinStock', ...rows].join('\n'));
+    const { id } = await openSuggestion(null);
+    expect((await openSuggestion(null)).lines).toHaveLength(MAX_ORDER_LINE_COUNT);
+    await editDraft(id, () => ({ partyId: supplierId }));
     await store.runCommand(confirmOrder, id);
-    expect((await openSuggestion()).lines).toHaveLength(3);
+    expect((await openSuggestion(null)).lines).toHaveLength(3);
   });
 });

@@ -81,11 +81,11 @@ function listLowProducts(database: Database): Promise<LowProduct[]> {
       join.on(sql<boolean>`supplier.id = coalesce(preferred.id, lastOrder.partyId)`),
     )
     .select(LOW_PRODUCT_COLUMNS.map((column) => `products.${column}` as const))
-    .select(({ fn, lit }) => [
+    .select(({ fn }) => [
       'supplier.id as supplierId',
       'supplier.name as supplierName',
-      fn.coalesce('committedQty', lit(0)).as('committedQty'),
-      fn.coalesce('incomingQty', lit(0)).as('incomingQty'),
+      fn.coalesce('committedQty', sql.lit(0)).as('committedQty'),
+      fn.coalesce('incomingQty', sql.lit(0)).as('incomingQty'),
       sql<boolean>`packPurchasePrice is not null or lastLine.id is null or lastLine.packSize is not null`.as(
         'isBoughtInPacks',
       ),

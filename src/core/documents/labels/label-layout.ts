@@ -6,15 +6,15 @@ import type { LabelBounds } from './sheets';
 
 /** The lengths below are those of a label of this height. Other labels scale them. */
 const REFERENCE_HEIGHT = 72;
-const MAX_SCALE = 1.5;
+const MAX_SCALE = 1.3;
 const VERTICAL_PADDING = 5;
 const NAME_FONT_SIZE = 7;
 const PRICE_FONT_SIZE = 10;
 const CODE_FONT_SIZE = 6;
 const BAR_GAP = 1.5;
-const LINE_HEIGHT_FACTOR = 1.15;
+const LINE_HEIGHT_FACTOR = 1.2;
 /** From the top of a line to its baseline, in em. */
-const BASELINE_FACTOR = 0.92;
+const BASELINE_FACTOR = 1.02;
 const TEXT_WIDTH_FRACTION = 0.88;
 const MAX_NAME_LINE_COUNT = 2;
 const ELLIPSIS = '…';

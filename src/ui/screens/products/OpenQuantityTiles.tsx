@@ -22,7 +22,7 @@ export function OpenQuantityTiles({ product }: { product: Product }): ReactNode 
         tone="info"
         label={label}
         value={formatQuantity(quantity, product.unit)}
-        onPress={() => navigation.push('OrderList', { filter, subtitle: product.name })}
+        onPress={() => navigation.navigate('OrderList', { filter, subtitle: product.name })}
       />
     );
   }
