@@ -107,6 +107,8 @@ test('prints a catalogue with photos under its category headings', async ({ requ
     name: PRODUCT_NAMES[index % PRODUCT_NAMES.length],
     sku: `SKU-${index}`,
     unit: 'pcs',
+    packName: null,
+    packSize: null,
     salePrice: 35_000 + index * 12_500,
     taxPct: 20_000,
     photoUri: index < 18 ? toDataUri('image/png', createPng(80 + index * 8, 160)) : undefined,

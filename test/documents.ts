@@ -64,6 +64,8 @@ export function createOrderDocument({ lines, order = {}, ...content }) {
         productName: PRODUCT_NAMES[lineIndex % PRODUCT_NAMES.length],
         productSku: `SKU-${lineIndex + 1}`,
         unit: 'pcs',
+        packName: null,
+        packSize: null,
         qty: 1_000,
         unitPrice: 100_000,
         discountPct: 0,
