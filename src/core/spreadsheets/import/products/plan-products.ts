@@ -4,6 +4,7 @@ import {
   type ProgressReporter,
   QUANTITY_SCALE,
   createCaseKey,
+  getCurrencyScale,
   toDecimalText,
 } from '../../../lib';
 import { type ProductValues, productSchema, toProductInput } from '../../../products';
@@ -15,6 +16,7 @@ import type { PlanRequest, PlannedRow, RowPlan, UniqueKey } from '../planning/mo
 import { planRows } from '../planning/plan-rows';
 import { rejectTakenCodes } from './code-conflicts';
 import type { ProductState } from './stored-products';
+import { rejectExcessiveValues } from './value-limit';
 
 export interface ProductPlan extends RowPlan<ProductValues> {
   recordType: 'product';
@@ -79,6 +81,7 @@ export async function planProducts(
     },
     reportProgress,
   );
+  rejectExcessiveValues(plan, getCurrencyScale(state.currency));
   rejectTakenCodes(plan, records);
   for (const { rowNumber } of plan.errors) movedRowNumbers.delete(rowNumber);
   for (const {

@@ -10,6 +10,7 @@ export interface ProductState {
   products: (Product & { hasMovements: boolean })[];
   categories: Pick<Category, 'id' | 'name' | 'nameKey'>[];
   defaultTaxPct: Percent;
+  currency: string;
 }
 
 /** Loads only the products that a row can match or conflict with. */
@@ -28,12 +29,14 @@ export async function loadProductState(
     .leftJoin('categories', 'categories.id', 'products.categoryId')
     .selectAll('products')
     .select('categories.name as categoryName')
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('movements')
-          .select('movements.productId')
-          .whereRef('movements.productId', '=', 'products.id'),
-      )
+    .select((builder) =>
+      builder
+        .exists(
+          builder
+            .selectFrom('movements')
+            .select('movements.productId')
+            .whereRef('movements.productId', '=', 'products.id'),
+        )
         .$castTo<boolean>()
         .as('hasMovements'),
     )
@@ -49,5 +52,6 @@ export async function loadProductState(
     )
     .execute();
   const categories = await database.selectFrom('categories').select(['id', 'name', 'nameKey']).execute();
-  return { products, categories, defaultTaxPct: (await getSettings(database)).defaultTaxPct };
+  const { defaultTaxPct, currency } = await getSettings(database);
+  return { products, categories, defaultTaxPct, currency };
 }
