@@ -17,7 +17,7 @@ function buildMonthTable(
   { scope, request, years }: ComparisonReport,
   { labels, formatters }: ReportLocale,
 ): ReportTable {
-  const creditsByYear = years.map((year) => createCreditColumns(sumYear(year), labels, 'subline'));
+  const creditsByYear = years.map((year) => createCreditColumns(sumYear(year), labels, 'adjustment'));
 
   function buildRow(label: string, periods: PeriodSum[]): ReportRow {
     // A month that has not begun is empty, because 0 would read as a fall of 100%.
@@ -70,7 +70,7 @@ function buildMonthTable(
 
 function buildYearTable({ scope, request, years }: ComparisonReport, { labels }: ReportLocale): ReportTable {
   const sums = years.map(sumYear);
-  const credits = createCreditColumns(addSums(sums), labels, 'subline');
+  const credits = createCreditColumns(addSums(sums), labels, 'adjustment');
   return {
     currency: scope.currency,
     labelTitle: labels.year,

@@ -10,12 +10,12 @@ export interface CreditColumns {
 export function createCreditColumns(
   total: OrderSum,
   labels: ReportLabels,
-  placement?: ReportColumn['placement'],
+  placement?: 'adjustment',
 ): CreditColumns {
   if (!total.credit) return { columns: [], listValues: () => [] };
   return {
     columns: [
-      { title: labels.credited, type: 'amount', placement: 'subline' },
+      { title: labels.credited, type: 'amount', placement: 'adjustment' },
       { title: labels.afterCredits, type: 'amount', placement },
     ],
     listValues: (sum) =>

@@ -7,8 +7,11 @@ export type ReportValue = number | string | null;
 export interface ReportColumn {
   title: string;
   type: 'text' | 'date' | 'count' | 'quantity' | 'amount' | 'price' | 'percent' | 'variation';
-  /** A `subline` shares the screen cell of the column before it. */
-  placement?: 'subline' | 'exportOnly';
+  /**
+   * A `subline` shares the screen cell of the column before it. So does a run of `adjustment` columns,
+   * which the screen leaves out where the first of them is 0 or empty.
+   */
+  placement?: 'subline' | 'adjustment' | 'exportOnly';
 }
 
 /** Selects the orders behind a figure. */

@@ -52,7 +52,7 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
         <ReportTableRow
           variant="header"
           label={table.labelTitle}
-          cells={listHeaderCells(table, formatters)}
+          cells={listHeaderCells(table)}
           layout={layout}
         />
       );

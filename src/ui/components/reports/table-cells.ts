@@ -22,21 +22,33 @@ export function formatCells(
   values: readonly ReportValue[],
   formatters: Formatters,
 ): Cell[] {
-  const cells: Cell[] = [];
-  columns.forEach(({ title, type, placement }, columnIndex) => {
-    if (placement === 'exportOnly') return;
+  let hasAdjustment = false;
+  return groupCells(columns, ({ title, type, placement }, columnIndex) => {
     const value = values[columnIndex] ?? null;
+    if (placement !== 'adjustment') hasAdjustment = Boolean(values[columnIndex + 1]);
+    else if (!hasAdjustment) return null;
     const hasTone = type === 'variation' || !value || (type === 'percent' && Number(value) < 0);
     const tone = hasTone ? getVariationTone(Number(value)) : undefined;
-    const line = { title, text: formatValue(value, type, currency, formatters), tone };
-    if (placement === 'subline') cells.at(-1)?.push(line);
+    return { title, text: formatValue(value, type, currency, formatters), tone };
+  });
+}
+
+export function listHeaderCells({ columns }: ReportTable): Cell[] {
+  return groupCells(columns, ({ title }) => ({ title, text: title }));
+}
+
+function groupCells(
+  columns: ReportColumn[],
+  createLine: (column: ReportColumn, columnIndex: number) => CellLine | null,
+): Cell[] {
+  const cells: Cell[] = [];
+  columns.forEach((column, columnIndex) => {
+    const line = column.placement === 'exportOnly' ? null : createLine(column, columnIndex);
+    if (!line) return;
+    if (column.placement) cells.at(-1)?.push(line);
     else cells.push([line]);
   });
   return cells;
-}
-
-export function listHeaderCells(table: ReportTable, formatters: Formatters): Cell[] {
-  return formatCells(table, [], formatters).map((cell) => cell.map(({ title }) => ({ title, text: title })));
 }
 
 function formatValue(

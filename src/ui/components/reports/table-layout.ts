@@ -1,7 +1,7 @@
 import { type Formatters, sumBy } from '../../../core/lib';
 import type { ReportTable } from '../../../core/statistics';
 import { SPACING } from '../../theme';
-import { formatCells } from './table-cells';
+import { formatCells, listHeaderCells } from './table-cells';
 
 export interface TableLayout {
   cellWidths: number[];
@@ -34,7 +34,7 @@ export function calculateTableLayout(
   const measureTexts = (texts: string[]): number =>
     Math.ceil(Math.max(...texts.map(measureText)) * fontScale);
 
-  const minCellWidths = (cellRows[0] ?? []).map((cell, cellIndex) => {
+  const minCellWidths = listHeaderCells(table).map((cell, cellIndex) => {
     const texts = cellRows.flatMap((cells) => cells[cellIndex] ?? []).map((line) => line.text);
     return measureTexts([...cell.map((line) => line.title), ...texts]) + CELL_GAP;
   });
