@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 import permissionTexts from './src/ui/i18n/translations/permissions.json';
 
 const APPLICATION_ID = 'app.stockorders.manager';
+const SPLASH_IMAGE_PATH = './assets/splash.png';
 
 /** Declared by the project template or a library. Debug builds get INTERNET back, to reach Metro. */
 const BLOCKED_PERMISSIONS = [
@@ -20,14 +22,21 @@ const CAMERA_OPTIONS = {
 const config: ExpoConfig = {
   name: 'Stock Orders',
   slug: 'stock-orders-manager',
+  version,
+  icon: './assets/icon.png',
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/android-foreground.png',
+      monochromeImage: './assets/android-monochrome.png',
+      backgroundColor: '#0B6B5D',
+    },
     allowBackup: false,
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   locales: permissionTexts,
   plugins: [
     ['expo-camera', { ...CAMERA_OPTIONS, recordAudioAndroid: false }],
@@ -41,6 +50,15 @@ const config: ExpoConfig = {
     ['expo-contacts', { contactsPermission: permissionTexts.en.ios.NSContactsUsageDescription }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: true }],
     'expo-mail-composer',
+    [
+      'expo-splash-screen',
+      {
+        image: SPLASH_IMAGE_PATH,
+        imageWidth: 144,
+        backgroundColor: '#F4F6F5',
+        dark: { image: SPLASH_IMAGE_PATH, backgroundColor: '#0E1413' },
+      },
+    ],
     './plugins/with-android-permissions.ts',
     './plugins/with-icloud-exclusion.ts',
   ],

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import '..';
 import { SetUpCard } from '../src/ui/screens/home/SetUpCard';
 import { fakeSqlite, rootDirectory } from './fake-expo-storage';
@@ -9,8 +10,10 @@ import { fakeSqlite, rootDirectory } from './fake-expo-storage';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', () => jest.requireActual('./fake-expo-storage').fakeFileSystem);
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-sqlite', () => jest.requireActual('./fake-expo-storage').fakeSqlite);
 jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }],
   getCalendars: () => [{ firstWeekday: 2 }],
 }));
@@ -23,6 +26,7 @@ configure({ asyncUtilTimeout: 30_000 });
 const [[PhoneApp]] = registerRootComponent.mock.calls;
 const databaseDirectory = fakeSqlite.defaultDatabaseDirectory;
 
+beforeEach(() => SplashScreen.hide.mockClear());
 afterEach(() => fs.rmSync(rootDirectory, { recursive: true, force: true }));
 
 async function pressButton(label) {
@@ -42,6 +46,23 @@ test("starts in the region's currency, and finds the company again after a resta
   expect(await screen.findByText('Harbour Goods')).toBeOnTheScreen();
 });
 
+test('keeps the splash screen until the database is open and Home is mounted', async () => {
+  const { openDatabaseAsync } = fakeSqlite;
+  let resumeOpening;
+  const openingGate = new Promise((resolve) => (resumeOpening = resolve));
+  jest
+    .spyOn(fakeSqlite, 'openDatabaseAsync')
+    .mockImplementationOnce((...parameters) => openingGate.then(() => openDatabaseAsync(...parameters)));
+
+  await render(<PhoneApp />);
+  await waitFor(() => expect(fakeSqlite.openDatabaseAsync).toHaveBeenCalled());
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+  resumeOpening();
+  await screen.findByText('Set up your company');
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
 test('offers recovery for a database that fails to open, and leaves its file unchanged', async () => {
   const databasePath = join(databaseDirectory, 'stock-orders.db');
   const damagedContent = 'not a database'.repeat(100);
@@ -51,6 +72,7 @@ test('offers recovery for a database that fails to open, and leaves its file unc
   await render(<PhoneApp />);
   await pressButton('Try again');
   expect(await screen.findByText('Your records could not be opened')).toBeOnTheScreen();
+  expect(SplashScreen.hide).toHaveBeenCalled();
   expect(fs.readFileSync(databasePath, 'utf8')).toBe(damagedContent);
 });
 

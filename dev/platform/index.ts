@@ -29,5 +29,6 @@ export function createBrowserPlatform(): Platform {
     printer: createBrowserPrinter(),
     camera,
     playHaptic: () => undefined,
+    hideSplashScreen: () => undefined,
   };
 }

@@ -36,4 +36,6 @@ export interface Platform extends CorePorts {
   printer: Printer;
   camera: Camera;
   playHaptic: HapticPlayer;
+  /** The splash screen covers the app until the first call. */
+  hideSplashScreen: () => void;
 }

@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
 import type { Platform } from '..';
 import { createIdGenerator } from '../../core/ports';
 import { createExpoBackupDirectories } from './backup-directories';
@@ -15,7 +16,9 @@ import { createExpoMail } from './mail';
 import { createExpoPrinter } from './printer';
 import { createExpoSharing } from './sharing';
 
+/** Call before the first render, which would otherwise hide the splash screen while the database is still opening. */
 export function createExpoPlatform(): Platform {
+  void SplashScreen.preventAutoHideAsync();
   return {
     databaseFiles: createExpoDatabaseFiles(),
     clock: { getTime: Date.now },
@@ -33,5 +36,6 @@ export function createExpoPlatform(): Platform {
     printer: createExpoPrinter(),
     camera: createExpoCamera(),
     playHaptic: playExpoHaptic,
+    hideSplashScreen: SplashScreen.hide,
   };
 }

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../components';
+import { usePlatform } from '../hooks';
 import { translateError } from '../i18n';
 import { SIZES, SPACING } from '../theme';
 
@@ -17,6 +18,8 @@ interface RecoveryViewProps {
 /** Replaces the whole app after a failure that no screen can handle. */
 export function RecoveryView({ reason, error, onRetry, children }: RecoveryViewProps): ReactNode {
   const { t } = useTranslation();
+  const { hideSplashScreen } = usePlatform();
+  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>

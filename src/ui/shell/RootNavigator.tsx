@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, use, useState } from 'react';
 import { useDirection } from '../components';
 import { FormRecovery } from '../components/attachments/form-recovery';
-import { ResultListenersContext } from '../hooks';
+import { ResultListenersContext, usePlatform } from '../hooks';
 import type { RouteName, Routes, ScreenProps } from '../routes';
 import * as categoryScreens from '../screens/categories';
 import * as homeScreens from '../screens/home';
@@ -46,6 +46,7 @@ const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
 const Stack = createNativeStackNavigator<Routes>();
 
 export function RootNavigator(): ReactNode {
+  const { hideSplashScreen } = usePlatform();
   const [resultListeners] = useState(() => new Map<string, unknown>());
   return (
     <ResultListenersContext value={resultListeners}>
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactNode {
         theme={use(DarkModeContext) ? DarkTheme : DefaultTheme}
         direction={useDirection()}
         documentTitle={{ enabled: false }}
+        onReady={hideSplashScreen}
       >
         <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
           {Object.entries(SCREENS).map(([name, component]) => (
