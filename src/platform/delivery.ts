@@ -5,12 +5,15 @@ export interface Sharing {
   shareFile: (file: CachedFile) => Promise<void>;
 }
 
-export interface MailMessage {
+export interface MailText {
   /** Without it, the address field opens empty. */
   recipient?: string | null;
   subject: string;
   /** Plain text. */
   body?: string;
+}
+
+export interface MailMessage extends MailText {
   attachment: CachedFile;
 }
 

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isAppError, removeBidiControls } from '../../core/lib';
-import type { CachedFile, MailMessage } from '../../platform';
+import type { CachedFile, MailText } from '../../platform';
 import { usePlatform } from './contexts';
 import { useFeedback } from './useFeedback';
-
-export type MailText = Omit<MailMessage, 'attachment'>;
 
 /** Where the file was handed over. Whether it then left the phone is unknown. */
 export type DeliveryOutcome = 'mail' | 'share' | 'cancelled';
@@ -41,9 +39,7 @@ export function useFileDelivery(): FileDelivery {
   async function offerShareFallback(file: CachedFile, recipient?: string | null): Promise<DeliveryOutcome> {
     const isConfirmed = await confirmAction({
       title: t('devices.noMailTitle'),
-      message: recipient
-        ? t('devices.noMailMessageWithRecipient', { recipient })
-        : t('devices.noMailMessage'),
+      message: recipient ? t('devices.noMailMessageWithRecipient', { recipient }) : t('devices.noMailMessage'),
       confirmLabel: t('devices.share'),
     });
     if (!isConfirmed) return 'cancelled';

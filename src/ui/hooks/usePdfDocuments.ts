@@ -3,7 +3,7 @@ import type { DocumentOptions, PrintableDocument } from '../../core/documents';
 import type { ProgressReporter } from '../../core/lib';
 import { markOrderSent } from '../../core/orders';
 import { createDocumentLabels } from '../i18n/document-labels';
-import type { PdfDocument } from '../routes/documents';
+import type { PdfDocument } from '../routes';
 import { useFormatters, usePlatform, useSettings, useStore } from './contexts';
 import { useAppNavigation } from './navigation';
 import { useFeedback } from './useFeedback';

@@ -1,4 +1,0 @@
-export type CostingRoutes = {
-  StockValue: { categoryId?: string };
-  Margins: undefined;
-};

@@ -1,4 +1,0 @@
-export type FulfilmentRoutes = {
-  Delivery: { orderId: string };
-  Return: { orderId: string };
-};

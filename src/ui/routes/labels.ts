@@ -1,3 +1,0 @@
-import type { LabelSelection } from '../../core/documents';
-
-export type LabelRoutes = { Labels: LabelSelection };

@@ -1,3 +1,0 @@
-export type StatisticsRoutes = {
-  Statistics: undefined;
-};

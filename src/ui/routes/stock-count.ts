@@ -1,1 +1,0 @@
-export type StockCountRoutes = { StockCount: undefined; StockCountReview: undefined };
