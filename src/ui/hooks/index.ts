@@ -7,6 +7,7 @@ export * from './useEntityExport';
 export * from './useFeedback';
 export * from './useFileDelivery';
 export * from './useFilter';
+export * from './useHardwareBack';
 export * from './useLayoutWidth';
 export * from './useNumberText';
 export * from './useOrderPdf';

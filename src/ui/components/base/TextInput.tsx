@@ -11,6 +11,8 @@ export function TextInput({ style, ...props }: TextInputProps & { 'aria-label': 
     <NativeTextInput
       placeholderTextColor={colors.neutral}
       cursorColor={colors.primary}
+      // iOS scrolls a multiline input clear of the keyboard only if the input does not scroll by itself.
+      scrollEnabled={props.multiline ? false : undefined}
       {...props}
       style={[styles.input, styles[useDirection()], style]}
     />

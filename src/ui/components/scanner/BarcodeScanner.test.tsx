@@ -6,7 +6,10 @@ import { FeedbackContext, PlatformContext } from '../../hooks';
 import { LocaleProvider } from '../../shell/LocaleProvider';
 import { BarcodeScanner } from './BarcodeScanner';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 jest.mock('expo-camera', () => ({
   CameraView: jest.fn(() => null),
   Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },

@@ -29,7 +29,7 @@ export function ScreenHeader({ title, badge, actions, menuActions, onBack }: Scr
         <IconButton
           icon="arrow-left"
           label={t('common.back')}
-          onPress={onBack ?? (() => navigation.isFocused() && navigation.goBack())}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
       <Row style={[styles.titleRow, isRoot && styles.rootTitleRow]}>

@@ -24,10 +24,7 @@ export function LabelsScreen({ navigation, route }: ScreenProps<'Labels'>): Reac
                   ? t('labels.emptyHint')
                   : t('labels.tooManyProductsHint', { maxLabelCount: MAX_LABEL_COUNT })
               }
-              action={{
-                label: t('labels.backToProducts'),
-                onPress: () => navigation.isFocused() && navigation.goBack(),
-              }}
+              action={{ label: t('labels.backToProducts'), onPress: () => navigation.goBack() }}
             />
           </Screen>
         )

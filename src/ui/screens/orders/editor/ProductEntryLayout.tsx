@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 import { Screen, type ScreenLayoutProps } from '../../../components';
+import { useHardwareBack } from '../../../hooks';
 
 interface ProductEntryLayoutProps extends Pick<ScreenLayoutProps, 'title' | 'footer' | 'children'> {
   onClose: () => void;
@@ -11,17 +11,7 @@ interface ProductEntryLayoutProps extends Pick<ScreenLayoutProps, 'title' | 'foo
 /** The editor while it picks or scans products. Done and Back return to the order rather than leave it. */
 export function ProductEntryLayout({ onClose, ...screenProps }: ProductEntryLayoutProps): ReactNode {
   const { t } = useTranslation();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose, useIsFocused());
 
   return (
     <Screen

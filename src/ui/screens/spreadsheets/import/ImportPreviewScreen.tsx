@@ -35,10 +35,6 @@ export function ImportPreviewScreen({
     setIsChoosingColumns(true);
   }
 
-  function closeScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   async function pickAnotherFile(): Promise<void> {
     const file = await filePicker.pickFile('any');
     if (file) navigation.replace('ImportPreview', { ...params, file });
@@ -50,7 +46,11 @@ export function ImportPreviewScreen({
       title={t(`importing.title.${params.entity}`)}
       footer={
         acceptedPreview && (
-          <ConfirmBar preview={acceptedPreview} onCancel={closeScreen} onConfirm={session.confirmImport} />
+          <ConfirmBar
+            preview={acceptedPreview}
+            onCancel={() => navigation.goBack()}
+            onConfirm={session.confirmImport}
+          />
         )
       }
     >
