@@ -6,12 +6,12 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Portal } from 'react-native-paper';
 import { type ValidatedBackup, recoverFromBackup } from '../../core/backup';
 import { type Store, isCorruptionError } from '../../core/database';
 import { AppError } from '../../core/lib';
 import { getSettings } from '../../core/settings';
 import { openStore } from '../../core/workflows';
+import { DialogHost } from '../components';
 import { RestoreOptions } from '../components/backup/RestoreOptions';
 import { SettingsContext, StoreContext, usePlatform } from '../hooks';
 import { LanguageGate } from './LocaleProvider';
@@ -94,7 +94,7 @@ function OpenStoreProvider({ store, children }: { store: Store; children: ReactN
     <StoreContext value={store}>
       <SettingsContext value={settings.data}>
         <LanguageGate setting={settings.data.language}>
-          <Portal.Host>{children}</Portal.Host>
+          <DialogHost>{children}</DialogHost>
         </LanguageGate>
       </SettingsContext>
     </StoreContext>

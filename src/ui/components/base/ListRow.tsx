@@ -14,6 +14,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Stacked and aligned to the end of the row. */
   trailing?: ReactNode;
+  /** Tells screen readers that this is the chosen one of several rows. */
+  isSelected?: boolean;
   onPress?: () => unknown;
 }
 
@@ -25,6 +27,7 @@ export function ListRow({
   children,
   leading,
   trailing,
+  isSelected,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
@@ -46,7 +49,12 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

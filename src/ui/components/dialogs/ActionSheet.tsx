@@ -12,6 +12,7 @@ export function ActionSheet({ title, actions, onClose }: ActionMenu & { onClose:
           title={label}
           titleColor={isDestructive ? 'danger' : 'text'}
           leading={icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+          isSelected={isSelected}
           trailing={isSelected && <Icon name="check" color="primary" />}
           onPress={() => {
             onClose();

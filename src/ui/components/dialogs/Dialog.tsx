@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { RADIUS, SPACING, createStyleHook } from '../../theme';
 import { ButtonRow, Text } from '../base';
+import { DialogPortal } from './DialogHost';
 
 interface DialogProps {
   title: string;
@@ -20,7 +21,7 @@ export function Dialog({ title, onDismiss, variant = 'alert', buttons, children 
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Portal>
+    <DialogPortal>
       <Modal
         visible
         dismissable={Boolean(onDismiss)}
@@ -29,10 +30,19 @@ export function Dialog({ title, onDismiss, variant = 'alert', buttons, children 
         contentContainerStyle={styles.container}
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[variant]]}>
-          <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={3} style={styles.inset}>
-              {title}
-            </Text>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            tabIndex={-1}
+            onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDismiss?.()}
+            style={[styles.dialog, styles.noFocusRing]}
+          >
+            <View ref={focusView} tabIndex={-1} style={[styles.inset, styles.noFocusRing]}>
+              <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
+                {title}
+              </Text>
+            </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={variant === 'alert' ? styles.inset : styles.sheetInset}
@@ -47,8 +57,13 @@ export function Dialog({ title, onDismiss, variant = 'alert', buttons, children 
           </View>
         </KeyboardAvoidingView>
       </Modal>
-    </Portal>
+    </DialogPortal>
   );
+}
+
+/** Moves the keyboard focus into the dialog. A field with `autoFocus` mounts later and takes it over. */
+function focusView(view: ComponentRef<typeof View> | null): void {
+  view?.focus();
 }
 
 const useStyles = createStyleHook((colors) => ({
@@ -66,6 +81,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.surface,
   },
+  noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   inset: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
   sheetInset: { paddingHorizontal: SPACING.sm },
   buttons: { paddingHorizontal: SPACING.md },

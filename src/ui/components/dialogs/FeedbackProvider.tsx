@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { isAppError } from '../../../core/lib';
 import { type ActionMenu, type Feedback, FeedbackContext, MessageContext, type Question } from '../../hooks';
 import { translateError } from '../../i18n';
 import { ActionSheet } from './ActionSheet';
+import { DialogHost } from './DialogHost';
 import { ProgressDialog, type ProgressDialogProps } from './ProgressDialog';
 import { QuestionDialog, type QuestionDialogProps } from './QuestionDialog';
 import { runWithProgress } from './run-with-progress';
@@ -22,6 +22,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   useEffect(() => {
     if (!message) return;
+    // iOS has no live regions. A browser ignores this call and announces the snackbar by its role.
+    AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(() => setMessage(null), MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);
@@ -65,12 +67,12 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
+      <DialogHost>
         <MessageContext value={message?.text ?? null}>{children}</MessageContext>
         {menu && <ActionSheet {...menu} onClose={() => setMenu(null)} />}
         {progress && <ProgressDialog {...progress} />}
         {currentQuestion && <QuestionDialog {...currentQuestion} />}
-      </Portal.Host>
+      </DialogHost>
     </FeedbackContext>
   );
 }

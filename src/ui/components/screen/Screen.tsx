@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ export function Screen({ footer, floatingAction, children, ...headerProps }: Scr
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
+      testID={`screen-${useRoute().name}`}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}

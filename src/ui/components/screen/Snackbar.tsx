@@ -11,7 +11,7 @@ export function Snackbar(): ReactNode {
   const message = use(MessageContext);
   if (!useIsFocused() || !message) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.snackbar}>
+    <View role="alert" testID="snackbar" style={styles.snackbar}>
       <Text color="surface" numberOfLines={3}>
         {message}
       </Text>

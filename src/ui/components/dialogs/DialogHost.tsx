@@ -1,0 +1,57 @@
+import { createContext, type ReactNode, use, useCallback, useLayoutEffect, useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useRequiredContext } from '../../hooks';
+
+/** Adds a dialog to the top of the stack, and returns the function that removes it. */
+const PushDialogContext = createContext<((dialogId: string) => () => void) | null>(null);
+const TopDialogContext = createContext<string | undefined>(undefined);
+
+/** Shows dialogs above `children`. Screen readers and the keyboard reach only the top layer. */
+export function DialogHost({ children }: { children: ReactNode }): ReactNode {
+  const [dialogIds, setDialogIds] = useState<string[]>([]);
+  const pushDialog = useCallback((dialogId: string) => {
+    setDialogIds((ids) => [...ids, dialogId]);
+    return () => setDialogIds((ids) => ids.filter((id) => id !== dialogId));
+  }, []);
+
+  return (
+    <PushDialogContext value={pushDialog}>
+      <TopDialogContext value={dialogIds.at(-1)}>
+        <Portal.Host>
+          <Layer>{children}</Layer>
+        </Portal.Host>
+      </TopDialogContext>
+    </PushDialogContext>
+  );
+}
+
+export function DialogPortal({ children }: { children: ReactNode }): ReactNode {
+  const dialogId = useId();
+  const pushDialog = useRequiredContext(PushDialogContext, 'PushDialogContext');
+  useLayoutEffect(() => pushDialog(dialogId), [pushDialog, dialogId]);
+
+  return (
+    <Portal>
+      <Layer dialogId={dialogId}>{children}</Layer>
+    </Portal>
+  );
+}
+
+function Layer({ dialogId, children }: { dialogId?: string; children: ReactNode }): ReactNode {
+  const isCovered = use(TopDialogContext) !== dialogId;
+  const htmlAttributes = { inert: isCovered };
+  return (
+    <View
+      {...htmlAttributes}
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.layer}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
