@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import { type Database, type Store, isCorruptionError, listGenerations, runOnFile } from '../database';
 import type { CorePorts } from '../ports';
-import { type NumberSeries, getSettings, listNumberSeries } from '../settings';
+import { type NumberSeries, getSettings, listNumberSeries, mergeCounters } from '../settings';
 import { addRestorePoint, listRestorePoints } from './restore-points';
 import { type BackupState, getBackupState, updateBackupState } from './status';
 import type { ValidatedBackup } from './validate';
@@ -37,7 +36,7 @@ async function installBackup(
       const { directoryUri = null, directoryName = null } = retainedStates[0] ?? {};
       await updateBackupState({ transaction }, { directoryUri, directoryName });
       for (const state of retainedStates)
-        if (state.databaseId === databaseId) await mergeCounters(transaction, state.seriesList);
+        if (state.databaseId === databaseId) await mergeCounters({ transaction }, state.seriesList);
     }),
   );
   await databaseFiles.renameFile(fileName, (await listGenerations(databaseFiles)).nextFileName);
@@ -73,19 +72,6 @@ async function readRetainedState(database: Database): Promise<RetainedState> {
     databaseId: (await getSettings(database)).databaseId,
     seriesList: await listNumberSeries(database),
   };
-}
-
-async function mergeCounters(transaction: Database, seriesList: NumberSeries[]): Promise<void> {
-  await transaction
-    .insertInto('numberSeries')
-    .values(seriesList)
-    .onConflict((conflict) =>
-      conflict.column('name').doUpdateSet({
-        nextNumber: sql`max(nextNumber, excluded.nextNumber)`,
-        lastIssuedNumber: sql`max(lastIssuedNumber, excluded.lastIssuedNumber)`,
-      }),
-    )
-    .execute();
 }
 
 async function convertToRestorePoint(ports: CorePorts, fileName: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { deleteUnusedAttachments, storeAttachment } from '../attachments';
 import type { CommandContext } from '../database';
 import { CURRENCIES, parseInput } from '../lib';
-import { type RegionDefaults, type SettingsInput, settingsSchema } from './model';
+import { type RegionDefaults, type Settings, type SettingsInput, settingsSchema } from './model';
 import { createNumberSeries, updateNumberSeries } from './number-series';
 import { getSettings, getSettingsInput } from './queries';
 
@@ -53,19 +53,24 @@ export async function updateSettings(
   const { logo, stamp, numberSeries, ...values } = parseInput(settingsSchema, input);
   const logoId = await storeAttachment(context, logo);
   const stampId = await storeAttachment(context, stamp);
-  await transaction
-    .updateTable('settings')
-    .set({ ...values, logoId, stampId })
-    .execute();
+  await writeSettings(context, { ...values, logoId, stampId });
   await updateNumberSeries(context, numberSeries);
   await deleteUnusedAttachments(context, [previous.logoId, previous.stampId]);
 }
 
-export async function setLabelSheet({ transaction }: CommandContext, labelSheetId: string): Promise<void> {
-  await transaction.updateTable('settings').set({ labelSheetId }).execute();
+export function setLabelSheet(context: CommandContext, labelSheetId: string): Promise<void> {
+  return writeSettings(context, { labelSheetId });
 }
 
 /** A `language` of null follows the device. */
-export async function setLanguage({ transaction }: CommandContext, language: string | null): Promise<void> {
-  await transaction.updateTable('settings').set({ language }).execute();
+export function setLanguage(context: CommandContext, language: string | null): Promise<void> {
+  return writeSettings(context, { language });
+}
+
+/** Stores `values`, which the caller has validated or read from the database. */
+export async function writeSettings(
+  { transaction }: CommandContext,
+  values: Partial<Settings>,
+): Promise<void> {
+  await transaction.updateTable('settings').set(values).execute();
 }

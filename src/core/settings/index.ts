@@ -6,5 +6,7 @@ export {
   formatDocumentNumber,
   issueDocumentNumber,
   listNumberSeries,
+  mergeCounters,
+  revertCounters,
 } from './number-series';
 export * from './queries';

@@ -84,6 +84,36 @@ export async function updateNumberSeries(
   }
 }
 
+/** Sets the counters back to those of `seriesList`, after the documents numbered since then were deleted. */
+export async function revertCounters(
+  { transaction }: CommandContext,
+  seriesList: readonly NumberSeries[],
+): Promise<void> {
+  for (const { name, nextNumber, lastIssuedNumber } of seriesList)
+    await transaction
+      .updateTable('numberSeries')
+      .set({ nextNumber, lastIssuedNumber })
+      .where('name', '=', name)
+      .execute();
+}
+
+/** Raises the counters to those of `seriesList`, so that no number is issued twice. */
+export async function mergeCounters(
+  { transaction }: Pick<CommandContext, 'transaction'>,
+  seriesList: readonly NumberSeries[],
+): Promise<void> {
+  await transaction
+    .insertInto('numberSeries')
+    .values(seriesList)
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet({
+        nextNumber: sql`max(nextNumber, excluded.nextNumber)`,
+        lastIssuedNumber: sql`max(lastIssuedNumber, excluded.lastIssuedNumber)`,
+      }),
+    )
+    .execute();
+}
+
 /**
  * Advances the counter of the series `name` and returns the formatted number. Skips a number that
  * a document already has, which happens when two series exchange prefixes.

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { CommandContext, Database, TableName } from '../database';
-import { getSettings, initializeSettings } from '../settings';
+import { getSettings, initializeSettings, writeSettings } from '../settings';
 
 export async function listTableNames(database: Database): Promise<TableName[]> {
   const { rows } = await sql<{ name: TableName }>`
@@ -10,22 +10,19 @@ export async function listTableNames(database: Database): Promise<TableName[]> {
 }
 
 /**
- * Empties every table except `keptTableNames`, and resets the settings and counters to those of a first launch.
+ * Empties every table, and resets the settings and counters to those of a first launch.
  * The database's ID, language, currency and paper size stay.
  */
-export async function eraseAllData(
-  context: CommandContext,
-  keptTableNames: readonly TableName[] = [],
-): Promise<void> {
+export async function eraseAllData(context: CommandContext): Promise<void> {
   const { databaseId, language, currency, paperSize } = await getSettings(context.transaction);
-  await emptyTables(context, keptTableNames);
+  await emptyTables(context);
   await initializeSettings(context, { currencyCode: currency, regionCode: null });
-  await context.transaction.updateTable('settings').set({ databaseId, language, paperSize }).execute();
+  await writeSettings(context, { databaseId, language, paperSize });
 }
 
 export async function emptyTables(
   { transaction }: CommandContext,
-  keptTableNames: readonly TableName[],
+  keptTableNames: readonly TableName[] = [],
 ): Promise<void> {
   // Lasts until the commit, and makes the order of the tables irrelevant.
   await sql`pragma defer_foreign_keys = on`.execute(transaction);

@@ -1,7 +1,14 @@
 import { deleteUnusedAttachments } from '../../attachments';
-import type { CommandContext } from '../../database';
+import type { Command, CommandContext, TableRow } from '../../database';
 import { AppError, type NoParameters, type ProgressReporter, requireRow } from '../../lib';
-import { type NumberSeries, type Settings, getSettings, listNumberSeries } from '../../settings';
+import {
+  type NumberSeries,
+  type Settings,
+  getSettings,
+  listNumberSeries,
+  revertCounters,
+  writeSettings,
+} from '../../settings';
 import { emptyTables } from '../erase-all-data';
 import { getSampleDataStatus } from './queries';
 
@@ -18,9 +25,20 @@ interface SampleDataOptions {
 }
 
 /** Fills a database that holds no record with a sample shop and its orders up to today. */
-export async function loadSampleData(
+export function loadSampleData(
   context: CommandContext,
   { reportProgress, monthCount = 36 }: SampleDataOptions = {},
+): Promise<void> {
+  return trackSampleRecords(context, async () => {
+    const { simulateShop } = await import('./history');
+    await simulateShop(context, monthCount, reportProgress);
+  });
+}
+
+/** Runs `createRecords` on a database that holds no record, and stores what `removeSampleData` needs to undo it. */
+export async function trackSampleRecords(
+  context: CommandContext,
+  createRecords: Command<[], void>,
 ): Promise<void> {
   const { transaction, generateId } = context;
   if ((await getSampleDataStatus(transaction)) !== 'available')
@@ -30,8 +48,7 @@ export async function loadSampleData(
     previousSettingsJson: JSON.stringify(await getSettings(transaction)),
     previousSeriesJson: JSON.stringify(await listNumberSeries(transaction)),
   };
-  const { simulateShop } = await import('./history');
-  await simulateShop(context, monthCount, reportProgress);
+  await createRecords(context);
   const sampleSettingsJson = JSON.stringify(await getSettings(transaction));
   await transaction
     .insertInto('sampleData')
@@ -50,16 +67,16 @@ export async function removeSampleData(context: CommandContext): Promise<void> {
     attachments.map(({ id }) => id),
   );
 
-  const settings: Record<string, unknown> = await getSettings(transaction);
+  await revertCounters(context, JSON.parse(state.previousSeriesJson) as NumberSeries[]);
+  await revertSettings(context, state);
+}
+
+async function revertSettings(context: CommandContext, state: TableRow<'sampleData'>): Promise<void> {
+  const currentSettings: Record<string, unknown> = await getSettings(context.transaction);
   const sampleSettings = JSON.parse(state.sampleSettingsJson) as Record<string, unknown>;
-  const revertedEntries = Object.entries(JSON.parse(state.previousSettingsJson) as Settings).filter(
-    ([column]) => settings[column] === sampleSettings[column],
+  const previousSettings = JSON.parse(state.previousSettingsJson) as Settings;
+  const revertedEntries = Object.entries(previousSettings).filter(
+    ([column]) => currentSettings[column] === sampleSettings[column],
   );
-  await transaction.updateTable('settings').set(Object.fromEntries(revertedEntries)).execute();
-  for (const { name, nextNumber, lastIssuedNumber } of JSON.parse(state.previousSeriesJson) as NumberSeries[])
-    await transaction
-      .updateTable('numberSeries')
-      .set({ nextNumber, lastIssuedNumber })
-      .where('name', '=', name)
-      .execute();
+  await writeSettings(context, Object.fromEntries(revertedEntries));
 }
