@@ -1,5 +1,4 @@
 import { readFileSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Store } from '../src/core/database';
 import { isAppError } from '../src/core/lib';
@@ -18,10 +17,9 @@ import {
   previewImport,
   readSpreadsheet,
 } from '../src/core/spreadsheets';
-import { openStore } from '../src/core/workflows';
 import { createI18n, translateError } from '../src/ui/i18n';
-import { createNodePorts } from './node-ports';
-import { createScratchDirectory, runScript } from './run-script';
+import { resolveArgumentPath, runScript } from './run-script';
+import { runWithTemporaryStore } from './temporary-store';
 
 const USAGE = `Usage: npm run -s preview-import -- ${SPREADSHEET_ENTITIES.join('|')} FILE [--map field=Header]...`;
 
@@ -57,8 +55,7 @@ async function previewFile(store: Store): Promise<ImportPreview> {
   const entity = SPREADSHEET_ENTITIES.find((other) => other === entityName);
   if (!entity || !fileName || positionals.length > 2) throw new Error(USAGE);
 
-  // npm runs a script in the project's root, and names the caller's directory in INIT_CWD.
-  const filePath = resolve(process.env.INIT_CWD ?? '', fileName);
+  const filePath = resolveArgumentPath(fileName);
   assertImportFileSize(statSync(filePath).size);
   const request = {
     entity,
@@ -89,16 +86,12 @@ function serializePreview({ entity, table, plan, errors, warnings }: ImportPrevi
   };
 }
 
-runScript(async () => {
-  const store = await openStore(createNodePorts(createScratchDirectory()), {
-    currencyCode: 'EUR',
-    regionCode: 'IE',
-  });
+async function printPreview(store: Store): Promise<void> {
   try {
     console.log(JSON.stringify(serializePreview(await previewFile(store)), null, 2));
   } catch (error) {
     throw isAppError(error) ? new Error(translateError(createI18n().t, error)) : error;
-  } finally {
-    await store.close();
   }
-});
+}
+
+runScript(() => runWithTemporaryStore({ currencyCode: 'EUR', regionCode: 'IE' }, printPreview));

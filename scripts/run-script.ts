@@ -1,6 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { constants, tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 const SIGNAL_EXIT_CODE_OFFSET = 128;
 
@@ -16,8 +16,13 @@ export function runScript(main: () => Promise<void>): void {
 }
 
 /** Creates a temporary directory that is deleted when the process exits. */
-export function createScratchDirectory(): string {
+export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(join(tmpdir(), 'stock-orders-'));
   process.once('exit', () => rmSync(directory, { recursive: true, force: true }));
   return directory;
+}
+
+/** npm runs a script in the package root, and passes the caller's directory as `INIT_CWD`. */
+export function resolveArgumentPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', path);
 }

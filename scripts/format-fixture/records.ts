@@ -1,17 +1,38 @@
+import { recordCountScan, startStockCount } from '../../src/core/counting';
 import type { CommandContext } from '../../src/core/database';
+import type { DeliveryInput } from '../../src/core/fulfilment';
 import { requireRow } from '../../src/core/lib';
-import { confirmOrder, getOrderSummary, markOrderSent, saveDraft, signOrder } from '../../src/core/orders';
+import {
+  type OrderKind,
+  confirmOrder,
+  getOrder,
+  markOrderSent,
+  saveDraft,
+  signOrder,
+} from '../../src/core/orders';
 import { saveParty, toPartyInput } from '../../src/core/parties';
 import { recordPayment } from '../../src/core/payments';
 import { saveCategory, saveProduct, setProductArchived, toProductInput } from '../../src/core/products';
+import { saveReorderDraft } from '../../src/core/reordering';
 import { updateSettings } from '../../src/core/settings';
 import { listMovements, recordMovement, reverseMovement } from '../../src/core/stock';
-import { cancelOrderAndSettle, completeOrderAndSettle } from '../../src/core/workflows';
+import {
+  cancelOrderAndSettle,
+  completeOrderAndSettle,
+  recordDeliveryAndSettle,
+  recordReturnAndSettle,
+} from '../../src/core/workflows';
 import { createImageFile, createPdfFile } from './attachments';
 
-const DATE = '2026-03-10';
+interface RecordIds {
+  productId: string;
+  partyIds: Record<OrderKind, string>;
+}
 
-/** Creates a small business with every kind of attachment and every order status. */
+const DATE = '2026-03-10';
+const UNIT_PRICES: Record<OrderKind, string> = { sale: '10', purchase: '4' };
+
+/** Creates a small business with every kind of record and attachment, and every order status. */
 export async function createFixtureRecords(context: CommandContext): Promise<void> {
   await updateSettings(context, {
     companyName: 'Harbour Goods',
@@ -39,40 +60,79 @@ export async function createFixtureRecords(context: CommandContext): Promise<voi
   });
   await reverseMovement(context, requireRow((await listMovements(context.transaction, {})).rows[0]).id);
   await setProductArchived(context, archivedProductId, true);
-  await createOrders(context, productId);
-}
 
-async function createOrders(context: CommandContext, productId: string): Promise<void> {
   const partyIds = {
     sale: await saveParty(
       context,
-      toPartyInput({ kind: 'customer', name: 'Corner Café', email: 'cafe@example.com' }),
+      toPartyInput({ kind: 'customer', name: 'Corner Café', email: 'cafe@example.com', paymentTermDays: 30 }),
     ),
     purchase: await saveParty(context, toPartyInput({ kind: 'supplier', name: 'Töpferei Müller' })),
   };
+  const packedProductId = await saveProduct(context, {
+    ...toProductInput({ name: 'Earl Grey Tea', unit: 'pcs', preferredSupplierId: partyIds.purchase }),
+    purchasePrice: '3',
+    packName: 'Case',
+    packSize: '12',
+    packBarcode: '036000291452',
+  });
+  await createOrderInEachStatus(context, { productId, partyIds });
+  await createDeliveryAndReturn(context, { productId: packedProductId, partyIds });
+  await saveReorderDraft(context, { supplierId: partyIds.purchase, draftId: null });
+  await startStockCount(context, null);
+  await recordCountScan(context, { productId, pack: null });
+}
 
-  function createDraft(kind: keyof typeof partyIds, qty: string, unitPrice: string): Promise<string> {
-    const lines = [{ productId, qty, unitPrice, discountPct: '10', taxPct: '20' }];
-    return saveDraft(context, { kind, partyId: partyIds[kind], date: DATE, notes: '', lines });
-  }
-
-  async function createConfirmedOrder(...args: Parameters<typeof createDraft>): Promise<string> {
-    const orderId = await createDraft(...args);
-    await confirmOrder(context, orderId);
-    return orderId;
-  }
-
-  await completeOrderAndSettle(context, await createConfirmedOrder('purchase', '12', '4'));
-  const saleId = await createConfirmedOrder('sale', '2', '10');
+async function createOrderInEachStatus(context: CommandContext, ids: RecordIds): Promise<void> {
+  await completeOrderAndSettle(context, await createConfirmedOrder(context, ids, 'purchase', '12'));
+  const saleId = await createConfirmedOrder(context, ids, 'sale', '2');
   await signOrder(context, saleId, { svgPath: 'M10 80L150 10L290 80L150 20Z', width: 300, height: 100 });
   await markOrderSent(context, saleId);
   await completeOrderAndSettle(context, saleId);
   await recordPayment(
     context,
-    { ...(await getOrderSummary(context.transaction, saleId)), partyId: partyIds.sale },
+    { partyId: ids.partyIds.sale, kind: 'sale', currency: 'EUR' },
     { type: 'payment', orderId: saleId, amount: '10', method: 'cash', date: DATE, note: '' },
   );
-  await cancelOrderAndSettle(context, await createConfirmedOrder('sale', '3', '10'));
-  await createConfirmedOrder('sale', '1', '10');
-  await createDraft('sale', '5', '10');
+  await cancelOrderAndSettle(context, await createConfirmedOrder(context, ids, 'sale', '3'));
+  await createConfirmedOrder(context, ids, 'sale', '1');
+  await createDraft(context, ids, 'sale', '5');
+}
+
+/** Sells before the first receipt, so that the receipt also records a revaluation. */
+async function createDeliveryAndReturn(context: CommandContext, ids: RecordIds): Promise<void> {
+  async function createInput(orderId: string, qty: string): Promise<DeliveryInput> {
+    const line = requireRow((await getOrder(context.transaction, orderId)).lines[0]);
+    return { orderId, quantities: { [line.id]: qty }, notes: '' };
+  }
+
+  const saleId = await createConfirmedOrder(context, ids, 'sale', '3');
+  await completeOrderAndSettle(context, saleId, { allowNegativeStock: true });
+  const purchaseId = await createConfirmedOrder(context, ids, 'purchase', '24');
+  await recordDeliveryAndSettle(context, await createInput(purchaseId, '12'));
+  await recordReturnAndSettle(context, {
+    ...(await createInput(saleId, '1')),
+    date: DATE,
+    isRestocked: true,
+  });
+}
+
+function createDraft(
+  context: CommandContext,
+  { productId, partyIds }: RecordIds,
+  kind: OrderKind,
+  qty: string,
+): Promise<string> {
+  const lines = [{ productId, qty, unitPrice: UNIT_PRICES[kind], discountPct: '10', taxPct: '20' }];
+  return saveDraft(context, { kind, partyId: partyIds[kind], date: DATE, notes: '', lines });
+}
+
+async function createConfirmedOrder(
+  context: CommandContext,
+  ids: RecordIds,
+  kind: OrderKind,
+  qty: string,
+): Promise<string> {
+  const orderId = await createDraft(context, ids, kind, qty);
+  await confirmOrder(context, orderId);
+  return orderId;
 }

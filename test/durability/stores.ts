@@ -2,7 +2,7 @@ import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createNodePorts } from '../../scripts/node-ports';
 import { interceptSql } from '../../scripts/node-ports/intercept-sql';
-import { createScratchDirectory } from '../../scripts/run-script';
+import { createTemporaryDirectory } from '../../scripts/run-script';
 import { createBackup } from '../../src/core/backup';
 import { listGenerations, runOnFile } from '../../src/core/database';
 import { openStore } from '../../src/core/workflows';
@@ -44,7 +44,7 @@ export async function openDeterministicStore(directory) {
 
 /** Returns the directory of a closed database with records of every kind, and a backup of it. */
 export async function createFixture() {
-  const directory = join(createScratchDirectory(), 'fixture');
+  const directory = join(createTemporaryDirectory(), 'fixture');
   mkdirSync(directory);
   const store = await openDeterministicStore(directory);
   await createFixtureRecords(store);
