@@ -1,7 +1,14 @@
-import { PERCENT_SCALE, PRICE_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../../core/lib';
+import {
+  PERCENT_SCALE,
+  PRICE_SCALE,
+  QUANTITY_SCALE,
+  getCurrencyScale,
+  removeBidiControls,
+} from '../../../core/lib';
 import type { Table, TableColumn } from '../../../core/spreadsheets';
 import type { ReportColumn, ReportTable } from '../../../core/statistics';
 
+/** Drops the direction marks that formatted labels carry for the screen. */
 export function toSpreadsheetTable(name: string, table: ReportTable): Table {
   const rows = Array.from({ length: table.rowCount }, (_, rowIndex) => table.getRow(rowIndex));
   if (table.totalRow) rows.push(table.totalRow);
@@ -9,9 +16,14 @@ export function toSpreadsheetTable(name: string, table: ReportTable): Table {
     name,
     columns: [
       { header: table.labelTitle, type: 'text' },
-      ...table.columns.map((column) => toSpreadsheetColumn(column, table.currency)),
+      ...table.columns.map((column) =>
+        toSpreadsheetColumn({ ...column, title: removeBidiControls(column.title) }, table.currency),
+      ),
     ],
-    rows: rows.map(({ label, note, values }) => [note ? `${label} (${note})` : label, ...values]),
+    rows: rows.map(({ label, note, values }) => [
+      removeBidiControls(note ? `${label} (${note})` : label),
+      ...values,
+    ]),
   };
 }
 
