@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
+import type { OptionProps } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
-  value: Value;
+interface SegmentedControlProps<Value> extends OptionProps<Value> {
   label: string;
-}
-
-interface SegmentedControlProps<Value> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
 }
 
 export function SegmentedControl<Value>({

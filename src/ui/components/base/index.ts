@@ -7,6 +7,8 @@ export * from './Icon';
 export * from './layout';
 export * from './ListRow';
 export * from './Notice';
+export * from './options';
+export * from './ProgressBar';
 export * from './SegmentedControl';
 export * from './states';
 export * from './StatTile';

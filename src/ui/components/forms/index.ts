@@ -4,6 +4,7 @@ export * from './FormDialog';
 export * from './FormScreen';
 export * from './LabelledInput';
 export * from './NumberField';
+export * from './OptionField';
 export * from './PickerField';
 export * from './QuantityStepper';
 export * from './SegmentedField';

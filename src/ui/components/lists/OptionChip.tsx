@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFeedback } from '../../hooks';
-import { Chip, type Option } from '../base';
+import { Chip, type Option, listOptionActions } from '../base';
 
 interface OptionChipProps<Value> {
   title: string;
@@ -20,11 +20,7 @@ export function OptionChip<Value extends string>({
   onChange,
 }: OptionChipProps<Value>): ReactNode {
   const { showActions } = useFeedback();
-  const actions = options.map((option) => ({
-    label: option.label,
-    isSelected: option.value === value,
-    onPress: () => onChange(option.value),
-  }));
+  const actions = listOptionActions({ options, value, onChange });
   return (
     <Chip
       label={actions.find((action) => action.isSelected)?.label ?? placeholder}

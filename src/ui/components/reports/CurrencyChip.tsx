@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks';
-import { Chip } from '../base';
+import { Chip, listOptionActions } from '../base';
 
 interface CurrencyChipProps {
   currencies: readonly string[];
@@ -14,11 +14,8 @@ export function CurrencyChip({ currencies, value, onChange }: CurrencyChipProps)
   const { t } = useTranslation();
   const { showActions } = useFeedback();
   if (currencies.length < 2) return null;
-  const actions = currencies.map((currency) => ({
-    label: currency,
-    isSelected: currency === value,
-    onPress: () => onChange(currency),
-  }));
+  const options = currencies.map((currency) => ({ value: currency, label: currency }));
+  const actions = listOptionActions({ options, value, onChange });
   return (
     <Chip hasMenu label={value} onPress={() => showActions({ title: t('statistics.currency'), actions })} />
   );

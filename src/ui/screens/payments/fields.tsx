@@ -15,12 +15,12 @@ import {
   DateField,
   ListRow,
   NumberField,
-  PickerField,
+  OptionField,
   RowGroup,
   TextField,
   useFormField,
 } from '../../components';
-import { useFeedback, useFormatters, useRecord } from '../../hooks';
+import { useFormatters, useRecord } from '../../hooks';
 
 export function AccountHolderRow({
   account,
@@ -65,21 +65,15 @@ export function PaymentAmountField({
 
 export function MethodField(): ReactNode {
   const { t } = useTranslation();
-  const { showActions } = useFeedback();
   const { value, setValue } = useFormField<PaymentMethod>('method');
-  const label = t('payments.methodLabel');
-  const actions = PAYMENT_METHODS.map((method) => ({
-    label: t(`payments.method.${method}`),
-    isSelected: method === value,
-    onPress: () => setValue(method),
-  }));
+  const options = PAYMENT_METHODS.map((method) => ({ value: method, label: t(`payments.method.${method}`) }));
   return (
-    <PickerField
+    <OptionField
       name="method"
-      label={label}
-      text={t(`payments.method.${value}`)}
-      icon="menu-down"
-      onPress={() => showActions({ title: label, actions })}
+      label={t('payments.methodLabel')}
+      options={options}
+      value={value}
+      onChange={setValue}
     />
   );
 }

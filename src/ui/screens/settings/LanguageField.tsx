@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setLanguage } from '../../../core/settings';
-import { PickerField } from '../../components';
-import { useFeedback, useSettings, useStore } from '../../hooks';
+import { OptionField } from '../../components';
+import { useSettings, useStore } from '../../hooks';
 import { LANGUAGES, isLanguage } from '../../i18n';
 
 /** Applies at once rather than on Save, so that the trader can read the rest of the form. */
@@ -10,23 +10,19 @@ export function LanguageField(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const { language } = useSettings();
-  const { showActions } = useFeedback();
-  const selectedCode = isLanguage(language) ? language : null;
-  const actions = [
-    { code: null, label: t('settings.deviceLanguage') },
-    ...Object.entries(LANGUAGES).map(([code, { name }]) => ({ code, label: name })),
-  ].map(({ code, label }) => ({
-    label,
-    isSelected: code === selectedCode,
-    onPress: () => store.runUntrackedCommand(setLanguage, code),
-  }));
+  const options = [
+    { value: null, label: t('settings.deviceLanguage') },
+    ...Object.entries(LANGUAGES).map(([code, { name }]) => ({ value: code, label: name })),
+  ];
+
   return (
-    <PickerField
+    <OptionField
       name="language"
       icon="translate"
       label={t('settings.language')}
-      text={actions.find((action) => action.isSelected)?.label}
-      onPress={() => showActions({ title: t('settings.language'), actions })}
+      options={options}
+      value={isLanguage(language) ? language : null}
+      onChange={(code) => store.runUntrackedCommand(setLanguage, code)}
     />
   );
 }

@@ -12,7 +12,7 @@ import { YearsChip } from './YearsChip';
 interface ReportControlsProps {
   request: ReportRequest;
   report: Report | undefined;
-  onChange: RequestUpdater;
+  onChange: RequestUpdater<ReportRequest>;
   children: ReactNode;
 }
 

@@ -1,6 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Report, buildReportTable, getReport, hasOrders, isTruncated } from '../../../core/statistics';
+import {
+  type Report,
+  type ReportRequest,
+  buildReportTable,
+  getReport,
+  hasOrders,
+  isTruncated,
+} from '../../../core/statistics';
 import { Screen } from '../../components';
 import { ReportTableList, useReportLocale } from '../../components/reports';
 import { useDatabaseQuery } from '../../hooks';
@@ -16,7 +23,8 @@ const LINE_REPORT_TYPES: readonly Report['type'][] = ['product', 'category'];
 export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): ReactNode {
   const { t } = useTranslation();
   const locale = useReportLocale();
-  const [request, updateRequest] = useReportRequest();
+  const [choices, updateRequest] = useReportRequest<ReportRequest>();
+  const request: ReportRequest = { kind: 'sale', ...choices };
   const query = useDatabaseQuery(getReport, request);
   const report = query.isSuccess && hasOrders(query.data) ? query.data : undefined;
   const table = useMemo(() => report && buildReportTable(report, locale), [report, locale]);

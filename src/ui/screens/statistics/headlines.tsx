@@ -5,12 +5,14 @@ import { type ComparisonReport, type Report, calculateVariation } from '../../..
 import { ReportHeadline } from '../../components/reports';
 import { useFormatters } from '../../hooks';
 import { CreditRows } from './CreditRows';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
 export function TotalHeadline({ report }: { report: Exclude<Report, ComparisonReport> }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDateRange } = useFormatters();
+  const { formatAmount } = useFormatters();
+  const formatPeriod = usePeriodFormatter();
   const { kind, currency, dateRange, isNet } = report.scope;
-  const period = dateRange ? formatDateRange(dateRange) : t('statistics.allDates');
+  const period = formatPeriod(dateRange);
   const isTaxSummary = report.type === 'taxRate';
   const { credit } = report.total;
   const amount = isTaxSummary ? sumBy(report.rows, (row) => row.taxAmount) : report.total.amount;

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { type Report, type ReportTable, buildReportTable, getReport } from '../../../core/statistics';
 import type { IconAction } from '../../components';
 import { toSpreadsheetTable, useReportLocale } from '../../components/reports';
-import { useFormatters, useSpreadsheetExport, useStore } from '../../hooks';
+import { useSpreadsheetExport, useStore } from '../../hooks';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
 export function useExportAction(
   report: Report | undefined,
   table: ReportTable | undefined,
 ): IconAction | undefined {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const formatPeriod = usePeriodFormatter();
   const { exportTables } = useSpreadsheetExport();
   const store = useStore();
   const locale = useReportLocale();
@@ -17,14 +18,13 @@ export function useExportAction(
 
   const { dateRange, isNet } = report.scope;
   const kind = t(`statistics.kind.${report.scope.kind}`);
-  const rangeLabel = dateRange ? formatDateRange(dateRange) : t('statistics.allDates');
   // The columns of a comparison are named after its years, so only the title can state the tax basis.
   const period =
     report.type === 'comparison'
       ? t(`statistics.headline.${isNet ? 'net' : 'gross'}`, {
           period: report.years.map(({ year }) => year).join(' '),
         })
-      : rangeLabel;
+      : formatPeriod(dateRange);
   const title = t('statistics.exportTitle', { kind, grouping: table.labelTitle, period });
   return {
     label: t('statistics.export'),

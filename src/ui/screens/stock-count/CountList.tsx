@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type CountItemFilter, type CountStatus, listCountItems } from '../../../core/counting';
 import { Chip, ListToolbar, PagedList } from '../../components';
 import { ProductSearchField } from '../../components/scanner';
-import { useFeedback, useFilter, useInfiniteDatabaseQuery, useStore } from '../../hooks';
+import { useFeedback, useFilter, useInfiniteDatabaseQuery, usePlatform } from '../../hooks';
 import { renderCountRow } from './CountRow';
 import { useScanRecorder } from './useScanRecorder';
 
@@ -11,7 +11,7 @@ const STATUSES: CountStatus[] = ['uncounted', 'counted', 'different'];
 
 export function CountList({ onOpenScanner }: { onOpenScanner: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useStore().ports;
+  const { clock } = usePlatform();
   const { filter, updateFilter, clearFilter } = useFilter<CountItemFilter>();
   const items = useInfiniteDatabaseQuery(listCountItems, filter);
   const recordScan = useScanRecorder(useFeedback().showMessage);

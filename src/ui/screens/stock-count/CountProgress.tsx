@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import type { StockCountSummary } from '../../../core/counting';
-import { Column, Row, Text } from '../../components';
-import { RADIUS, SPACING } from '../../theme';
+import { Column, ProgressBar, Row, Text } from '../../components';
 
 export function CountProgress({
   summary: { categoryName, countedCount, productCount },
@@ -21,14 +19,9 @@ export function CountProgress({
         </Text>
         <Text variant="label">{label}</Text>
       </Row>
-      <View style={styles.track}>
-        <ProgressBar aria-label={label} progress={countedCount / Math.max(productCount, 1)} />
-      </View>
+      <ProgressBar label={label} fraction={countedCount / Math.max(productCount, 1)} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  scope: { flex: 1 },
-  track: { height: SPACING.xs, marginBottom: SPACING.xs, overflow: 'hidden', borderRadius: RADIUS.sm },
-});
+const styles = StyleSheet.create({ scope: { flex: 1 } });

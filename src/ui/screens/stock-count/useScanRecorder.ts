@@ -6,7 +6,7 @@ import { useFeedback, useFormatters, usePlatform, useStore } from '../../hooks';
 import { translateError } from '../../i18n';
 
 /** Returns a listener that counts a scanned product, and passes a text with its new count to `onRecorded`. */
-export function useScanRecorder(onRecorded?: (text: string) => void): ProductListener {
+export function useScanRecorder(onRecorded: (text: string) => void): ProductListener {
   const { t } = useTranslation();
   const store = useStore();
   const { formatQuantity } = useFormatters();
@@ -16,7 +16,7 @@ export function useScanRecorder(onRecorded?: (text: string) => void): ProductLis
   return async ({ id, name, unit }, pack) => {
     try {
       const countedQty = await store.runCommand(recordCountScan, { productId: id, pack });
-      onRecorded?.(t('stockCount.scanned', { name, quantity: formatQuantity(countedQty, unit) }));
+      onRecorded(t('stockCount.scanned', { name, quantity: formatQuantity(countedQty, unit) }));
     } catch (error) {
       if (!isAppError(error, 'productOutsideStockCount')) throw error;
       playHaptic('warning');

@@ -21,9 +21,11 @@ import {
   Icon,
   ListRow,
   type Option,
+  type OptionProps,
   Row,
   Text,
   joinDetails,
+  listOptionActions,
 } from '../../../components';
 import { useFeedback } from '../../../hooks';
 import type { ImportSession } from './useImportSession';
@@ -110,23 +112,21 @@ export function ColumnsSheet({ preview, session, onClose }: ColumnsSheetProps): 
   );
 }
 
-interface ChoiceRowProps<Value> {
+interface ChoiceRowProps<Value> extends OptionProps<Value> {
   title: string;
   subtitle?: string;
   /** An option's `detail` appears only in the menu. */
   options: readonly (Option<Value> & { detail?: string })[];
-  value: Value;
-  onChange: (value: Value) => unknown;
 }
 
 function ChoiceRow<Value>({ title, subtitle, options, value, onChange }: ChoiceRowProps<Value>): ReactNode {
   const { showActions } = useFeedback();
   const color = value === undefined ? 'neutral' : 'primary';
-  const actions = options.map((option) => ({
+  const menuOptions = options.map((option) => ({
+    ...option,
     label: joinDetails(option.label, option.detail),
-    isSelected: option.value === value,
-    onPress: () => onChange(option.value),
   }));
+  const actions = listOptionActions({ options: menuOptions, value, onChange });
   return (
     <ListRow
       title={title}

@@ -6,12 +6,14 @@ import { PeriodChart } from '../../../components/charts';
 import { ReportHeadline } from '../../../components/reports';
 import { useFormatters } from '../../../hooks';
 import { SummaryCard, TopRowsChart } from '../report-parts';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 type RankingRow = Exclude<MarginReport, { type: 'period' }>['rows'][number];
 
 export function MarginCard({ report, isLoading }: { report: MarginReport; isLoading: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDateRange, formatPercent } = useFormatters();
+  const { formatAmount, formatPercent } = useFormatters();
+  const formatPeriod = usePeriodFormatter();
   const {
     total,
     uncostedSales,
@@ -21,9 +23,7 @@ export function MarginCard({ report, isLoading }: { report: MarginReport; isLoad
   return (
     <SummaryCard isLoading={isLoading}>
       <ReportHeadline
-        label={t('costing.margins.headline', {
-          period: dateRange ? formatDateRange(dateRange) : t('statistics.allDates'),
-        })}
+        label={t('costing.margins.headline', { period: formatPeriod(dateRange) })}
         value={formatAmount(getMargin(total), currency)}
         detail={
           marginPercent === null

@@ -1,8 +1,7 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  INITIAL_ROW_LIMIT,
   MARGIN_GROUPINGS,
   type MarginRequest,
   type ReportTable,
@@ -11,36 +10,28 @@ import {
 } from '../../../../core/statistics';
 import { Column, DateRangeChip, Screen } from '../../../components';
 import { CurrencyChip, ReportTableList, toSpreadsheetTable } from '../../../components/reports';
-import { useDatabaseQuery, useSettings, useSpreadsheetExport, useStore, useToday } from '../../../hooks';
+import { useDatabaseQuery, useSpreadsheetExport, useStore } from '../../../hooks';
 import { GroupingChips } from '../GroupingChips';
 import { FilterChips, ReportNote, ReportPlaceholder } from '../report-parts';
-import { getDefaultRange } from '../useReportRequest';
+import { usePeriodFormatter } from '../usePeriodFormatter';
+import { useReportRequest } from '../useReportRequest';
 import { MarginCard } from './MarginCard';
 import { useCostingLocale } from './useCostingLocale';
 
 export function MarginsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { currency } = useSettings();
   const { exportTables } = useSpreadsheetExport();
   const store = useStore();
-  const today = useToday();
+  const formatPeriod = usePeriodFormatter();
   const locale = useCostingLocale();
-  const [choices, setChoices] = useState<Partial<MarginRequest>>({});
-  const { grouping = 'month' } = choices;
-  const request = { grouping, currency, today, dateRange: getDefaultRange(grouping, today), ...choices };
+  const [request, updateRequest] = useReportRequest<MarginRequest>();
   const query = useDatabaseQuery(getMarginReport, request);
   const report = query.isSuccess && query.data.currencies.length > 0 ? query.data : undefined;
   const table = useMemo(() => report && buildMarginTable(report, locale), [report, locale]);
   const title = t('costing.margins.title');
 
-  function updateRequest(changes: Partial<MarginRequest>): void {
-    setChoices((current) => ({ ...current, rowLimit: INITIAL_ROW_LIMIT, ...changes }));
-  }
-
   function exportReport({ labelTitle }: ReportTable): Promise<void> {
-    const period = request.dateRange
-      ? locale.formatters.formatDateRange(request.dateRange)
-      : t('statistics.allDates');
+    const period = formatPeriod(request.dateRange);
     return exportTables(
       t('statistics.exportTitle', { kind: title, grouping: labelTitle, period }),
       async () => {
@@ -69,7 +60,7 @@ export function MarginsScreen(): ReactNode {
               <GroupingChips
                 kind="sale"
                 options={MARGIN_GROUPINGS}
-                value={grouping}
+                value={request.grouping}
                 onChange={(value) => updateRequest({ grouping: value })}
               />
               <FilterChips>

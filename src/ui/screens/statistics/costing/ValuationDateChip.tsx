@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CalendarDate, type CalendarUnit, addToDate, getPeriodRange } from '../../../../core/lib';
-import { Chip, DateCalendar } from '../../../components';
+import { Chip, DateCalendar, listOptionActions } from '../../../components';
 import { useFeedback, useFormatters, useToday } from '../../../hooks';
 
 interface ValuationDateChipProps {
@@ -19,14 +19,14 @@ export function ValuationDateChip({ value, onChange }: ValuationDateChipProps): 
 
   const getPreviousEnd = (unit: CalendarUnit): CalendarDate =>
     addToDate(getPeriodRange(today, unit).from, -1, 'day');
-  const presetActions = [
-    { label: t('common.period.today'), date: undefined },
-    { label: t('costing.valuation.endOfLastMonth'), date: getPreviousEnd('month') },
-    { label: t('costing.valuation.endOfLastYear'), date: getPreviousEnd('year') },
-  ].map(({ label, date }) => ({ label, isSelected: date === value, onPress: () => onChange(date) }));
+  const options = [
+    { label: t('common.period.today'), value: undefined },
+    { label: t('costing.valuation.endOfLastMonth'), value: getPreviousEnd('month') },
+    { label: t('costing.valuation.endOfLastYear'), value: getPreviousEnd('year') },
+  ];
   const actions = [
     { label: t('costing.valuation.chooseDate'), onPress: () => setIsCalendarOpen(true) },
-    ...presetActions,
+    ...listOptionActions({ options, value, onChange }),
   ];
 
   return (
