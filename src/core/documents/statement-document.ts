@@ -1,6 +1,6 @@
 import { getImageUris } from '../attachments';
 import type { Database } from '../database';
-import { type Amount, type CalendarDate, sumBy } from '../lib';
+import { type Amount, type CalendarDate, markParagraph, sumBy } from '../lib';
 import { type OrderSnapshot, readCurrentDetails } from '../orders';
 import { type EntryFilter, type LedgerEntry, type Statement, getBalance, getStatement } from '../payments';
 import { type TotalRow, renderBusinessDocument } from './business-document';
@@ -70,7 +70,10 @@ export function renderStatementHtml(
     ...(dateRange
       ? [{ date: dateRange.from, title: labels.broughtForward, amount: 0, balance: broughtForward }]
       : []),
-    ...lines.map((line) => ({ ...line, ...labels.describeEntry(line) })),
+    ...lines.map((line) => {
+      const { title, details } = labels.describeEntry(line);
+      return { ...line, title, details: markParagraph(details, options.direction) };
+    }),
   ];
   return renderBusinessDocument(
     {

@@ -17,7 +17,7 @@ test('left-to-right text in a left-to-right layout gets no marks', () => {
 
 test('details follow the layout, and a name or phone number keeps its own direction', () => {
   expect(markParagraph('SO-00001 · 7 يناير', 'rtl')).toBe(
-    '\u200F\u2068SO-00001\u2069 · \u200F\u20687 يناير\u2069',
+    '\u200F\u2068SO-00001\u2069\u060C \u200F\u20687 يناير\u2069',
   );
   expect(detectDirection(markParagraph('محمد · 7 Jan', 'ltr'))).toBe('ltr');
   expect(markParagraph('Blue Mug (large)', 'rtl')).toBe('Blue Mug (large)');

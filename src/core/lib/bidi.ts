@@ -2,6 +2,8 @@ export type TextDirection = 'ltr' | 'rtl';
 
 /** Separates the independent parts of a subtitle or footer. */
 export const DETAIL_SEPARATOR = ' · ';
+/** An Arabic comma replaces the middle dot, which looks like the Arabic-Indic zero. */
+const VISIBLE_SEPARATORS = { ltr: DETAIL_SEPARATOR, rtl: '\u060C ' };
 
 export const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' } as const;
 const FIRST_STRONG_ISOLATE = '\u2068';
@@ -30,7 +32,7 @@ export function markParagraph(paragraph: string, direction: TextDirection): stri
   if (paragraph === '' || isLeftToRightOnly(paragraph, direction)) return paragraph;
   const details = paragraph.split(DETAIL_SEPARATOR);
   if (details.length > 1)
-    return details.map((detail) => isolateText(detail, direction)).join(DETAIL_SEPARATOR);
+    return details.map((detail) => isolateText(detail, direction)).join(VISIBLE_SEPARATORS[direction]);
   // Text without a letter would follow the layout, which reverses the groups of a phone number.
   return STRONG_CHARACTER_PATTERN.test(paragraph) ? paragraph : DIRECTION_MARKS.ltr + paragraph;
 }

@@ -34,6 +34,7 @@ interface CalendarProps<Value> {
 
 /** Open while mounted. Tapping a day picks it. */
 export function DateCalendar({ value, onChange, onClose }: CalendarProps<CalendarDate>): ReactNode {
+  const { t } = useTranslation();
   const modalProps = useModalProps();
 
   function pickDate({ date }: { date: Date | undefined }): void {
@@ -46,6 +47,7 @@ export function DateCalendar({ value, onChange, onClose }: CalendarProps<Calenda
       <DatePickerModal
         {...modalProps}
         mode="single"
+        label={t('common.date')}
         date={toLocalDate(value)}
         onChange={pickDate}
         onConfirm={pickDate}
@@ -57,12 +59,16 @@ export function DateCalendar({ value, onChange, onClose }: CalendarProps<Calenda
 
 /** Open while mounted. */
 export function DateRangeCalendar({ value, onChange, onClose }: CalendarProps<DateRange>): ReactNode {
+  const { t } = useTranslation();
   const modalProps = useModalProps();
   return (
     <CalendarFrame>
       <DatePickerModal
         {...modalProps}
         mode="range"
+        label={t('common.period.label')}
+        startLabel={t('statistics.table.from')}
+        endLabel={t('statistics.table.to')}
         startDate={toLocalDate(value?.from)}
         endDate={toLocalDate(value?.to)}
         onConfirm={({ startDate, endDate }) => {

@@ -17,7 +17,9 @@ export function ReportChart({ report }: { report: Report }): ReactNode {
 
 function MonthComparisonChart({ report: { years, scope } }: { report: ComparisonReport }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { direction, formatDate } = useFormatters();
+  // Arabic months are not recognizable from one letter.
+  const monthStyle = direction === 'rtl' ? 'numeric' : 'narrow';
   const getMonthStart = (monthIndex: number): string =>
     requireRow(years[0]?.months[monthIndex]).dateRange.from;
   return (
@@ -28,7 +30,7 @@ function MonthComparisonChart({ report: { years, scope } }: { report: Comparison
         label: String(year),
         values: months.map((month) => month.amount),
       }))}
-      getAxisLabel={(monthIndex) => formatDate(getMonthStart(monthIndex), { month: 'narrow' })}
+      getAxisLabel={(monthIndex) => formatDate(getMonthStart(monthIndex), { month: monthStyle })}
       getTitle={(monthIndex) => formatDate(getMonthStart(monthIndex), { month: 'long' })}
     />
   );
