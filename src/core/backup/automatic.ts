@@ -59,7 +59,7 @@ export async function backUpToDirectory(
 
   const olderFiles = (await directories.listFiles(directoryUri))
     .filter(({ name }) => name.startsWith(namePrefix) && name !== backup.name)
-    .sort((first, second) => second.name.localeCompare(first.name));
+    .sort((a, b) => b.name.localeCompare(a.name));
   for (const { uri } of olderFiles.slice(MAX_AUTOMATIC_BACKUP_COUNT - 1)) await directories.deleteFile(uri);
 }
 

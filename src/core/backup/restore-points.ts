@@ -114,11 +114,7 @@ function listEvictablePoints(points: DatedRestorePoint[]): DatedRestorePoint[] {
   const pointsByReason = groupBy(points, ({ reason }) => reason);
   const getRank = (point: DatedRestorePoint): number =>
     Number(pointsByReason.get(point.reason)?.[0] === point);
-  return points
-    .slice(1)
-    .sort(
-      (first, second) => getRank(first) - getRank(second) || first.sequenceNumber - second.sequenceNumber,
-    );
+  return points.slice(1).sort((a, b) => getRank(a) - getRank(b) || a.sequenceNumber - b.sequenceNumber);
 }
 
 async function evictRestorePoints(
@@ -142,7 +138,7 @@ async function listDatedRestorePoints(databaseFiles: DatabaseFiles): Promise<Dat
       if (!isReason(reason)) return [];
       return [{ ...file, reason, sequenceNumber: Number(sequenceNumber), createdAt: Number(createdAt) }];
     })
-    .sort((first, second) => second.sequenceNumber - first.sequenceNumber);
+    .sort((a, b) => b.sequenceNumber - a.sequenceNumber);
 }
 
 function measureFiles(databaseFiles: DatabaseFiles, fileNames: string[]): Promise<MeasuredFile[]> {

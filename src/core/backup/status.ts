@@ -1,4 +1,4 @@
-import type { CommandContext, Database, Store, TableRow } from '../database';
+import { type CommandContext, type Database, type Store, type TableRow, hasRows } from '../database';
 import { type CalendarDate, type Instant, addToDate, toCalendarDate } from '../lib';
 import { COUNTED_TABLES } from './comparison';
 
@@ -61,7 +61,6 @@ export async function findOverdueBackup(
 }
 
 async function hasRecords(database: Database): Promise<boolean> {
-  for (const table of COUNTED_TABLES)
-    if (await database.selectFrom(table).select('id').limit(1).executeTakeFirst()) return true;
+  for (const table of COUNTED_TABLES) if (await hasRows(database.selectFrom(table))) return true;
   return false;
 }

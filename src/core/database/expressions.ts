@@ -1,5 +1,5 @@
-import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import { splitSearchTerms } from '../lib';
+import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type DateRange, splitSearchTerms } from '../lib';
 
 /** A subquery for `in` that binds any number of `values` as one parameter. */
 export function selectValues<Value extends string | number>(values: Iterable<Value>): RawBuilder<Value> {
@@ -17,13 +17,7 @@ export function matchesSearch(column: string, searchText = ''): Expression<SqlBo
   return conditions.length === 0 ? sql<SqlBool>`true` : sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** Counts the rows of `query`, which must select no column. */
-export async function countRows<Schema, Table extends keyof Schema>(
-  query: SelectQueryBuilder<Schema, Table, object>,
-): Promise<number> {
-  const { rowCount } = await query
-    .select(sql`count(*)`.as('rowCount'))
-    .$castTo<{ rowCount: number }>()
-    .executeTakeFirstOrThrow();
-  return rowCount;
+/** True where the calendar date in `column` lies in the range, both ends included. */
+export function isInDateRange(column: string, { from, to }: DateRange): Expression<SqlBool> {
+  return sql<SqlBool>`${sql.ref(column)} between ${from} and ${to}`;
 }

@@ -24,7 +24,7 @@ export async function listGenerations(databaseFiles: DatabaseFiles): Promise<Gen
       const match = GENERATION_PATTERN.exec(fileName);
       return match ? [{ fileName, generation: Number(match[1] ?? 0) }] : [];
     })
-    .sort((first, second) => second.generation - first.generation);
+    .sort((a, b) => b.generation - a.generation);
   return {
     currentFileName: current?.fileName ?? DATABASE_FILE_NAME,
     nextFileName: `stock-orders-${(current?.generation ?? 0) + 1}.db`,

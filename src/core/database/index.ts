@@ -3,5 +3,6 @@ export * from './expressions';
 export * from './files';
 export * from './migrations';
 export * from './pagination';
+export * from './reads';
 export type { Database, NewTableRow, TableName, TableRow, Tables } from './schema';
 export * from './store';

@@ -16,7 +16,7 @@ declare module '../lib/errors' {
 
 export const MAX_CATALOGUE_PRODUCT_COUNT = 5_000;
 /** Base64 adds a third, which keeps the HTML that a phone's print view must hold near 25 MB. */
-export const MAX_CATALOGUE_PHOTO_MEGABYTES = 18;
+const MAX_CATALOGUE_PHOTO_MEGABYTE_COUNT = 18;
 
 export interface CatalogueCategory {
   /** Empty for the products without a category, whose `name` is null. */
@@ -120,6 +120,6 @@ async function assertPrintable(
     .innerJoin('attachments', 'attachments.id', 'products.photoId')
     .select(sql<number>`total(coalesce(length(thumbnail), length(content)))`.as('byteCount'))
     .executeTakeFirstOrThrow();
-  if (byteCount > MAX_CATALOGUE_PHOTO_MEGABYTES * 1e6)
-    throw new AppError('cataloguePhotosTooLarge', { maxMegabyteCount: MAX_CATALOGUE_PHOTO_MEGABYTES });
+  if (byteCount > MAX_CATALOGUE_PHOTO_MEGABYTE_COUNT * 1e6)
+    throw new AppError('cataloguePhotosTooLarge', { maxMegabyteCount: MAX_CATALOGUE_PHOTO_MEGABYTE_COUNT });
 }

@@ -1,4 +1,3 @@
-export * from './business-document';
 export * from './catalogue-document';
 export * from './catalogue-queries';
 export * from './credit-note-document';
@@ -7,4 +6,3 @@ export * from './labels';
 export * from './model';
 export * from './order-document';
 export * from './statement-document';
-export { type TableColumn, createFigureColumn } from './table';

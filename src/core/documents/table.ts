@@ -27,7 +27,7 @@ export interface Table<Row> {
 
 export const TABLE_PADDING = 8;
 const COLUMN_GAP = 8;
-const FITTED_COLUMN_SLACK = 6;
+const FITTED_COLUMN_MARGIN = 6;
 const MAX_FITTED_COLUMN_WIDTH = 125;
 const MIN_FLEXIBLE_COLUMN_WIDTH = 80;
 
@@ -83,7 +83,7 @@ function calculateFittedWidth(texts: StyledText[]): number {
     (maxWidth, [style, text]) => Math.max(maxWidth, estimateTextWidth(text || '', TEXT_STYLES[style])),
     0,
   );
-  return Math.ceil(contentWidth) + FITTED_COLUMN_SLACK;
+  return Math.ceil(contentWidth) + FITTED_COLUMN_MARGIN;
 }
 
 /** Narrows only the widest columns until all fit `maxTotalWidth`, so that short figures stay on one line. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Database } from '../database';
-import { type Quantity, indexBy, requireRow } from '../lib';
+import { type Database, getRowById } from '../database';
+import { type Quantity, indexBy } from '../lib';
 import { getOrder } from '../orders';
 import type { CreditNote, Delivery, OrderWithFulfilment } from './model';
 
@@ -46,14 +46,10 @@ export async function getOrderWithFulfilment(
   };
 }
 
-export async function getDelivery(database: Database, id: string): Promise<Delivery> {
-  return requireRow(
-    await database.selectFrom('deliveries').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+export function getDelivery(database: Database, id: string): Promise<Delivery> {
+  return getRowById(database, 'deliveries', id);
 }
 
-export async function getCreditNote(database: Database, id: string): Promise<CreditNote> {
-  return requireRow(
-    await database.selectFrom('creditNotes').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+export function getCreditNote(database: Database, id: string): Promise<CreditNote> {
+  return getRowById(database, 'creditNotes', id);
 }

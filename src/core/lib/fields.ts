@@ -72,14 +72,18 @@ export function parseNonNegativeDecimal(text: string, scale: number): number {
   return value;
 }
 
+export function parsePositiveDecimal(text: string, scale: number): number {
+  const value = parseNonNegativeDecimal(text, scale);
+  if (value === 0) throw new AppError('numberNotPositive', {});
+  return value;
+}
+
 export function parseQuantity(text: string): Quantity {
   return parseNonNegativeDecimal(text, QUANTITY_SCALE);
 }
 
 export function parsePositiveQuantity(text: string): Quantity {
-  const quantity = parseQuantity(text);
-  if (quantity === 0) throw new AppError('numberNotPositive', {});
-  return quantity;
+  return parsePositiveDecimal(text, QUANTITY_SCALE);
 }
 
 export function parsePrice(text: string): Price {

@@ -38,6 +38,7 @@ export interface Formatters {
 
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
 const MONTH_OPTIONS: Intl.DateTimeFormatOptions = { month: 'short', year: 'numeric' };
+const YEAR_OPTIONS: Intl.DateTimeFormatOptions = { year: 'numeric' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -89,13 +90,7 @@ export function createFormatters(dateLocale: string, numberLocale = dateLocale):
   }
 
   function formatDateRange({ from, to }: DateRange): string {
-    const hasWholeMonths = from.endsWith('-01') && to === getPeriodRange(to, 'month').to;
-    const hasWholeYears = from.endsWith('-01-01') && to.endsWith('-12-31');
-    const options = hasWholeYears
-      ? { year: DATE_OPTIONS.year }
-      : hasWholeMonths
-        ? MONTH_OPTIONS
-        : DATE_OPTIONS;
+    const options = getRangeOptions({ from, to });
     return [...new Set([formatDate(from, options), formatDate(to, options)])]
       .map((text) => isolateText(text, direction))
       .join(' – ');
@@ -122,6 +117,12 @@ export function createFormatters(dateLocale: string, numberLocale = dateLocale):
     formatDateTime: (instant) =>
       getDateFormat({ ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' }).format(instant),
   };
+}
+
+/** Leaves out the days of a range of whole months, and the months of a range of whole years. */
+function getRangeOptions({ from, to }: DateRange): Intl.DateTimeFormatOptions {
+  if (from.endsWith('-01-01') && to.endsWith('-12-31')) return YEAR_OPTIONS;
+  return from.endsWith('-01') && to === getPeriodRange(to, 'month').to ? MONTH_OPTIONS : DATE_OPTIONS;
 }
 
 /** Constructing an `Intl` formatter costs far more than using one. */

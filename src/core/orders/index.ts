@@ -1,5 +1,5 @@
-export * from './deliveries';
 export * from './copying';
+export * from './deliveries';
 export * from './draft-editing';
 export * from './draft-totals';
 export { deleteDraft, saveDraft } from './drafts';

@@ -5,10 +5,11 @@ import {
   type PageRequest,
   type Tables,
   countRows,
+  getRowById,
+  hasRows,
   matchesSearch,
   selectPage,
 } from '../database';
-import { requireRow } from '../lib';
 import type { Party, PartyRole } from './model';
 
 export interface PartyFilter {
@@ -34,8 +35,8 @@ export function countParties(database: Database, filter: PartyFilter): Promise<n
   return countRows(filterParties(database, filter));
 }
 
-export async function getParty(database: Database, id: string): Promise<Party> {
-  return requireRow(await database.selectFrom('parties').selectAll().where('id', '=', id).executeTakeFirst());
+export function getParty(database: Database, id: string): Promise<Party> {
+  return getRowById(database, 'parties', id);
 }
 
 /** Returns the code of the error that deleting the party would cause, if any. */
@@ -43,13 +44,13 @@ export async function findPartyDeletionError(
   database: Database,
   partyId: string,
 ): Promise<'partyHasOrders' | 'partyHasPayments' | null> {
-  if ((await countRows(database.selectFrom('orders').where('partyId', '=', partyId))) > 0)
-    return 'partyHasOrders';
-  const accountCount = await countRows(database.selectFrom('accounts').where('partyId', '=', partyId));
-  return accountCount > 0 ? 'partyHasPayments' : null;
+  if (await hasRows(database.selectFrom('orders').where('partyId', '=', partyId))) return 'partyHasOrders';
+  if (await hasRows(database.selectFrom('accounts').where('partyId', '=', partyId)))
+    return 'partyHasPayments';
+  return null;
 }
 
-function filterParties(
+export function filterParties(
   database: Database,
   { role, searchText, isArchived = false }: PartyFilter,
 ): SelectQueryBuilder<Tables, 'parties', object> {

@@ -1,10 +1,10 @@
-import type { CommandContext, Database } from '../database';
+import { type CommandContext, type Database, getRowById } from '../database';
 import { AppError, type CalendarDate, parseInput, toCalendarDate } from '../lib';
 import { PARTY_ROLES, getOrderSummary } from '../orders';
 import { type Party, getParty, hasRole } from '../parties';
 import { getSettings } from '../settings';
 import { sumMoneyOnAccount } from './allocation';
-import { findAccount, findOpeningBalance, getEntry, sumEntries } from './entries';
+import { filterOrderEntries, findAccount, findOpeningBalance, getEntry, sumEntries } from './entries';
 import { postEntries } from './ledger';
 import {
   type Account,
@@ -36,10 +36,7 @@ export async function recordPayment(
   const isRefund = entry.type === 'refund';
   const account = await postEntries(context, key, [{ ...entry, amount: isRefund ? amount : -amount }]);
   if (!isRefund) return;
-  if (
-    entry.orderId &&
-    (await sumEntries(transaction.selectFrom('ledgerEntries').where('orderId', '=', entry.orderId))) > 0
-  )
+  if (entry.orderId && (await sumEntries(filterOrderEntries(transaction, entry.orderId))) > 0)
     throw new AppError('refundExceedsOrderCredit', {}, 'amount');
   if ((await sumMoneyOnAccount(transaction, account)) < 0)
     throw new AppError('refundExceedsAccountCredit', {}, 'amount');
@@ -69,11 +66,7 @@ export async function reverseEntry(context: CommandContext, id: string): Promise
   const entry = await getEntry(transaction, id);
   if (!canReverseEntry(entry)) throw new AppError('entryNotReversible', {});
   const { accountId, type, orderId, method, amount } = entry;
-  const key = await transaction
-    .selectFrom('accounts')
-    .selectAll()
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
+  const key = await getRowById(transaction, 'accounts', accountId);
   const account = await postEntries(context, key, [
     { type, orderId, method, amount: -amount, date: toCalendarDate(clock.getTime()), reversedEntryId: id },
   ]);
@@ -85,11 +78,11 @@ async function hasUncoveredRefund(
   account: Account,
   orderId: string | null,
 ): Promise<boolean> {
-  const orderCredits = database
-    .selectFrom('ledgerEntries')
-    .where('orderId', '=', orderId)
-    .where('type', '<>', 'order');
-  return (await sumEntries(orderCredits)) > 0 || (await sumMoneyOnAccount(database, account)) < 0;
+  if (orderId) {
+    const orderCredits = filterOrderEntries(database, orderId).where('type', '<>', 'order');
+    if ((await sumEntries(orderCredits)) > 0) return true;
+  }
+  return (await sumMoneyOnAccount(database, account)) < 0;
 }
 
 async function getAccountHolder(database: Database, { partyId }: AccountKey): Promise<Party> {

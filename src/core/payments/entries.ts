@@ -1,5 +1,12 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Database, type Page, type PageRequest, type Tables, selectPage } from '../database';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Tables,
+  isInDateRange,
+  selectPage,
+} from '../database';
 import { type Amount, type DateRange, requireRow } from '../lib';
 import { type Account, type AccountKey, type LedgerEntry, type PaymentMethod, toAccountKey } from './model';
 
@@ -26,11 +33,7 @@ export function listEntries(
 }
 
 export function listOrderEntries(database: Database, orderId: string): Promise<LedgerEntry[]> {
-  return selectEntryColumns(database.selectFrom('ledgerEntries'))
-    .where('orderId', '=', orderId)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
+  return selectEntryColumns(filterOrderEntries(database, orderId)).orderBy('date').orderBy('id').execute();
 }
 
 export async function getEntry(database: Database, id: string): Promise<LedgerEntry> {
@@ -74,7 +77,11 @@ export function filterEntries(database: Database, { account, dateRange }: EntryF
   const query = database
     .selectFrom('ledgerEntries')
     .where('accountId', '=', filterAccounts(database, account).select('id'));
-  return dateRange ? query.where('date', '>=', dateRange.from).where('date', '<=', dateRange.to) : query;
+  return dateRange ? query.where(isInDateRange('date', dateRange)) : query;
+}
+
+export function filterOrderEntries(database: Database, orderId: string): EntryQuery {
+  return database.selectFrom('ledgerEntries').where('orderId', '=', orderId);
 }
 
 function filterAccounts(database: Database, key: AccountKey): SelectQueryBuilder<Tables, 'accounts', object> {

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { TableRow } from '../database';
 import {
   type Amount,
-  AppError,
   type CalendarDate,
   type NoParameters,
   addToDate,
@@ -10,7 +9,7 @@ import {
   createRequiredField,
   getCurrencyScale,
   parseCalendarDate,
-  parseNonNegativeDecimal,
+  parsePositiveDecimal,
   parseText,
 } from '../lib';
 import type { OrderSummary } from '../orders';
@@ -112,9 +111,5 @@ export function toAccountKey({ partyId, kind, currency }: AccountKey): AccountKe
 }
 
 function createAmountField(currency: string): z.ZodType<Amount, string> {
-  return createRequiredField((text) => {
-    const amount = parseNonNegativeDecimal(text, getCurrencyScale(currency));
-    if (amount === 0) throw new AppError('numberNotPositive', {});
-    return amount;
-  });
+  return createRequiredField((text) => parsePositiveDecimal(text, getCurrencyScale(currency)));
 }

@@ -43,11 +43,13 @@ export async function findOrderPayments(database: Database, orderId: string): Pr
     return { ...payments, payableAmount: isWalkIn ? 0 : Math.max(total + netAmount, 0) };
 
   const account = await findAccount(database, key);
-  const unusedCredit = Math.max(account ? -(await getBalanceWithoutDeposits(database, account)) : 0, 0);
-  const isUntracked = status === 'completed' && total > 0 && entries.length === payments.entries.length;
+  const balance = account ? await getBalanceWithoutDeposits(database, account) : 0;
+  const unusedCredit = Math.max(-balance, 0);
+  const hasDebtEntry = entries.some((entry) => entry.type === 'order');
+  if (status === 'completed' && total > 0 && !hasDebtEntry)
+    payments.settledBy = isWalkIn ? 'walkIn' : 'trackingOff';
   return {
     ...payments,
-    settledBy: isUntracked ? (isWalkIn ? 'walkIn' : 'trackingOff') : null,
     paidOnAccountAmount: Math.max(netAmount, 0) - payments.payableAmount,
     refundableAmount: Math.min(payments.refundableAmount, unusedCredit),
   };

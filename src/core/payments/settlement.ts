@@ -1,9 +1,10 @@
 import type { CommandContext, Database } from '../database';
+import { getCreditNote } from '../fulfilment';
 import { groupBy, requireRow } from '../lib';
 import { type OrderSummary, getOrderSummary } from '../orders';
 import { type Party, getParty } from '../parties';
 import { getSettings } from '../settings';
-import { sumEntries } from './entries';
+import { filterOrderEntries, sumEntries } from './entries';
 import { type NewEntry, postEntries } from './ledger';
 import { calculateDueDate } from './model';
 
@@ -41,16 +42,11 @@ async function listCompletionEntries(
     dueDate: calculateDueDate(date, party),
   };
   if ((await getSettings(database)).hasPaymentTracking) return [debt];
-  const remainder =
-    total + (await sumEntries(database.selectFrom('ledgerEntries').where('orderId', '=', orderId)));
+  const remainder = total + (await sumEntries(filterOrderEntries(database, orderId)));
   return [debt, { type: 'settlement', orderId, date, amount: -Math.max(remainder, 0) }];
 }
 
 async function createCreditNoteEntry(database: Database, creditNoteId: string): Promise<NewEntry> {
-  const { orderId, date, total } = await database
-    .selectFrom('creditNotes')
-    .select(['orderId', 'date', 'total'])
-    .where('id', '=', creditNoteId)
-    .executeTakeFirstOrThrow();
+  const { orderId, date, total } = await getCreditNote(database, creditNoteId);
   return { type: 'creditNote', orderId, creditNoteId, date, amount: -total };
 }

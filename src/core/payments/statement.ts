@@ -25,6 +25,9 @@ export async function getStatement(database: Database, filter: EntryFilter): Pro
     ? await sumEntries(filterEntries(database, { account }).where('date', '<', dateRange.from))
     : 0;
   let balance = broughtForward;
-  const lines = rows.reverse().map((entry) => ({ ...entry, balance: (balance += entry.amount) }));
+  const lines = rows.reverse().map((entry) => {
+    balance += entry.amount;
+    return { ...entry, balance };
+  });
   return { ...filter, broughtForward, lines, closingBalance: balance };
 }

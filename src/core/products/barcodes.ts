@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRequiredField, normalizeDigits, parseInput, parseText, sumBy } from '../lib';
+import { createRequiredField, normalizeDigits, parseInput, parseText } from '../lib';
 
 const GTIN_PATTERN = /^\d{12,14}$/;
 const GTIN_LENGTH = 14;
@@ -48,9 +48,9 @@ function expandUpcE(text: string): string | undefined {
 
 /** Completes a GTIN of any length. */
 export function appendCheckDigit(digits: string): string {
-  const weightedSum = sumBy(
-    [...[...digits].reverse().entries()],
-    ([index, digit]) => Number(digit) * (index % 2 === 0 ? 3 : 1),
-  );
+  // The weights alternate between 3 and 1, starting with 3 at the last digit.
+  const weightedSum = [...digits]
+    .reverse()
+    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
   return `${digits}${(10 - (weightedSum % 10)) % 10}`;
 }

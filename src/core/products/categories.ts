@@ -5,20 +5,13 @@ import {
   type Page,
   type PageRequest,
   type TableRow,
-  countRows,
+  getRowById,
+  hasRows,
   insertRows,
   matchesSearch,
   selectPage,
 } from '../database';
-import {
-  AppError,
-  createCaseKey,
-  createRequiredField,
-  createSearchKey,
-  parseInput,
-  parseText,
-  requireRow,
-} from '../lib';
+import { AppError, createCaseKey, createRequiredField, createSearchKey, parseInput, parseText } from '../lib';
 
 declare module '../lib/errors' {
   interface ErrorParameters {
@@ -60,10 +53,8 @@ export function listCategories(
   return selectPage(query, { table: 'categories', columns: ['searchKey', 'id'], direction: 'asc' }, page);
 }
 
-export async function getCategory(database: Database, id: string): Promise<Category> {
-  return requireRow(
-    await database.selectFrom('categories').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+export function getCategory(database: Database, id: string): Promise<Category> {
+  return getRowById(database, 'categories', id);
 }
 
 /** Creates the category, or renames it where `input.id` is set. Returns its ID. */
@@ -98,8 +89,8 @@ export async function insertCategories(
 
 export async function deleteCategory({ transaction }: CommandContext, id: string): Promise<void> {
   const { name } = await getCategory(transaction, id);
-  const productCount = await countRows(transaction.selectFrom('products').where('categoryId', '=', id));
-  if (productCount > 0) throw new AppError('categoryInUse', { name });
+  if (await hasRows(transaction.selectFrom('products').where('categoryId', '=', id)))
+    throw new AppError('categoryInUse', { name });
   await transaction.deleteFrom('categories').where('id', '=', id).execute();
 }
 

@@ -1,5 +1,5 @@
 export * from './commands';
 export * from './model';
-export { type OpenQuantities, getOpenQuantities } from './open-quantities';
+export { getOpenQuantities } from './open-quantities';
 export * from './suggestions';
 export { findLastSupplier } from './suppliers';

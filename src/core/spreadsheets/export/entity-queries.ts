@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Page, PageRequest } from '../../database';
-import { type PartyRole, countParties, listParties } from '../../parties';
-import { countProducts, listProducts } from '../../products';
+import { type PartyRole, countParties, filterParties, listParties } from '../../parties';
+import { countProducts, filterProducts, listProducts } from '../../products';
 import { MAX_IMPORT_ROW_COUNT, PARTY_COLUMNS, PRODUCT_COLUMNS, type SpreadsheetEntity } from '../entities';
 import type { ExportedRecord } from '../remembered-exports';
 
@@ -37,14 +37,10 @@ export function listPartRecords(
   partIndex: number,
 ): Promise<ExportedRecord[]> {
   const role = ROLES_BY_ENTITY[entity];
-  const partClause = sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(partIndex * MAX_IMPORT_ROW_COUNT)}`;
+  const offset = partIndex * MAX_IMPORT_ROW_COUNT;
+  const partClause = sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(offset)}`;
   if (role) {
-    const partyIds = database
-      .selectFrom('parties')
-      .select('id')
-      .where('isArchived', '=', false)
-      .where('isWalkIn', '=', false)
-      .where('kind', 'in', [role, 'both']);
+    const partyIds = filterParties(database, { role }).select('id');
     return database
       .selectFrom('parties')
       .select(['id', ...PARTY_COLUMNS.map(({ field }) => field)])
@@ -52,7 +48,7 @@ export function listPartRecords(
       .orderBy('searchKey')
       .execute();
   }
-  const productIds = database.selectFrom('products').select('id').where('isArchived', '=', false);
+  const productIds = filterProducts(database, {}).select('id');
   return database
     .selectFrom('products')
     .leftJoin('categories', 'categories.id', 'products.categoryId')

@@ -1,5 +1,5 @@
 import { type SqlBool, sql } from 'kysely';
-import { type Database, countRows } from '../../database';
+import { type Database, countRows, hasRows } from '../../database';
 import { requireRow } from '../../lib';
 import { MANUAL_ENTRY_TYPES } from '../../payments';
 
@@ -17,9 +17,9 @@ const RECORD_TABLE_NAMES = [
 ] as const;
 
 export async function getSampleDataStatus(database: Database): Promise<SampleDataStatus> {
-  for (const tableName of ['sampleData', ...RECORD_TABLE_NAMES] as const)
-    if (await database.selectFrom(tableName).select('id').limit(1).executeTakeFirst())
-      return tableName === 'sampleData' ? 'loaded' : 'unavailable';
+  if (await hasRows(database.selectFrom('sampleData'))) return 'loaded';
+  for (const tableName of RECORD_TABLE_NAMES)
+    if (await hasRows(database.selectFrom(tableName))) return 'unavailable';
   return 'available';
 }
 
