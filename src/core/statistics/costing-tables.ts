@@ -6,10 +6,11 @@ import {
   describePeriods,
   describeProducts,
 } from './group-descriptions';
-import type { MarginRanking, MarginSum } from './margin-queries';
+import { buildGroupTable } from './group-table';
+import type { MarginRanking, MarginRow, MarginSum } from './margin-queries';
 import { type MarginReport, calculateMarginPercent, getMargin } from './margins';
-import { type StatisticsScope, toCreditFilter, toOrderFilter } from './model';
-import type { ReportColumn, ReportLocale, ReportTable, ReportValue } from './table-model';
+import type { StatisticsScope } from './model';
+import type { ReportColumn, ReportLocale, ReportTable } from './table-model';
 import type { StockValuation } from './valuation';
 
 export type CostingLabels = Record<
@@ -55,42 +56,25 @@ export function buildValuationTable(
 }
 
 export function buildMarginTable(report: MarginReport, locale: CostingLocale): ReportTable {
-  if (report.type === 'party') return buildGroupTable(report, locale, describeParties('sale', locale));
-  if (report.type === 'product') return buildGroupTable(report, locale, describeProducts(locale));
-  return buildGroupTable(report, locale, describePeriods(report.unit, report.request.today, locale));
+  if (report.type === 'party') return buildMarginGroupTable(report, locale, describeParties('sale', locale));
+  if (report.type === 'product') return buildMarginGroupTable(report, locale, describeProducts(locale));
+  return buildMarginGroupTable(report, locale, describePeriods(report.unit, report.request.today, locale));
 }
 
-function buildGroupTable<Row extends MarginSum>(
-  { scope, rows, total }: MarginRanking<Row> & { scope: StatisticsScope },
+function buildMarginGroupTable<Row extends MarginSum>(
+  report: MarginRanking<Row> & { scope: StatisticsScope },
   { labels }: CostingLocale,
-  { labelTitle, exportColumns, describeRow }: GroupDescription<NoInfer<Row>>,
+  description: GroupDescription<NoInfer<Row>>,
 ): ReportTable {
-  return {
-    currency: scope.currency,
-    labelTitle,
+  return buildGroupTable<MarginSum & { hasOrders?: boolean }, MarginRow<Row>>(report, description, {
     columns: [
-      ...exportColumns.map((column): ReportColumn => ({ ...column, placement: 'exportOnly' })),
       { title: labels.netSales, type: 'amount' },
       { title: labels.cost, type: 'amount', placement: 'subline' },
       { title: labels.margin, type: 'amount' },
       { title: labels.marginShare, type: 'percent', placement: 'subline' },
     ],
-    rowCount: rows.length,
-    getRow(rowIndex) {
-      const row = requireRow(rows[rowIndex]);
-      const { values, filter, filterLabel, ...texts } = describeRow(row);
-      const orderFilter = { ...toOrderFilter(scope), ...filter };
-      const link = { filter: row.hasOrders ? orderFilter : toCreditFilter(orderFilter), label: filterLabel };
-      return { ...texts, values: [...values, ...listMarginValues(row)], links: [link] };
-    },
-    totalRow: {
-      label: labels.total,
-      values: [...exportColumns.map(() => null), ...listMarginValues(total)],
-      links: [{ filter: toOrderFilter(scope) }],
-    },
-  };
-}
-
-function listMarginValues(sum: MarginSum): ReportValue[] {
-  return [sum.netSales, sum.cost, getMargin(sum), calculateMarginPercent(sum)];
+    totalLabel: labels.total,
+    listValues: (sum) => [sum.netSales, sum.cost, getMargin(sum), calculateMarginPercent(sum)],
+    hasOnlyCredits: (sum) => sum.hasOrders === false,
+  });
 }

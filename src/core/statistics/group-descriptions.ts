@@ -1,8 +1,7 @@
 import { type CalendarDate, type CalendarUnit, getPeriodRange } from '../lib';
 import type { OrderFilter, OrderKind } from '../orders';
 import { type Period, containsDate } from './periods';
-import type { PartySum, ProductSum } from './rankings';
-import type { OrderSum } from './model';
+import type { PartyGroup, ProductGroup } from './model';
 import type { ReportColumn, ReportLocale, ReportRow } from './table-model';
 
 /** The part of a table that precedes its figures. */
@@ -12,10 +11,7 @@ export interface GroupDescription<Group> {
   describeRow: (group: Group) => Omit<ReportRow, 'links'> & { filter: OrderFilter; filterLabel?: string };
 }
 
-export function describeParties(
-  kind: OrderKind,
-  { labels }: ReportLocale,
-): GroupDescription<Omit<PartySum, keyof OrderSum>> {
+export function describeParties(kind: OrderKind, { labels }: ReportLocale): GroupDescription<PartyGroup> {
   return {
     labelTitle: labels.party[kind],
     exportColumns: [{ title: labels.company, type: 'text' }],
@@ -28,10 +24,7 @@ export function describeParties(
   };
 }
 
-export function describeProducts({
-  labels,
-  formatters,
-}: ReportLocale): GroupDescription<Omit<ProductSum, keyof OrderSum>> {
+export function describeProducts({ labels, formatters }: ReportLocale): GroupDescription<ProductGroup> {
   return {
     labelTitle: labels.product,
     exportColumns: [

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database';
-import type { Amount, CalendarDate, Quantity } from '../lib';
-import type { StatisticsScope } from './model';
+import type { Amount, CalendarDate } from '../lib';
+import type { PartyGroup, ProductGroup, StatisticsScope } from './model';
 import { filterOrderLines } from './sources';
 
 /** Both figures are after credit notes. */
@@ -14,19 +14,9 @@ export interface DayMargin extends MarginSum {
   id: CalendarDate;
 }
 
-export interface ProductMargin extends MarginSum {
-  id: string;
-  name: string;
-  sku: string;
-  unit: string;
-  qty: Quantity;
-}
+export type ProductMargin = ProductGroup & MarginSum;
 
-export interface PartyMargin extends MarginSum {
-  id: string;
-  name: string;
-  company: string | null;
-}
+export type PartyMargin = PartyGroup & MarginSum;
 
 /** `hasOrders` is false where a group has only credit notes. */
 export type MarginRow<Row> = Row & { hasOrders: boolean };

@@ -6,7 +6,6 @@ import {
   type DateRange,
   type Percent,
   groupBy,
-  prorateInteger,
   sumBy,
 } from '../lib';
 import {
@@ -18,7 +17,7 @@ import {
   getMarginByParty,
   getMarginByProduct,
 } from './margin-queries';
-import { type StatisticsScope, chooseCurrency, getAmountAfterCredits } from './model';
+import { type StatisticsScope, calculatePercentage, chooseCurrency, getAmountAfterCredits } from './model';
 import { type Period, getPeriodId, listReportPeriods } from './periods';
 import { sumByCurrency } from './queries';
 
@@ -52,9 +51,9 @@ export function getMargin({ netSales, cost }: MarginSum): Amount {
   return netSales - cost;
 }
 
-/** Returns the margin as a share of net sales, rounded half-up to 0.1%, or null unless those are positive. */
+/** Returns the margin as a percentage of net sales, or null unless those are positive. */
 export function calculateMarginPercent(sum: MarginSum): Percent | null {
-  return sum.netSales > 0 ? prorateInteger(1_000, getMargin(sum), sum.netSales) * 100 : null;
+  return sum.netSales > 0 ? calculatePercentage(getMargin(sum), sum.netSales) : null;
 }
 
 export async function getMarginReport(database: Database, request: MarginRequest): Promise<MarginReport> {

@@ -1,6 +1,8 @@
 import Big from 'big.js';
-import { type Amount, type DateRange, PERCENT_SCALE, type Percent, sumBy } from '../lib';
+import { type Amount, type DateRange, PERCENT_SCALE, type Percent, type Quantity, sumBy } from '../lib';
 import type { OrderFilter, OrderKind } from '../orders';
+import type { Party } from '../parties';
+import type { Product } from '../products';
 
 /** Selects the completed orders that a statistic covers. */
 export interface StatisticsScope {
@@ -20,6 +22,12 @@ export interface OrderSum {
 
 export interface CurrencySum extends OrderSum {
   currency: string;
+}
+
+export type PartyGroup = Pick<Party, 'id' | 'name' | 'company'>;
+
+export interface ProductGroup extends Pick<Product, 'id' | 'name' | 'sku' | 'unit'> {
+  qty: Quantity;
 }
 
 export const EMPTY_SUM: OrderSum = { orderCount: 0, amount: 0 };
@@ -54,9 +62,14 @@ export function chooseCurrency(sums: readonly { currency: string }[], preferredC
   return sum?.currency ?? preferredCurrency;
 }
 
-/** Returns the change from `previous` to `current`, rounded half-up to 0.1%, or null where `previous` is 0. */
+/** Returns `part` as a percentage of the non-zero `whole`, rounded half-up to 0.1%. */
+export function calculatePercentage(part: Amount, whole: Amount): Percent {
+  const percentage = new Big(part).times(100).div(whole).round(1, Big.roundHalfUp);
+  // Adding 0 turns -0 into 0.
+  return percentage.times(10 ** PERCENT_SCALE).toNumber() + 0;
+}
+
+/** Returns the change from `previous` to `current`, or null where `previous` is 0. */
 export function calculateVariation(current: Amount, previous: Amount): Percent | null {
-  if (previous === 0) return null;
-  const percentage = new Big(current).minus(previous).times(100).div(previous).round(1, Big.roundHalfUp);
-  return percentage.times(10 ** PERCENT_SCALE).toNumber();
+  return previous === 0 ? null : calculatePercentage(current - previous, previous);
 }

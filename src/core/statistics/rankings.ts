@@ -1,23 +1,13 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database';
 import type { Quantity } from '../lib';
-import type { OrderSum, StatisticsScope } from './model';
+import type { OrderSum, PartyGroup, ProductGroup, StatisticsScope } from './model';
 import { selectLineSum, selectOrderSum } from './queries';
 import { type SourceScope, filterDocuments, filterOrderLines, sumWithCredits } from './sources';
 
-export interface PartySum extends OrderSum {
-  id: string;
-  name: string;
-  company: string | null;
-}
+export type PartySum = PartyGroup & OrderSum;
 
-export interface ProductSum extends OrderSum {
-  id: string;
-  name: string;
-  sku: string;
-  unit: string;
-  qty: Quantity;
-}
+export type ProductSum = ProductGroup & OrderSum;
 
 /** `id` and `name` are null for the products without a category. */
 export interface CategorySum extends OrderSum {

@@ -1,5 +1,3 @@
-import { requireRow } from '../lib';
-import type { OrderFilter } from '../orders';
 import { buildComparisonTable } from './comparison-table';
 import { createCreditColumns } from './credit-columns';
 import {
@@ -8,9 +6,10 @@ import {
   describePeriods,
   describeProducts,
 } from './group-descriptions';
-import { type OrderSum, toCreditFilter, toOrderFilter } from './model';
+import { buildGroupTable } from './group-table';
+import type { OrderSum } from './model';
 import type { Report, ReportSummary } from './report';
-import type { ReportColumn, ReportLocale, ReportTable } from './table-model';
+import type { ReportLocale, ReportTable } from './table-model';
 import { buildTaxTable } from './tax-table';
 
 export function buildReportTable(report: Report, locale: ReportLocale): ReportTable {
@@ -39,47 +38,19 @@ export function buildReportTable(report: Report, locale: ReportLocale): ReportTa
 }
 
 function buildSumTable<Sum extends OrderSum>(
-  { scope, rows, total }: ReportSummary & { rows: Sum[] },
+  report: ReportSummary & { rows: Sum[] },
   { labels }: ReportLocale,
-  { labelTitle, exportColumns, describeRow }: GroupDescription<Sum>,
+  description: GroupDescription<Sum>,
 ): ReportTable {
-  const credits = createCreditColumns(total, labels);
-
-  /** A group without orders of its own leads to the orders of its credit notes. */
-  function createFilter({ orderCount, credit }: OrderSum, groupFilter?: OrderFilter): OrderFilter {
-    const filter = { ...toOrderFilter(scope), ...groupFilter };
-    return orderCount === 0 && credit ? toCreditFilter(filter) : filter;
-  }
-
-  return {
-    currency: scope.currency,
-    labelTitle,
+  const credits = createCreditColumns(report.total, labels);
+  return buildGroupTable<OrderSum, Sum>(report, description, {
     columns: [
-      ...exportColumns.map((column): ReportColumn => ({ ...column, placement: 'exportOnly' })),
       { title: labels.orders, type: 'count' },
-      { title: scope.isNet ? labels.net : labels.gross, type: 'amount' },
+      { title: report.scope.isNet ? labels.net : labels.gross, type: 'amount' },
       ...credits.columns,
     ],
-    rowCount: rows.length,
-    getRow(rowIndex) {
-      const sum = requireRow(rows[rowIndex]);
-      const { values, filter, filterLabel, ...texts } = describeRow(sum);
-      const link = { filter: createFilter(sum, filter), label: filterLabel };
-      return {
-        ...texts,
-        values: [...values, sum.orderCount, sum.amount, ...credits.listValues(sum)],
-        links: [link],
-      };
-    },
-    totalRow: {
-      label: labels.total,
-      values: [
-        ...exportColumns.map(() => null),
-        total.orderCount,
-        total.amount,
-        ...credits.listValues(total),
-      ],
-      links: [{ filter: createFilter(total) }],
-    },
-  };
+    totalLabel: labels.total,
+    listValues: (sum) => [sum.orderCount, sum.amount, ...credits.listValues(sum)],
+    hasOnlyCredits: ({ orderCount, credit }) => orderCount === 0 && credit !== undefined,
+  });
 }

@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Database, TableRow, Tables } from '../database';
+import { type Database, type TableRow, type Tables, isInDateRange } from '../database';
 import { indexBy } from '../lib';
 import { filterOrders } from '../orders';
 import { EMPTY_SUM, type OrderSum, type StatisticsScope, toOrderFilter } from './model';
@@ -25,7 +25,7 @@ export function filterDocuments(
   let query = database.selectFrom(CREDIT_NOTES.as('orders'));
   if (kind) query = query.where('kind', '=', kind);
   if (currency) query = query.where('currency', '=', currency);
-  if (dateRange) query = query.where('date', '>=', dateRange.from).where('date', '<=', dateRange.to);
+  if (dateRange) query = query.where(isInDateRange('date', dateRange));
   return query;
 }
 
