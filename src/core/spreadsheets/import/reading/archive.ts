@@ -1,15 +1,17 @@
 import { AppError, isAppError } from '../../../lib';
 
 const MAX_CONTENT_MEGABYTES = 100;
+const DIRECTORY_HEADER = { signature: 0x02014b50, checksumOffset: 16, byteCount: 46 };
 /** The main part of an Excel, OpenDocument or Numbers file. */
 const WORKBOOK_ENTRY_PATTERN = /workbook\d*\.(?:xml|bin)$|^content\.xml$|^Index\/Document\.iwa$/i;
 
 /**
  * Checks that the ZIP archive in `bytes` is an intact workbook within the limit, and returns its
  * uncompressed size. SheetJS inflates without a limit, and does not terminate on some damaged streams.
+ * Neither it nor fflate verifies checksums, so a damaged digit would be imported.
  */
 export async function assertWorkbookArchive(bytes: Uint8Array): Promise<number> {
-  const { unzipSync } = await import('fflate');
+  const { ZipPassThrough, unzipSync } = await import('fflate');
   const entryNames: string[] = [];
   let byteCount = 0;
   try {
@@ -26,9 +28,30 @@ export async function assertWorkbookArchive(bytes: Uint8Array): Promise<number> 
     if (byteCount > MAX_CONTENT_MEGABYTES * 2 ** 20) {
       throw new AppError('importContentTooLarge', { maxMegabytes: MAX_CONTENT_MEGABYTES });
     }
-    unzipSync(bytes);
+    const checksums = readChecksums(bytes, entryNames.length);
+    for (const [name, content] of Object.entries(unzipSync(bytes))) {
+      const entry = new ZipPassThrough(name);
+      entry.ondata = () => undefined;
+      entry.push(content, true);
+      if (!checksums.has(entry.crc)) throw new AppError('importFileDamaged', {});
+    }
   } catch (error) {
     throw isAppError(error) ? error : new AppError('importFileDamaged', {});
   }
   return byteCount;
+}
+
+/** Returns the signed CRC-32 of each entry from the central directory, which ends the archive. */
+function readChecksums(bytes: Uint8Array, entryCount: number): Set<number> {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const checksums: number[] = [];
+  for (
+    let offset = bytes.length - DIRECTORY_HEADER.byteCount;
+    offset >= 0 && checksums.length < entryCount;
+    offset--
+  ) {
+    if (view.getUint32(offset, true) === DIRECTORY_HEADER.signature)
+      checksums.push(view.getInt32(offset + DIRECTORY_HEADER.checksumOffset, true));
+  }
+  return new Set(checksums);
 }

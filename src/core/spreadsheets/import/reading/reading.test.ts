@@ -21,6 +21,12 @@ beforeEach(async () => {
   store = await createTestStore();
 });
 
+function createAlteredWorkbook() {
+  const bytes = Buffer.from(zipSync(unzipSync(createWorkbook({ List: ROWS })), { level: 0 }));
+  bytes.write('<v>9.5</v>', bytes.indexOf('<v>4.5</v>'));
+  return bytes;
+}
+
 function createEncryptedWorkbook() {
   const container = XLSX.CFB.utils.cfb_new();
   XLSX.CFB.utils.cfb_add(container, 'EncryptedPackage', new Uint8Array(64));
@@ -90,6 +96,7 @@ test.each([
     () => createWorkbook({ List: createNameRows(500) }, 'xls').slice(0, 9_000),
     'importFileDamaged',
   ],
+  ['one damaged digit in an .xlsx', createAlteredWorkbook, 'importFileDamaged'],
   ['a password', createEncryptedWorkbook, 'importFileEncrypted'],
   ['a PDF', () => '%PDF-1.7\nName,Price\n', 'importFileUnsupported'],
   ['an image', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'importFileUnsupported'],
