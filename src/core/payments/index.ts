@@ -1,5 +1,6 @@
 export * from './balances';
 export * from './commands';
+export * from './deposits';
 export { type EntryFilter, getDefaultMethod, listEntries } from './entries';
 export * from './ledger';
 export * from './model';

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../database';
 import { type OrderInput, confirmOrder, saveDraft } from '../orders';
 import { ensureWalkInCustomer } from '../parties';
+import { transferDeposit } from '../payments';
 import type { StockOptions } from '../stock';
 import { completeOrderAndSettle } from './settlement';
 
@@ -14,7 +15,10 @@ export interface IssuedOrder {
   number: string;
 }
 
-/** Saves and confirms `input`. A sale without a customer is issued to the walk-in customer. */
+/**
+ * Saves and confirms `input`. A sale without a customer is issued to the walk-in customer, and a revision takes
+ * over the deposit of the order that it replaces.
+ */
 export async function confirmDraft(
   context: CommandContext,
   input: OrderInput,
@@ -23,7 +27,9 @@ export async function confirmDraft(
   const isWalkInSale = input.kind === 'sale' && input.partyId === null;
   const partyId = isWalkInSale ? await ensureWalkInCustomer(context, walkInName) : input.partyId;
   const orderId = await saveDraft(context, { ...input, partyId });
-  return { orderId, number: await confirmOrder(context, orderId) };
+  const number = await confirmOrder(context, orderId);
+  await transferDeposit(context, orderId);
+  return { orderId, number };
 }
 
 /** Saves, confirms and completes `input`. A `stockShortage` rolls all of it back, so no number is used. */

@@ -2,16 +2,17 @@ import fc from 'fast-check';
 import { createFixtureRecords, ignoreRefusal, pickCall } from '../../../test/consistency/picker';
 import { assertTransition } from '../../../test/consistency/registry';
 import { assertInvariants, readState } from '../../../test/consistency/state';
-import { TEST_DATE, createOrderInput, createTestStore } from '../../../test/core';
+import { TEST_DATE, createOrderInput, createParty, createTestStore } from '../../../test/core';
 import { deliverLines } from '../../../test/fulfilment';
 import { createTestAccount } from '../../../test/payments';
-import { completeOrder, confirmOrder, listOrders } from '../orders';
+import { completeOrder, getDraft, listOrders } from '../orders';
 import { findOrderPayments, getStatement, listBalances, recordPayment, sumBalances } from '../payments';
 import { updateSettings } from '../settings';
 import {
   cancelOrderAndSettle,
   closeOrderShortAndSettle,
   completeDraft,
+  confirmDraft,
   countAddedRecords,
   loadSampleData,
   reviseOrderAndSettle,
@@ -118,15 +119,37 @@ describe('a deposit', () => {
     expect(await account.getBalance()).toBe(0);
   });
 
-  test('of a revised order goes on account, and so pays the revision', async () => {
-    const revisionId = await account.store.runCommand(
-      reviseOrderAndSettle,
-      await addOrderWithDeposit(100, 30),
-    );
-    await account.store.runCommand(confirmOrder, revisionId);
-    await account.completeOrder(revisionId);
-    expect(await account.getStatus(revisionId)).toEqual(['partPaid', 70]);
-    expect(await account.getBalance()).toBe(70);
+  async function confirmRevision(draftId, changes) {
+    const { store } = account;
+    await store.runCommand(confirmDraft, { ...(await store.runQuery(getDraft, draftId)), ...changes }, {});
+    return (await store.runQuery(findOrderPayments, draftId)).payableAmount / 100;
+  }
+
+  test('of a revised order follows each revision, and pays no older debt', async () => {
+    const olderId = await account.addOrder(20, { date: '2026-03-01' });
+    let orderId = await addOrderWithDeposit(100, 40);
+    await account.addRefund(10, { orderId });
+    for (let revisionIndex = 0; revisionIndex < 2; revisionIndex++) {
+      orderId = await account.store.runCommand(reviseOrderAndSettle, orderId);
+      expect(await confirmRevision(orderId)).toBe(70);
+    }
+    await account.completeOrder(orderId);
+    expect(await account.getStatus(olderId)).toEqual(['unpaid', 20]);
+    expect(await account.getStatus(orderId)).toEqual(['partPaid', 70]);
+    expect(await account.getBalance()).toBe(90);
+  });
+
+  test('stays on account where the revision is for another party', async () => {
+    const draftId = await account.store.runCommand(reviseOrderAndSettle, await addOrderWithDeposit(100, 30));
+    expect(await confirmRevision(draftId, { partyId: await createParty(account.store) })).toBe(100);
+    expect(await account.getBalance()).toBe(-30);
+  });
+
+  test('that was refunded from the account does not pay the revision', async () => {
+    const draftId = await account.store.runCommand(reviseOrderAndSettle, await addOrderWithDeposit(100, 30));
+    await account.addRefund(30);
+    expect(await confirmRevision(draftId)).toBe(100);
+    expect(await account.getBalance()).toBe(0);
   });
 });
 

@@ -91,8 +91,9 @@ export function assertTransition(previousState, state) {
   const previousOrders = indexBy(previousState.orders, (order) => order.id);
   for (const order of state.orders) {
     if (order.status !== 'completed' || previousOrders.get(order.id)?.status === 'completed') continue;
-    const deposit = previousEntries.reduce(
-      (sum, entry) => sum - (entry.orderId === order.id ? entry.amount : 0),
+    const deposit = state.ledgerEntries.reduce(
+      (sum, { orderId, type, amount }) =>
+        sum - (orderId === order.id && ['payment', 'refund'].includes(type) ? amount : 0),
       0,
     );
     addAmount(order, isOwed(order) ? order.total : Math.min(deposit, order.total));
