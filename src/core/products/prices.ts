@@ -45,17 +45,35 @@ export function convertPrice(
   return toScaledInteger(toDecimal(price, 0).times(multiplier).div(divisor), 0);
 }
 
-/** Like `updateSettings`; where that changes the tax mode, it also converts every stored sale price to the new one. */
+/** Which changes of the settings apply to the stored products too. */
+export interface ProductUpdates {
+  /** Converts every sale price to a changed tax mode. */
+  shouldConvertPrices?: boolean;
+  /** Gives a changed default tax rate to the products that have the previous one. */
+  shouldUpdateTaxRates?: boolean;
+}
+
 export async function updateSettingsAndPrices(
   context: CommandContext,
   changes: Partial<SettingsInput>,
+  { shouldConvertPrices = true, shouldUpdateTaxRates = false }: ProductUpdates = {},
 ): Promise<void> {
   const { transaction, clock } = context;
   const previous = await getSettings(transaction);
   await updateSettings(context, changes);
   const settings = await getSettings(transaction);
-  if (settings.hasTaxInclusivePrices === previous.hasTaxInclusivePrices) return;
+  if (shouldConvertPrices && settings.hasTaxInclusivePrices !== previous.hasTaxInclusivePrices)
+    await convertSalePrices(context, settings);
+  if (shouldUpdateTaxRates) {
+    await transaction
+      .updateTable('products')
+      .set({ taxPct: settings.defaultTaxPct, updatedAt: clock.getTime() })
+      .where('taxPct', '=', previous.defaultTaxPct)
+      .execute();
+  }
+}
 
+async function convertSalePrices({ transaction, clock }: CommandContext, settings: Settings): Promise<void> {
   const products = await transaction
     .selectFrom('products')
     .select(['id', 'taxPct', 'salePrice', 'packSalePrice'])
@@ -63,21 +81,27 @@ export async function updateSettingsAndPrices(
     .execute();
   const rows = products.map(({ id, taxPct, salePrice, packSalePrice }) => [
     id,
-    ...[salePrice, packSalePrice].map((price) => price && convertListPrice(price, taxPct, settings)),
+    ...[salePrice, packSalePrice].map(
+      (price) => price && convertListPrice(price, taxPct, settings.hasTaxInclusivePrices, settings.currency),
+    ),
   ]);
   await sql`
     update products set salePrice = value ->> 1, packSalePrice = value ->> 2, updatedAt = ${clock.getTime()}
     from jsonb_each(${JSON.stringify(rows)}) where products.id = value ->> 0`.execute(transaction);
 }
 
-/** A shelf price is rounded to the minor unit. A net price keeps all decimals, so that it converts back. */
-function convertListPrice(
+/**
+ * Converts `price` from the other tax mode. A shelf price is rounded to the minor unit. A net price keeps all
+ * decimals, so that it converts back.
+ */
+export function convertListPrice(
   price: Price,
   taxPct: Percent,
-  { hasTaxInclusivePrices, currency }: Settings,
+  isTaxInclusive: boolean,
+  currency: string,
 ): Price {
-  const convertedPrice = convertPrice(price, taxPct, !hasTaxInclusivePrices, hasTaxInclusivePrices);
-  if (!hasTaxInclusivePrices) return convertedPrice;
+  const convertedPrice = convertPrice(price, taxPct, !isTaxInclusive, isTaxInclusive);
+  if (!isTaxInclusive) return convertedPrice;
   const roundedPrice = toScaledInteger(
     toDecimal(convertedPrice, PRICE_SCALE).round(getCurrencyScale(currency)),
     PRICE_SCALE,

@@ -10,6 +10,7 @@ import {
   getProduct,
   saveCategory,
   setProductArchived,
+  updateSettingsAndPrices,
 } from '.';
 
 let store;
@@ -112,4 +113,20 @@ test('refuses to delete a product that an order uses', async () => {
   const productId = await createProduct(store);
   await createOrder(store, { lines: [{ productId }] });
   await expect(store.runCommand(deleteProduct, productId)).rejects.toThrow('productHasOrders');
+});
+
+test('a new default tax rate can replace the previous one on products, and leaves other rates', async () => {
+  const productIds = [
+    await createProduct(store, { salePrice: '10' }),
+    await createProduct(store, { salePrice: '10', taxPct: '5' }),
+  ];
+  await store.runCommand(
+    updateSettingsAndPrices,
+    { companyName: 'Harbour Goods', defaultTaxPct: '20', hasTaxInclusivePrices: true },
+    { shouldUpdateTaxRates: true },
+  );
+  expect(await Promise.all(productIds.map((id) => store.runQuery(getProduct, id)))).toMatchObject([
+    { taxPct: 20_000, salePrice: 100_000 },
+    { taxPct: 5000, salePrice: 105_000 },
+  ]);
 });

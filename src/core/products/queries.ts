@@ -9,7 +9,7 @@ import {
   selectPage,
   selectValues,
 } from '../database';
-import { requireRow } from '../lib';
+import { type Percent, requireRow } from '../lib';
 import { createBarcodeKey } from './barcodes';
 import type { Product } from './model';
 
@@ -43,6 +43,11 @@ export function countProducts(database: Database, filter: ProductFilter): Promis
 /** Counts the products, archived ones too, whose sale prices depend on the tax mode. */
 export function countTaxedProducts(database: Database): Promise<number> {
   return countRows(database.selectFrom('products').where('taxPct', '>', 0));
+}
+
+/** Counts archived products too. */
+export function countProductsAtTaxRate(database: Database, taxPct: Percent): Promise<number> {
+  return countRows(database.selectFrom('products').where('taxPct', '=', taxPct));
 }
 
 export async function getProduct(database: Database, id: string): Promise<Product> {

@@ -18,9 +18,15 @@ const roundHalfUp = (value) => Math.sign(value) * Math.round(Math.abs(value) + 1
 function createModel() {
   const model = { qty: 0, value: 0, average: null, purchasePrice: 0 };
   model.addStock = (qty, cost, unitCost) => {
-    model.average = model.qty < 0 ? unitCost : (model.value + cost) / (model.qty + qty);
+    const isReset = model.qty < 0 || (model.qty > 0 && model.average === null);
+    model.average = isReset ? unitCost : (model.value + cost) / (model.qty + qty);
     model.qty += qty;
     model.value = roundHalfUp(model.qty * model.average);
+  };
+  model.moveWithoutCost = (difference) => {
+    model.qty += difference;
+    if (model.qty > 0) model.average ??= model.purchasePrice || null;
+    model.value = roundHalfUp(model.qty * (model.average ?? model.purchasePrice));
   };
   model.removeStock = (qty) => {
     const previousValue = model.value;
@@ -56,10 +62,12 @@ async function applyOriginal({ store, productId, model, records }, { action, qty
     record.orderId = await createLineOrder(store, action, productId, qty, unitPrice, { date });
   } else {
     model.purchasePrice = price / 10;
+    if (model.qty > 0) model.moveWithoutCost(0);
     await setPurchasePrice(store, productId, unitPrice);
     await moveStock(store, productId, record.isInput ? qty : -qty, { date, allowNegativeStock: true });
   }
-  if (record.isInput) model.addStock(qty, net, record.orderId ? net / qty : price / 10);
+  if (action === 'input' && price === 0) model.moveWithoutCost(qty);
+  else if (record.isInput) model.addStock(qty, net, record.orderId ? net / qty : price / 10);
   else record.cost = model.removeStock(qty);
   records.push(record);
   return action === 'sale' ? net - record.cost : 0;
@@ -80,7 +88,8 @@ async function applyUndo({ store, model, records }, step, date) {
   );
   record.returnedQty += qty;
   records.push(null);
-  if (record.isInput) model.undoInput(qty, cost);
+  if (record.cost === 0 && record.action !== 'purchase') model.moveWithoutCost(record.isInput ? -qty : qty);
+  else if (record.isInput) model.undoInput(qty, cost);
   else model.addStock(qty, cost, record.cost / record.qty);
   return record.action === 'sale' ? cost - net : 0;
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type Database, type TableRow, selectValues } from '../database';
-import { type Instant, type Price, type Quantity, assertStorable } from '../lib';
+import { type Amount, type Instant, type Price, type Quantity, assertStorable } from '../lib';
 import type { CostOrigin } from './cost-origins';
 import {
   type CostRate,
@@ -30,7 +30,7 @@ function getAverageRate({ averageCostAmount: amount, averageCostQty: qty }: Prod
   return amount === null || qty === null ? null : { amount, qty };
 }
 
-/** Returns the average cost of one unit in `product.costCurrency`, or null while no input has set it. */
+/** Returns the average cost of one unit in `product.costCurrency`, or null while no cost is known. */
 export function getAverageCost(product: ProductCosts): Price | null {
   const rate = getAverageRate(product);
   return rate && product.costCurrency ? toUnitCost(rate, product.costCurrency) : null;
@@ -62,6 +62,33 @@ export async function readAccounts(
   }));
 }
 
+/** True for stock that came in while no cost was known, once its product has a purchase price. */
+export function canValueStock({ product, balance }: StockAccount): boolean {
+  return balance.qty > 0 && !balance.averageRate && product.purchasePrice > 0;
+}
+
+/** Values the stock of `account` at the purchase price, in the currency of the settings. */
+export function restartAccount(account: StockAccount, date: Instant): void {
+  const { product, priceCurrency, balance } = account;
+  addRevaluation(account, date, -balance.qty, -balance.value);
+  account.currency = priceCurrency;
+  account.balance = createOpeningBalance(balance.qty, toCostRate(product.purchasePrice, priceCurrency));
+  addRevaluation(account, date, balance.qty, account.balance.value);
+}
+
+/** A revaluation corrects the sum of all movements, so it is never dated before any of them. */
+function addRevaluation(account: StockAccount, date: Instant, qty: Quantity, value: Amount): void {
+  if (qty === 0 && value === 0) return;
+  const { product, currency, lastMovementDate } = account;
+  account.newRevaluations.push({
+    productId: product.id,
+    date: Math.max(date, lastMovementDate ?? date),
+    currency,
+    qty,
+    value,
+  });
+}
+
 /**
  * Applies a movement to `account` and returns its costs. An `origin` in a currency that is neither the
  * account's nor the setting is ignored, because no exchange rate is known.
@@ -73,20 +100,7 @@ export function applyMovement(
   origin: CostOrigin | undefined,
 ): MovementCosts {
   const { product, priceCurrency } = account;
-  // A revaluation corrects the sum of all movements, so a backdated movement must not date it before any of them.
-  const revaluationDate = Math.max(date, account.lastMovementDate ?? date);
-  account.lastMovementDate = revaluationDate;
-
-  function addRevaluation(qty: Quantity, value: number): void {
-    if (qty === 0 && value === 0) return;
-    account.newRevaluations.push({
-      productId: product.id,
-      date: revaluationDate,
-      currency: account.currency,
-      qty,
-      value,
-    });
-  }
+  account.lastMovementDate = Math.max(date, account.lastMovementDate ?? date);
 
   const purchaseRate = toCostRate(product.purchasePrice, priceCurrency);
   // In a former currency the average replaces the purchase price, for the orders and reversals in that currency.
@@ -94,12 +108,8 @@ export function applyMovement(
     account.currency !== priceCurrency && origin?.currency === account.currency
       ? account.balance.averageRate
       : null;
-  if (account.currency !== priceCurrency && !formerRate) {
-    addRevaluation(-account.balance.qty, -account.balance.value);
-    account.currency = priceCurrency;
-    account.balance = createOpeningBalance(account.balance.qty, purchaseRate);
-    addRevaluation(account.balance.qty, account.balance.value);
-  }
+  if ((account.currency !== priceCurrency && !formerRate) || canValueStock(account))
+    restartAccount(account, date);
 
   const { currency } = account;
   const source = origin?.currency === currency ? origin.source : undefined;
@@ -109,7 +119,12 @@ export function applyMovement(
     formerRate ?? purchaseRate,
     source,
   );
-  addRevaluation(0, assertStorable(balance.value - account.balance.value - Math.sign(difference) * cost));
+  addRevaluation(
+    account,
+    date,
+    0,
+    assertStorable(balance.value - account.balance.value - Math.sign(difference) * cost),
+  );
   account.balance = balance;
   return { currency, unitCost: toUnitCost(rate, currency), cost };
 }

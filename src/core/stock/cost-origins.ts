@@ -42,13 +42,14 @@ export async function listCostOrigins(
 }
 
 function getLineOrigin(line: LineHistory, type: MovementType): CostOrigin {
+  const isPurchase = line.deliveryType === 'input';
   if (type !== line.deliveryType) {
     const rate = { amount: line.deliveredCost, qty: line.deliveredQty };
-    return { currency: line.costCurrency, source: { rate, costedQty: line.returnedQty } };
+    return { currency: line.costCurrency, source: { rate, costedQty: line.returnedQty, isPurchase } };
   }
   if (type === 'output') return { currency: line.currency };
   const rate = { amount: line.netShare, qty: line.baseQty };
-  return { currency: line.currency, source: { rate, costedQty: line.deliveredQty } };
+  return { currency: line.currency, source: { rate, costedQty: line.deliveredQty, isPurchase } };
 }
 
 async function listLineHistories(database: Database, ids: string[]): Promise<LineHistory[]> {

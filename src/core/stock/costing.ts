@@ -20,12 +20,14 @@ export interface CostSource {
   rate: CostRate;
   /** The quantity that earlier movements have costed at `rate`. */
   costedQty: Quantity;
+  /** Only on a purchase line does a rate of 0 mean free goods rather than an unknown cost. */
+  isPurchase?: boolean;
 }
 
 export interface StockBalance {
   qty: Quantity;
   value: Amount;
-  /** Null while no input has set it. */
+  /** Null while no cost is known. */
   averageRate: CostRate | null;
 }
 
@@ -57,9 +59,12 @@ export function createBalance(qty: Quantity, averageRate: CostRate): StockBalanc
   return { qty, value: calculateCost(averageRate, qty), averageRate };
 }
 
-/** Values `qty` at `purchaseRate`, which becomes the average only where there is stock. */
+/** Values `qty` at `purchaseRate`, which becomes the average only where there are stock and a price. */
 export function createOpeningBalance(qty: Quantity, purchaseRate: CostRate): StockBalance {
-  return { ...createBalance(qty, purchaseRate), averageRate: qty > 0 ? purchaseRate : null };
+  return {
+    ...createBalance(qty, purchaseRate),
+    averageRate: qty > 0 && purchaseRate.amount > 0 ? purchaseRate : null,
+  };
 }
 
 /**
@@ -88,11 +93,18 @@ export function calculateMovementCosting(
   const value = assertStorable(balance.value + Math.sign(difference) * cost);
 
   function getNextBalance(): StockBalance {
-    if (difference > 0) return createBalance(qty, balance.qty < 0 ? rate : { amount: value, qty });
-    if (!source) return { qty, value, averageRate: null };
+    const { averageRate } = balance;
+    if (difference < 0 && !source) return { qty, value, averageRate: null };
+    // A movement of unknown cost leaves the average as it is.
+    if (rate.amount === 0 && !source?.isPurchase)
+      return averageRate ? createBalance(qty, averageRate) : createOpeningBalance(qty, purchaseRate);
+    if (difference > 0) {
+      const isReset = balance.qty < 0 || (balance.qty > 0 && !averageRate);
+      return createBalance(qty, isReset ? rate : { amount: value, qty });
+    }
     // An input is taken back. The average that it set goes with the last unit, and never becomes negative.
     if (qty <= 0) return createOpeningBalance(qty, purchaseRate);
-    return createBalance(qty, value < 0 ? (balance.averageRate ?? purchaseRate) : { amount: value, qty });
+    return createBalance(qty, value < 0 ? (averageRate ?? purchaseRate) : { amount: value, qty });
   }
   return { rate, cost, balance: getNextBalance() };
 }

@@ -1,7 +1,14 @@
 import { sql } from 'kysely';
 import { type CommandContext, type Database, type NewTableRow, type TableRow, insertRows } from '../database';
 import { AppError, type Instant, indexBy, requireRow } from '../lib';
-import { type StockAccount, applyMovement, readAccounts, writeBalances } from './accounts';
+import {
+  type StockAccount,
+  applyMovement,
+  canValueStock,
+  readAccounts,
+  restartAccount,
+  writeBalances,
+} from './accounts';
 import { listCostOrigins } from './cost-origins';
 import { type StockOptions, type StockShortage, getSignedQuantity } from './model';
 
@@ -52,6 +59,22 @@ export async function postMovements(
   await insertRows(transaction, 'movements', rows);
   await insertRows(transaction, 'revaluations', revaluations);
   await addDeliveredCosts(transaction, rows);
+}
+
+/** Gives stock that has no cost its product's purchase price, from now on. Earlier movements keep their cost. */
+export async function valueUncostedStock(
+  { transaction, clock }: CommandContext,
+  productIds: readonly string[],
+): Promise<void> {
+  const accounts = (await readAccounts(transaction, productIds)).filter(canValueStock);
+  if (accounts.length === 0) return;
+  for (const account of accounts) restartAccount(account, clock.getTime());
+  await writeBalances(transaction, accounts);
+  await insertRows(
+    transaction,
+    'revaluations',
+    accounts.flatMap((account) => account.newRevaluations),
+  );
 }
 
 function listShortages(accounts: readonly StockAccount[]): StockShortage[] {

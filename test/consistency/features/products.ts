@@ -2,17 +2,18 @@ import {
   deleteCategory,
   deleteProduct,
   saveCategory,
-  saveProduct,
   setProductArchived,
   toProductInput,
 } from '../../../src/core/products';
+import { saveProductEntry } from '../../../src/core/workflows';
 
 async function pickProductInput({ pickName, pickId, pickDecimal, pickImage, getBoolean }, product = {}) {
   return {
     ...toProductInput(product),
     name: pickName(),
     categoryId: getBoolean(0.5) ? await pickId('categories') : null,
-    purchasePrice: pickDecimal(30, 4),
+    purchasePrice: getBoolean(0.7) ? pickDecimal(30, 4) : '',
+    openingStock: !product.id && getBoolean(0.5) ? pickDecimal(50, 3) : '',
     salePrice: pickDecimal(50, 2),
     photo: pickImage(),
   };
@@ -25,9 +26,9 @@ export const commands = {
     { id: await pickId('categories'), name: pickName() },
   ],
   deleteCategory: async ({ pickId }) => [deleteCategory, await pickId('categories')],
-  createProduct: async (picker) => [saveProduct, await pickProductInput(picker)],
+  createProduct: async (picker) => [saveProductEntry, await pickProductInput(picker), 'Opening stock'],
   updateProduct: async (picker) => [
-    saveProduct,
+    saveProductEntry,
     await pickProductInput(picker, await picker.pickRow('products')),
   ],
   setProductArchived: async ({ pickId, getBoolean }) => [

@@ -56,7 +56,7 @@ export async function previewImport(
   const { currency, hasTaxInclusivePrices } = await getSettings(database);
   const findRememberedMapping = await loadRememberedMappings(database, entity);
   const table = locateTable(spreadsheet, entity, options, findRememberedMapping, hasTaxInclusivePrices);
-  const { mapping } = table;
+  const { mapping, otherTaxModeFields } = table;
   const dataRows = selectDataRows(spreadsheet, table, entity);
   const isTooLong =
     table.sheet.rows.length > MAX_SHEET_ROW_COUNT ||
@@ -73,7 +73,14 @@ export async function previewImport(
   );
 
   const knownExport = await findKnownExport(database, spreadsheet.exportId, entity);
-  const planRequest = { entity, rows: conversion.rows, knownExport, useFileValues, keepStock };
+  const planRequest = {
+    entity,
+    rows: conversion.rows,
+    knownExport,
+    otherTaxModeFields,
+    useFileValues,
+    keepStock,
+  };
   const reportPlanProgress: ProgressReporter = async (fraction) => reportProgress?.((1 + fraction) / 2);
   const plan = isPartyEntity(entity)
     ? await planParties(planRequest, await loadPartyState(database), reportPlanProgress)

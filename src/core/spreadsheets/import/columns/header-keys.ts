@@ -33,8 +33,15 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
   const fillerWords = createPhraseKeys(FILLER_WORDS);
   const netPattern = createPhrasePattern(NET_QUALIFIERS);
   const grossPattern = createPhrasePattern(GROSS_QUALIFIERS, GROSS_PRICE_NAMES);
+  const grossQualifierPattern = createPhrasePattern(GROSS_QUALIFIERS);
   const distinguishingPattern = createPhrasePattern(DISTINGUISHING_WORDS);
   const qualifierPattern = createPhrasePattern(NET_QUALIFIERS, GROSS_QUALIFIERS);
+
+  function findTaxQualifier(words: string): HeaderAnalysis['taxQualifier'] {
+    if (!netPattern.test(words)) return grossPattern.test(words) ? 'gross' : undefined;
+    // A header that names both modes states neither.
+    return grossQualifierPattern.test(words.replace(netPattern, ' ')) ? undefined : 'net';
+  }
 
   /** Also ignores word order, filler words, a currency code and a tax qualifier. */
   function createLooseKey(text: string): string {
@@ -58,7 +65,7 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
     return {
       // "Item #" is an item's number, not the item.
       keys: [createHeaderKey(header.replace(/#$/, 'number')), ...looseTexts.map(createLooseKey)],
-      taxQualifier: netPattern.test(words) ? 'net' : grossPattern.test(words) ? 'gross' : undefined,
+      taxQualifier: findTaxQualifier(words),
     };
   };
 }

@@ -12,10 +12,11 @@ import {
   getRowWidth,
   isFilled,
 } from '../reading/sheet';
-import { createHeaderKey, createPhraseKeys } from './header-keys';
+import { createHeaderAnalyzer, createHeaderKey, createPhraseKeys } from './header-keys';
 import type { ColumnMapping } from './mapping';
 import { createColumnMatcher } from './match-columns';
 import type { MappingFinder } from './remembered-mappings';
+import { PRICE_FIELDS, type PriceField, isOtherTaxMode, isStoredWithTax } from './tax-modes';
 
 /** The trader's choices; each one left out is detected. */
 export interface TableOptions {
@@ -31,6 +32,8 @@ export interface ImportTable {
   /** One for each column that has content; empty for a column without a header. */
   headers: string[];
   mapping: ColumnMapping;
+  /** The prices that the import converts, because their header names the other tax mode. */
+  otherTaxModeFields: PriceField[];
   /** The rows below the header. */
   bodyRows: SheetRow[];
   warnings: ImportIssue[];
@@ -86,11 +89,20 @@ export function locateTable(
   const warnings = match.warnings.filter(
     ({ field, columnIndex }) => field && mapping[field]?.[0] === columnIndex,
   );
+  const analyzeHeader = createHeaderAnalyzer();
+  const otherTaxModeFields = PRICE_FIELDS.filter((field) =>
+    isOtherTaxMode(field, analyzeHeader(headers[mapping[field]?.[0] ?? -1] ?? ''), hasTaxInclusivePrices),
+  );
+  for (const field of otherTaxModeFields) {
+    const code = isStoredWithTax(field, hasTaxInclusivePrices) ? 'priceExcludesTax' : 'priceIncludesTax';
+    warnings.push({ field, reason: new AppError(code, {}) });
+  }
   return {
     sheet,
     headerRowNumber,
     headers,
     mapping,
+    otherTaxModeFields,
     bodyRows,
     warnings: warnings.map((warning) => ({ ...warning, rowNumber: headerRowNumber })),
   };

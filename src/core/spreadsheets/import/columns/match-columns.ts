@@ -11,6 +11,7 @@ import {
   listCellTexts,
   listColumnTargets,
 } from './mapping';
+import { isOtherTaxMode, isPriceField } from './tax-modes';
 
 export interface ColumnMatch {
   mapping: ColumnMapping;
@@ -23,7 +24,6 @@ export type ColumnMatcher = (headers: readonly string[], sampleRows?: readonly S
 interface Candidate extends Alias {
   columnIndex: number;
   header: string;
-  /** True for a price that includes tax where the app's do not, or the reverse. */
   hasOtherTaxMode: boolean;
 }
 
@@ -33,7 +33,6 @@ const LOOSE_MATCH_PENALTY = 100;
 const UNSUITABLE_PENALTY = 2 * VAGUE_RANK;
 /** Targets whose columns are equivalent, so that one backs up an empty cell in another. */
 const FALLBACK_TARGETS: readonly ColumnTarget[] = ['barcode', 'email', 'phone'];
-const PRICE_TARGETS: readonly ColumnTarget[] = ['purchasePrice', 'salePrice'];
 const CODE_PATTERN = /^\S*\d\S*$|^[\d\s+()/.-]+$/;
 
 export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePrices = false): ColumnMatcher {
@@ -48,7 +47,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
     const keyIndex = keys.findIndex((key) => everydayAliases.has(key));
     const alias = everydayAliases.get(keys[keyIndex] ?? '');
     // "Net quantity" is the content of a package, not a stock level.
-    if (!alias || (taxQualifier && !PRICE_TARGETS.includes(alias.target))) return undefined;
+    if (!alias || (taxQualifier && !isPriceField(alias.target))) return undefined;
     return {
       ...alias,
       rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier ? VAGUE_RANK / 2 : 0),
@@ -85,8 +84,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
     const candidates = headers.flatMap((header, columnIndex): Candidate[] => {
       const alias = header && findAlias(header, keys[columnIndex] ?? '');
       if (!alias) return [];
-      const otherTaxMode = hasTaxInclusivePrices && alias.target === 'salePrice' ? 'net' : 'gross';
-      const hasOtherTaxMode = analyzeHeader(header).taxQualifier === otherTaxMode;
+      const hasOtherTaxMode = isOtherTaxMode(alias.target, analyzeHeader(header), hasTaxInclusivePrices);
       const isUnsuitable =
         hasOtherTaxMode || (alias.target === 'name' && holdsOnlyCodes(sampleRows, columnIndex));
       return [
@@ -114,7 +112,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
         system?.patternsByTarget.get(target)?.some(hasHeader) ?? false,
       );
       match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
-      match.warnings.push(...listWarnings(entity, chosen, rivals, hasTaxInclusivePrices));
+      match.warnings.push(...listWarnings(entity, chosen, rivals));
     }
     return match;
   };
@@ -133,12 +131,11 @@ function chooseCandidates(target: ColumnTarget, rivals: Candidate[], isSystemTar
   return rivals.slice(0, 1);
 }
 
-/** Warns where a number could come from another column just as well, or where a price has the other tax mode. */
+/** Warns where a number could come from another column just as well. */
 function listWarnings(
   entity: SpreadsheetEntity,
   chosen: Candidate[],
   rivals: Candidate[],
-  hasTaxInclusivePrices: boolean,
 ): ColumnMatch['warnings'] {
   const [best] = chosen;
   const column = ENTITY_COLUMNS[entity].find(({ field }) => field === best?.target);
@@ -146,17 +143,9 @@ function listWarnings(
   const rival = rivals.find(
     (other) => !chosen.includes(other) && other.hasOtherTaxMode === best.hasOtherTaxMode,
   );
-  const reasons = [
-    rival && new AppError('columnAmbiguous', { otherHeader: rival.header }),
-    best.hasOtherTaxMode &&
-      new AppError(
-        hasTaxInclusivePrices && best.target === 'salePrice' ? 'priceExcludesTax' : 'priceIncludesTax',
-        {},
-      ),
-  ];
-  return reasons.flatMap((reason) =>
-    reason ? [{ field: column.field, columnIndex: best.columnIndex, reason }] : [],
-  );
+  if (!rival) return [];
+  const reason = new AppError('columnAmbiguous', { otherHeader: rival.header });
+  return [{ field: column.field, columnIndex: best.columnIndex, reason }];
 }
 
 /** A column such as "Item" or "Customer" can hold numbers instead of names. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { AppError } from '../../../lib';
 import type { EntityField, SpreadsheetEntity } from '../../entities';
+import type { PriceField } from '../columns/tax-modes';
 import type { FieldTexts, ImportIssues, ImportRow } from '../model';
 import type { ComparisonOptions } from './compare-row';
 import type { KnownExport } from './known-export';
@@ -11,6 +12,7 @@ export interface PlanRequest {
   entity: SpreadsheetEntity;
   rows: readonly ImportRow[];
   knownExport: KnownExport | null;
+  otherTaxModeFields: readonly PriceField[];
   /** Applies the cells of a known export that were not edited, too. */
   useFileValues: boolean;
   /** Leaves the stock of existing products as it is. */
@@ -53,6 +55,8 @@ export interface EntityRules<Item extends StoredRecord, Parsed>
   /** The values of a new record, or null where the import creates none. */
   defaults: Item['values'] | null;
   listUniqueKeys: (values: FieldTexts, isExported: boolean) => UniqueKey[];
+  /** Restates the `file` values as the app stores them, before they are compared with `stored`. */
+  convertValues?: (file: FieldTexts, stored: FieldTexts) => FieldTexts | AppError;
   /** Amends `changes` to a stored record in place, and returns an error where they are not allowed. */
   reviseChanges: (changes: FieldTexts, record: Item, pairing: RowPairing<Item>) => AppError | undefined;
 }

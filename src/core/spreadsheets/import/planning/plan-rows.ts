@@ -46,7 +46,7 @@ export async function planRows<Item extends StoredRecord, Parsed>(
       exported,
       candidates: [record],
     } = pairing;
-    const { rowNumber, values: file } = row;
+    const { rowNumber } = row;
     if (exported && !record) {
       plan.staleRowCount++;
       if (!useFileValues)
@@ -54,6 +54,8 @@ export async function planRows<Item extends StoredRecord, Parsed>(
     }
 
     const stored = record?.values ?? rules.defaults ?? {};
+    const file = rules.convertValues?.(row.values, stored) ?? row.values;
+    if (file instanceof AppError) return addIssue('errors', row, file);
     const applied = exported && knownExport?.appliedEdits[exported.id];
     const { changes, edits, isStale } = compareRow(
       { file, stored, exported: exported?.values, applied },

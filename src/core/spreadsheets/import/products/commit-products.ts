@@ -8,7 +8,7 @@ import {
   parseDecimal,
 } from '../../../lib';
 import { type ProductWrite, insertCategories, writeProducts } from '../../../products';
-import { type NewMovement, postMovements, splitSignedQuantity } from '../../../stock';
+import { type NewMovement, postMovements, splitSignedQuantity, valueUncostedStock } from '../../../stock';
 import type { PlannedRow } from '../planning/model';
 import type { ProductPlan } from './plan-products';
 
@@ -34,6 +34,7 @@ export async function commitProducts(
 
   const products: ProductWrite[] = [];
   const barcodeReleases: ProductWrite[] = [];
+  const repricedIds: string[] = [];
   const movements: NewMovement[] = [];
   for (const row of rows) {
     const { photo, datasheet, id = context.generateId(), ...values } = row.parsed;
@@ -48,6 +49,7 @@ export async function commitProducts(
     products.push(product);
     if (stored?.barcode && row.changes.barcode !== undefined)
       barcodeReleases.push({ ...product, barcode: null });
+    if (stored && row.changes.purchasePrice !== undefined) repricedIds.push(id);
     const difference = getStockDifference(row);
     if (difference !== 0)
       movements.push({ productId: id, source: 'import', ...splitSignedQuantity(difference) });
@@ -58,5 +60,6 @@ export async function commitProducts(
   await writeProducts(context, barcodeReleases);
   await writeProducts(context, products, fileSkus);
   await reportProgress(0.6);
+  await valueUncostedStock(context, repricedIds);
   await postMovements(context, movements, { allowNegativeStock: true });
 }

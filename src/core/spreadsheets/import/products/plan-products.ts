@@ -15,6 +15,7 @@ import type { MatchRule } from '../planning/match-rows';
 import type { PlanRequest, PlannedRow, RowPlan, UniqueKey } from '../planning/model';
 import { planRows } from '../planning/plan-rows';
 import { rejectTakenCodes } from './code-conflicts';
+import { convertFilePrices } from './price-conversion';
 import type { ProductState } from './stored-products';
 import { rejectExcessiveValues } from './value-limit';
 
@@ -72,6 +73,7 @@ export async function planProducts(
       matchRules: MATCH_RULES,
       exportMatchRules: MATCH_RULES,
       listUniqueKeys: isStockImport ? () => [] : listUniqueKeys,
+      convertValues: (file, stored) => convertFilePrices(file, stored, request.otherTaxModeFields, state),
       reviseChanges(changes, { hasMovements }, { row, exported }) {
         if (isStockImport || exported || changes.stockQty === undefined) return undefined;
         if (hasMovements) movedRowNumbers.add(row.rowNumber);

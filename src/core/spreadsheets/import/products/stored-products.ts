@@ -11,6 +11,7 @@ export interface ProductState {
   categories: Pick<Category, 'id' | 'name' | 'nameKey'>[];
   defaultTaxPct: Percent;
   currency: string;
+  hasTaxInclusivePrices: boolean;
 }
 
 /** Loads only the products that a row can match or conflict with. */
@@ -52,6 +53,6 @@ export async function loadProductState(
     )
     .execute();
   const categories = await database.selectFrom('categories').select(['id', 'name', 'nameKey']).execute();
-  const { defaultTaxPct, currency } = await getSettings(database);
-  return { products, categories, defaultTaxPct, currency };
+  const { defaultTaxPct, currency, hasTaxInclusivePrices } = await getSettings(database);
+  return { products, categories, defaultTaxPct, currency, hasTaxInclusivePrices };
 }

@@ -7,8 +7,8 @@ import type { RowPlan } from '../planning/model';
  * as the stock. Its movement would otherwise fail the whole import.
  */
 export function rejectExcessiveValues(plan: RowPlan<ProductValues>, currencyScale: number): void {
-  plan.rows = plan.rows.filter(({ rowNumber, changes, parsed }) => {
-    const value = Number(changes.stockQty ?? 0) * parsed.purchasePrice * 10 ** (currencyScale - PRICE_SCALE);
+  plan.rows = plan.rows.filter(({ rowNumber, values, parsed }) => {
+    const value = Number(values.stockQty ?? 0) * parsed.purchasePrice * 10 ** (currencyScale - PRICE_SCALE);
     const isStorable = Math.abs(value) <= MAX_STORED_INTEGER;
     if (!isStorable)
       plan.errors.push({ rowNumber, field: 'stockQty', reason: new AppError('numberTooLarge', {}) });
