@@ -9,6 +9,11 @@ import type { SpreadsheetEntity } from '../core/spreadsheets';
 import type { MovementType } from '../core/stock';
 import type { CachedFile, MailText } from '../platform';
 
+interface PickerParams {
+  /** Set where the record narrows a list. The picker then creates none, and offers archived ones too. */
+  isFilter?: boolean;
+}
+
 /** The parameters of every screen, grouped by feature. `object` leaves room for the key of a result listener. */
 export type Routes = {
   Home: undefined;
@@ -19,11 +24,11 @@ export type Routes = {
   Backup: undefined;
 
   CategoryList: undefined;
-  CategoryPicker: object;
+  CategoryPicker: PickerParams;
   ProductList: { filter?: ProductFilter };
   ProductDetail: { productId: string };
   ProductEdit: { productId?: string; initialValues?: Partial<Product> };
-  ProductPicker: object;
+  ProductPicker: PickerParams;
 
   /** Is replaced by the scanned product's detail screen. */
   Scanner: undefined;
@@ -35,7 +40,7 @@ export type Routes = {
   PartyEdit:
     | { partyId: string }
     | { initialValues: Partial<Party> & Pick<Party, 'kind'>; isContactsAccessDenied?: boolean };
-  PartyPicker: { role?: PartyRole; canCreateWalkIn?: boolean };
+  PartyPicker: PickerParams & { role?: PartyRole; canCreateWalkIn?: boolean };
 
   MovementList: undefined;
   MovementEntry: { type: MovementType; productId?: string };

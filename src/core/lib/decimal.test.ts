@@ -24,6 +24,10 @@ test.each([
   expect(() => parseDecimal(text, 3)).toThrow(code);
 });
 
+test('rejects a fraction at scale 0 with integerRequired', () => {
+  expect(() => parseDecimal('1.5', 0)).toThrow('integerRequired');
+});
+
 test('parses the text of any stored integer back to that integer', () => {
   const storedInteger = fc.integer({ min: -MAX_STORED_INTEGER, max: MAX_STORED_INTEGER });
   fc.assert(

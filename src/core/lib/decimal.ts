@@ -36,6 +36,7 @@ export function parseDecimal(text: string, scale: number): number {
   if (!match) throw new AppError('numberInvalid', { text });
   const [, sign = '', integerDigits = '', fractionDigits = ''] = match;
   if (/[1-9]/.test(fractionDigits.slice(scale))) {
+    if (scale === 0) throw new AppError('integerRequired', {});
     throw new AppError('tooManyDecimals', { maxDecimalCount: scale });
   }
   return assertStorable(

@@ -14,6 +14,7 @@ export interface ErrorParameters {
   numberNotPositive: NoParameters;
   numberTooLarge: NoParameters;
   tooManyDecimals: { maxDecimalCount: number };
+  integerRequired: NoParameters;
   percentOutOfRange: NoParameters;
   dateInvalid: { text: string };
   emailInvalid: NoParameters;

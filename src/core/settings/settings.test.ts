@@ -1,6 +1,7 @@
 import { createOrder, createProduct, createTestStore } from '../../../test/core';
 import { getOrder } from '../orders';
-import { getSettings, getSettingsInput, updateSettings } from '.';
+import { setProductArchived } from '../products';
+import { getSettings, getSettingsInput, hasStoredAmounts, updateSettings } from '.';
 
 async function updateSeries(store, changesByName) {
   const { numberSeries } = await store.runQuery(getSettingsInput);
@@ -42,4 +43,11 @@ test('keeps numbers unique when prefixes are shared or exchanged', async () => {
   await expect(updateSeries(store, { purchase: { prefix: 'so-' } })).rejects.toThrow('prefixTaken');
   await updateSeries(store, { sale: { prefix: 'PO-' }, purchase: { prefix: 'SO-' } });
   expect(await issueNumber(store, 'purchase')).toBe('SO-00002');
+});
+
+test('an archived product counts as a stored amount', async () => {
+  const store = await createTestStore();
+  expect(await store.runQuery(hasStoredAmounts)).toBe(false);
+  await store.runCommand(setProductArchived, await createProduct(store), true);
+  expect(await store.runQuery(hasStoredAmounts)).toBe(true);
 });

@@ -1,3 +1,4 @@
+export * from './ArchivedChip';
 export * from './CardList';
 export * from './CreateRow';
 export * from './ListToolbar';

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
-import { CreateRow, ListToolbar, PagedList } from '../lists';
+import { ArchivedChip, CreateRow, ListToolbar, PagedList } from '../lists';
 import { type ProductListener, ProductSearchField } from '../scanner';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
 interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
   renderLeading?: (product: Product) => ReactNode;
+  /** Offers archived products instead of a new one. */
+  isFilter?: boolean;
   onPick: ProductListener;
   onOpenScanner: () => void;
 }
@@ -16,6 +18,7 @@ interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
 export function ProductPicker({
   priceField,
   renderLeading,
+  isFilter,
   onPick,
   onOpenScanner,
 }: ProductPickerProps): ReactNode {
@@ -42,15 +45,19 @@ export function ProductPicker({
             onProduct={onPick}
           />
         }
-      />
+      >
+        {isFilter && <ArchivedChip isArchived={filter.isArchived} onChange={updateFilter} />}
+      </ListToolbar>
       <PagedList
         query={products}
         header={
-          <CreateRow
-            label={t('products.newProduct')}
-            searchText={filter.searchText}
-            onCreate={createProduct}
-          />
+          !isFilter && (
+            <CreateRow
+              label={t('products.newProduct')}
+              searchText={filter.searchText}
+              onCreate={createProduct}
+            />
+          )
         }
         renderRow={(product) => (
           <ProductRow

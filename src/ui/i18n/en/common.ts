@@ -72,6 +72,7 @@ export const commonErrors = {
   numberNotPositive: 'Enter more than 0.',
   numberTooLarge: 'This number is too large.',
   tooManyDecimals: 'Use at most {{maxDecimalCount}} decimals.',
+  integerRequired: 'Enter a whole number.',
   percentOutOfRange: 'Enter a percentage from 0 to 100.',
   dateInvalid: '“{{text}}” is not a date.',
   emailInvalid: 'Enter one address, like name@example.com.',

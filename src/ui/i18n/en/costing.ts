@@ -9,8 +9,10 @@ export const costing = {
     headline: 'End of {{date}}, at average cost',
     negativeStock_one: '{{count, number}} product has negative stock, which lowers the total.',
     negativeStock_other: '{{count, number}} products have negative stock, which lowers the total.',
-    zeroCost_one: '{{count, number}} product in stock has no cost, so it adds nothing to the total.',
-    zeroCost_other: '{{count, number}} products in stock have no cost, so they add nothing to the total.',
+    zeroCost_one:
+      '{{count, number}} product in stock has no cost, so it adds nothing to the total. Check its purchase price.',
+    zeroCost_other:
+      '{{count, number}} products in stock have no cost, so they add nothing to the total. Check their purchase prices.',
     explanation:
       'Costs are net of tax. A purchase order adds stock at its own price, and any other input at the purchase price when you record it.',
     empty: 'No stock to value',

@@ -123,8 +123,10 @@ export const importErrors = {
   codeDamaged: '{{text}} has lost digits in a spreadsheet and is left out.',
   currencyDiffers: 'Prices here are in {{currency}}, which is not your currency. They are not converted.',
   taxRateBelowOne: '{{text}} is read as less than 1%. For twenty percent, write 20.',
-  priceIncludesTax: 'These prices seem to include tax, and the app adds tax on top of a price.',
-  priceExcludesTax: 'These prices seem to exclude tax, and your sale prices include it.',
+  priceIncludesTax:
+    'These prices include tax, and yours do not. Each is imported with its product’s tax taken out.',
+  priceExcludesTax:
+    'These prices exclude tax, and yours include it. Each is imported with its product’s tax added.',
   columnAmbiguous: 'This column is used, and “{{otherHeader}}” is not. You can change that under Columns.',
   recordArchived: '{{name}} is updated but stays archived.',
   recordDeleted: '{{name}} was deleted after the export and is left out.',

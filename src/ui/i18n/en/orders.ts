@@ -20,6 +20,9 @@ export const orders = {
   empty: 'No orders yet',
   emptyHint: 'Orders you write appear here.',
   orderDate: 'Order date',
+  partyRenamed: 'Now called {{name}}',
+  otherCurrency:
+    'This order is in {{currency}}, and your product prices are in {{priceCurrency}}. Nothing is converted, so check the price of each line you add.',
   lineCount_one: '{{count, number}} line',
   lineCount_other: '{{count, number}} lines',
   filterLines: 'Filter lines',

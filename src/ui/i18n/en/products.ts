@@ -34,6 +34,7 @@ export const products = {
   tax: 'Tax',
   stock: 'Stock',
   inStock: 'In stock',
+  openingStock: 'Opening stock',
   minStock: 'Min stock',
   maxStock: 'Max stock',
   deleteWithMovements_one:

@@ -13,6 +13,13 @@ export const settings = {
     'Nothing is converted. Product prices keep their numbers, and existing orders stay in their own currency.',
   currencyChangeAction: 'Change currency',
   defaultTaxPct: 'Default tax %',
+  taxChangeTitle: 'Change the tax on your products too?',
+  taxChangeMessage_one:
+    '{{count, number}} product is taxed at {{previousRate}} and can change to {{rate}}. Existing orders do not change.',
+  taxChangeMessage_other:
+    '{{count, number}} products are taxed at {{previousRate}} and can change to {{rate}}. Existing orders do not change.',
+  taxChangeAction: 'Change to {{rate}}',
+  taxKeepAction: 'Keep {{previousRate}}',
   stockAlerts: 'Stock alerts',
   stockAlertsHint: 'Flag products at their minimum or maximum stock',
   numbering: 'Numbering',

@@ -35,7 +35,9 @@ export function MovementListScreen({ navigation }: ScreenProps<'MovementList'>):
         <Chip
           label={product?.name ?? t('products.all')}
           isSelected={Boolean(filter.productId)}
-          onPress={() => openForResult('ProductPicker', {}, ({ productId }) => updateFilter({ productId }))}
+          onPress={() =>
+            openForResult('ProductPicker', { isFilter: true }, ({ productId }) => updateFilter({ productId }))
+          }
           onClear={() => updateFilter({ productId: undefined })}
         />
         <OptionChip

@@ -2,29 +2,39 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Order, PARTY_ROLES, listRevisionLinks } from '../../../core/orders';
 import { getParty } from '../../../core/parties';
-import { Avatar, Icon, ListRow, RowGroup } from '../../components';
+import { Avatar, Icon, ListRow, RowGroup, joinDetails } from '../../components';
 import { useDatabaseQuery, useFormatters, useRecord } from '../../hooks';
 import { RevisionLinkRow } from './RevisionLinkRow';
 
 interface OrderHeaderCardProps {
   order: Pick<Order, 'kind' | 'partyId' | 'date'> & { id?: string };
+  /** The party's name on the issued document. */
+  issuedName?: string;
   onPressParty?: () => void;
   onPressDate?: () => void;
 }
 
-export function OrderHeaderCard({ order, onPressParty, onPressDate }: OrderHeaderCardProps): ReactNode {
+export function OrderHeaderCard({
+  order,
+  issuedName,
+  onPressParty,
+  onPressDate,
+}: OrderHeaderCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const party = useRecord(getParty, order.partyId);
   const { data: revisionLinks = [] } = useDatabaseQuery(listRevisionLinks, order.id);
   const isWalkIn = order.partyId ? party?.isWalkIn : order.kind === 'sale';
-  const partyName = order.partyId ? (party?.name ?? '') : t(`orders.noParty.${order.kind}`);
+  const partyName = order.partyId ? (issuedName ?? party?.name ?? '') : t(`orders.noParty.${order.kind}`);
   const chevron = <Icon name="chevron-right" />;
   return (
     <RowGroup>
       <ListRow
         title={isWalkIn ? t('parties.walkIn') : partyName}
-        subtitle={t(`parties.kind.${PARTY_ROLES[order.kind]}`)}
+        subtitle={joinDetails(
+          t(`parties.kind.${PARTY_ROLES[order.kind]}`),
+          party && !isWalkIn && party.name !== partyName && t('orders.partyRenamed', { name: party.name }),
+        )}
         leading={
           party && !isWalkIn ? (
             <Avatar name={party.name} />

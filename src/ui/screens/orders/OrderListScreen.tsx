@@ -68,7 +68,7 @@ export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>)
           label={party?.name ?? t('orders.anyParty')}
           isSelected={Boolean(filter.partyId)}
           onPress={() =>
-            openForResult('PartyPicker', { role: kind && PARTY_ROLES[kind] }, (id) =>
+            openForResult('PartyPicker', { role: kind && PARTY_ROLES[kind], isFilter: true }, (id) =>
               updateFilter({ partyId: id }),
             )
           }

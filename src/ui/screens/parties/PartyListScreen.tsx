@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PartyFilter, listParties } from '../../../core/parties';
 import {
+  ArchivedChip,
   Avatar,
-  Chip,
   ListRow,
   ListToolbar,
   PagedList,
@@ -34,6 +34,11 @@ export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>)
     <Screen
       title={t(`parties.title.${kind}`)}
       menuActions={[
+        role && {
+          label: t('exporting.title'),
+          icon: 'file-excel-outline',
+          onPress: () => navigation.navigate('ImportExport', { entity: `${role}s` }),
+        },
         {
           label: t('common.showArchived'),
           icon: 'archive-outline',
@@ -51,9 +56,7 @@ export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>)
           />
         }
       >
-        {filter.isArchived && (
-          <Chip isSelected label={t('common.archived')} onPress={() => updateFilter({ isArchived: false })} />
-        )}
+        {filter.isArchived && <ArchivedChip isArchived onChange={updateFilter} />}
       </ListToolbar>
       <PagedList
         query={parties}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PartyFilter, listParties } from '../../../core/parties';
-import { CreateRow, ListToolbar, PagedList, Screen, SearchField } from '../../components';
+import { ArchivedChip, CreateRow, ListToolbar, PagedList, Screen, SearchField } from '../../components';
 import { PartyRow } from '../../components/parties/PartyRow';
 import { useCloseWithResult, useFilter, useInfiniteDatabaseQuery, useOpenForResult } from '../../hooks';
 import type { ScreenProps } from '../../routes';
@@ -10,7 +10,7 @@ import { WalkInRow } from './WalkInRow';
 
 export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactNode {
   const { t } = useTranslation();
-  const { role, canCreateWalkIn } = route.params;
+  const { role, canCreateWalkIn, isFilter } = route.params;
   const kind = role ?? 'both';
   const openForResult = useOpenForResult();
   const closeWithResult = useCloseWithResult<'PartyPicker'>();
@@ -21,7 +21,7 @@ export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactN
   );
 
   return (
-    <Screen title={t(`parties.title.${kind}`)} actions={[contactsAction]}>
+    <Screen title={t(`parties.title.${kind}`)} actions={[!isFilter && contactsAction]}>
       <ListToolbar
         searchField={
           <SearchField
@@ -30,19 +30,23 @@ export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactN
             onChange={(searchText) => updateFilter({ searchText })}
           />
         }
-      />
+      >
+        {isFilter && <ArchivedChip isArchived={filter.isArchived} onChange={updateFilter} />}
+      </ListToolbar>
       <PagedList
         query={parties}
         header={
           <>
-            <CreateRow
-              label={t(`parties.newParty.${kind}`)}
-              searchText={filter.searchText}
-              onCreate={(name) =>
-                openForResult('PartyEdit', { initialValues: { kind, name } }, closeWithResult)
-              }
-            />
-            {role !== 'supplier' && (
+            {!isFilter && (
+              <CreateRow
+                label={t(`parties.newParty.${kind}`)}
+                searchText={filter.searchText}
+                onCreate={(name) =>
+                  openForResult('PartyEdit', { initialValues: { kind, name } }, closeWithResult)
+                }
+              />
+            )}
+            {role !== 'supplier' && !filter.isArchived && (
               <WalkInRow
                 searchText={filter.searchText}
                 canCreate={canCreateWalkIn}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ProductInput, productSchema, saveProduct } from '../../../core/products';
+import type { ProductInput } from '../../../core/products';
+import { type ProductEntryInput, productEntrySchema, saveProductEntry } from '../../../core/workflows';
 import { FieldRow, FormScreen, NumberField, SectionTitle, TextField } from '../../components';
 import { ImageField } from '../../components/attachments/ImageField';
 import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } from '../../hooks';
@@ -25,14 +26,20 @@ export function ProductForm(props: ProductFormProps): ReactNode {
   const { showMessage } = useFeedback();
   const closeWithResult = useCloseWithResult<'ProductEdit'>();
 
-  async function submitProduct(values: ProductInput): Promise<string> {
-    const productId = await store.runCommand(saveProduct, values);
+  async function submitProduct(values: ProductEntryInput): Promise<string> {
+    const productId = await store.runCommand(saveProductEntry, values, t('products.openingStock'));
     showMessage(t('common.savedNamed', { name: values.name }));
     return productId;
   }
 
   return (
-    <FormScreen {...props} schema={productSchema} onSubmit={submitProduct} onSaved={closeWithResult}>
+    <FormScreen
+      {...props}
+      initialValues={{ openingStock: '', ...props.initialValues }}
+      schema={productEntrySchema}
+      onSubmit={submitProduct}
+      onSaved={closeWithResult}
+    >
       <TextField name="name" label={t('common.name')} autoFocus={props.initialValues.name === ''} />
       <FieldRow>
         <TextField
@@ -56,6 +63,7 @@ export function ProductForm(props: ProductFormProps): ReactNode {
       <PackFields />
 
       <SectionTitle>{t('products.stock')}</SectionTitle>
+      {!props.initialValues.id && <NumberField name="openingStock" label={t('products.openingStock')} />}
       <FieldRow>
         <NumberField name="minStock" label={t('products.minStock')} />
         <NumberField name="maxStock" label={t('products.maxStock')} />

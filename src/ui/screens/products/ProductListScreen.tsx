@@ -7,7 +7,7 @@ import {
   getCategory,
   listProducts,
 } from '../../../core/products';
-import { Chip, ListToolbar, PagedList, Screen } from '../../components';
+import { ArchivedChip, Chip, ListToolbar, PagedList, Screen } from '../../components';
 import { ProductRow } from '../../components/products/ProductRow';
 import { useStockCountAction } from '../../components/products/useStockCountAction';
 import { ProductSearchField } from '../../components/scanner';
@@ -32,7 +32,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
   const stockCountAction = useStockCountAction();
 
   function addProduct(): void {
-    navigation.navigate('ProductEdit', {});
+    navigation.navigate('ProductEdit', { initialValues: { categoryId: filter.categoryId } });
   }
 
   function openProduct({ id }: Product): void {
@@ -58,6 +58,11 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
           label: t('labels.title'),
           icon: 'barcode',
           onPress: () => navigation.navigate('Labels', { filter }),
+        },
+        {
+          label: t('exporting.title'),
+          icon: 'file-excel-outline',
+          onPress: () => navigation.navigate('ImportExport', { entity: 'products' }),
         },
         {
           label: t('common.showArchived'),
@@ -89,7 +94,9 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
         <Chip
           label={category?.name ?? t('categories.all')}
           isSelected={Boolean(category)}
-          onPress={() => openForResult('CategoryPicker', {}, (categoryId) => updateFilter({ categoryId }))}
+          onPress={() =>
+            openForResult('CategoryPicker', { isFilter: true }, (categoryId) => updateFilter({ categoryId }))
+          }
           onClear={() => updateFilter({ categoryId: undefined })}
         />
         {hasStockAlerts && !filter.isArchived && (
@@ -99,9 +106,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
             onPress={() => updateFilter({ hasAlert: !filter.hasAlert })}
           />
         )}
-        {filter.isArchived && (
-          <Chip isSelected label={t('common.archived')} onPress={() => updateFilter({ isArchived: false })} />
-        )}
+        {filter.isArchived && <ArchivedChip isArchived onChange={updateFilter} />}
       </ListToolbar>
       <PagedList
         query={products}

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '../../../core/lib';
-import { countProducts, updateSettingsAndPrices } from '../../../core/products';
-import { type SettingsInput, getSettingsInput, settingsSchema, updateSettings } from '../../../core/settings';
+import { updateSettingsAndPrices } from '../../../core/products';
+import {
+  type SettingsInput,
+  getSettingsInput,
+  hasStoredAmounts,
+  settingsSchema,
+} from '../../../core/settings';
 import {
   FieldRow,
   FormScreen,
@@ -21,6 +26,7 @@ import { LanguageField } from './LanguageField';
 import { NumberSeriesFields } from './NumberSeriesFields';
 import { PaperSizeField } from './PaperSizeField';
 import { usePriceConversionQuestion } from './usePriceConversionQuestion';
+import { useTaxRateQuestion } from './useTaxRateQuestion';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +34,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const settings = useSettings();
   const { confirmAction, showMessage } = useFeedback();
   const askToConvertPrices = usePriceConversionQuestion();
+  const askToUpdateTaxRates = useTaxRateQuestion();
   const inputQuery = useDatabaseQuery(getSettingsInput);
 
   async function confirmCurrencyChange(currency: string): Promise<void> {
-    if (currency === settings.currency || (await store.runQuery(countProducts, {})) === 0) return;
+    if (currency === settings.currency || !(await store.runQuery(hasStoredAmounts))) return;
     const isConfirmed = await confirmAction({
       title: t('settings.currencyChangeTitle', { currency }),
       message: t('settings.currencyChangeMessage'),
@@ -43,7 +50,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   async function saveSettings(values: SettingsInput): Promise<void> {
     await confirmCurrencyChange(values.currency);
     const shouldConvertPrices = await askToConvertPrices(values);
-    await store.runCommand(shouldConvertPrices ? updateSettingsAndPrices : updateSettings, values);
+    const shouldUpdateTaxRates = await askToUpdateTaxRates(values);
+    await store.runCommand(updateSettingsAndPrices, values, { shouldConvertPrices, shouldUpdateTaxRates });
     showMessage(t('settings.saved'));
   }
 

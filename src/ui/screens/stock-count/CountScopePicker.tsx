@@ -18,7 +18,7 @@ export function CountScopePicker(): ReactNode {
       <Button
         variant="tonal"
         label={t('stockCount.oneCategory')}
-        onPress={() => openForResult('CategoryPicker', {}, startCount)}
+        onPress={() => openForResult('CategoryPicker', { isFilter: true }, startCount)}
       />
       <Button label={t('stockCount.everything')} onPress={() => startCount(null)} />
     </>

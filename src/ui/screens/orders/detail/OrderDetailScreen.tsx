@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type OrderWithFulfilment, getOrderWithFulfilment } from '../../../../core/fulfilment';
 import { createSearchKey } from '../../../../core/lib';
-import { calculateStoredTotals, canApplyAction } from '../../../../core/orders';
+import { calculateStoredTotals, canApplyAction, getOrderSnapshot } from '../../../../core/orders';
 import { cancelOrderAndSettle } from '../../../../core/workflows';
 import { Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
@@ -38,6 +38,7 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateStoredTotals(order), [order]);
+  const { data: snapshot } = useDatabaseQuery(getOrderSnapshot, { id: order.id, partyId });
   const fulfilmentActions = useFulfilmentActions(order);
   const repeatAction = useRepeatAction(() => order.id);
   const reviseAction = useReviseAction(order);
@@ -70,6 +71,7 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
           <>
             <OrderHeaderCard
               order={order}
+              issuedName={snapshot?.party?.name}
               onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
             />
             <OrderPaymentCard order={order} />

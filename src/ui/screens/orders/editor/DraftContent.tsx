@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH } from '../../../../core/lib';
 import { type Draft, type DraftLine, PARTY_ROLES } from '../../../../core/orders';
-import { Button, ButtonRow, DateCalendar, TextField } from '../../../components';
+import { Button, ButtonRow, DateCalendar, Notice, TextField } from '../../../components';
 import { useScanAction } from '../../../components/scanner';
-import { useOpenForResult } from '../../../hooks';
+import { useOpenForResult, useSettings } from '../../../hooks';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { DraftLineDialog } from './DraftLineDialog';
@@ -21,6 +21,7 @@ interface DraftContentProps {
 export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: DraftContentProps): ReactNode {
   const { t } = useTranslation();
   const openForResult = useOpenForResult();
+  const priceCurrency = useSettings().currency;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const scanAction = useScanAction(onOpenScanner);
@@ -39,11 +40,19 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
         lines={draft.lines}
         getSearchKey={(line) => line.product.searchKey}
         header={
-          <OrderHeaderCard
-            order={draft}
-            onPressParty={chooseParty}
-            onPressDate={() => setIsCalendarOpen(true)}
-          />
+          <>
+            {draft.currency !== priceCurrency && (
+              <Notice
+                tone="warning"
+                text={t('orders.otherCurrency', { currency: draft.currency, priceCurrency })}
+              />
+            )}
+            <OrderHeaderCard
+              order={draft}
+              onPressParty={chooseParty}
+              onPressDate={() => setIsCalendarOpen(true)}
+            />
+          </>
         }
         renderRow={(line) => (
           <DraftLineRow line={line} header={draft} updateDraft={updateDraft} onEdit={setEditedLine} />

@@ -58,6 +58,7 @@ function DraftLineView({ line, header, updateDraft, onEdit }: DraftLineRowProps)
           </Text>
           <Text variant="caption" color="neutral">
             {joinDetails(
+              product.isArchived && t('common.archived'),
               pack && formatPack(pack, product.unit, formatters),
               formatPrice(unitPrice, currency),
               discountPct > 0 && formatPercent(-discountPct),

@@ -18,6 +18,7 @@ import type { Routes } from '../../../routes';
 import { useCancelAction } from '../useCancelAction';
 import { useRepeatAction } from '../useRepeatAction';
 import { useDraftAutosave } from './useDraftAutosave';
+import { useDraftLeave } from './useDraftLeave';
 
 interface DraftActions {
   saveAction: Action;
@@ -37,7 +38,8 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   const { confirmAction, showMessage } = useFeedback();
   const { previewOrder, emailOrder } = useOrderPdf();
   const runStockChange = useShortageConfirmation();
-  const { flushDraft, discardChanges, hasSaveFailed } = useDraftAutosave(draft, isValid);
+  const autosave = useDraftAutosave(draft, isValid);
+  const { flushDraft, discardChanges, hasSaveFailed } = autosave;
   const [exit, setExit] = useState<{ detailParams?: Routes['OrderDetail'] }>();
   const walkInName = t('parties.walkIn');
   const isSale = draft.kind === 'sale';
@@ -46,6 +48,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   );
 
   useDiscardGuard((!isValid || hasSaveFailed) && !exit);
+  useDraftLeave(draft, autosave, isValid && !hasSaveFailed && !exit && !isRunning);
   useEffect(() => {
     if (exit?.detailParams) navigation.replace('OrderDetail', exit.detailParams);
     else if (exit) navigation.goBack();
@@ -117,7 +120,7 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
         onPress: async () => previewOrder(await flushDraft()),
       },
       draft.lines.length > 0 && repeatAction,
-      cancelAction,
+      draft.lines.length > 0 && cancelAction,
       {
         label: t('orders.deleteDraft'),
         icon: 'trash-can-outline',

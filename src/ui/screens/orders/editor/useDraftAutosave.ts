@@ -5,7 +5,7 @@ import { useFeedback, useStore } from '../../../hooks';
 
 const AUTOSAVE_DELAY_MS = 300;
 
-interface DraftAutosave {
+export interface DraftAutosave {
   /** Stores the draft now unless it is stored as it is. Resolves to its ID. */
   flushDraft: () => Promise<string>;
   /** Drops any unsaved change. Resolves to the draft's ID, if it was ever stored. */

@@ -80,7 +80,9 @@ export function StockValueScreen({ route }: ScreenProps<'StockValue'>): ReactNod
                 label={category?.name ?? t('categories.all')}
                 isSelected={Boolean(category)}
                 onPress={() =>
-                  openForResult('CategoryPicker', {}, (categoryId) => updateRequest({ categoryId }))
+                  openForResult('CategoryPicker', { isFilter: true }, (categoryId) =>
+                    updateRequest({ categoryId }),
+                  )
                 }
                 onClear={() => updateRequest({ categoryId: undefined })}
               />

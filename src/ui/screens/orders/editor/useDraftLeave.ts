@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Draft, deleteDraft } from '../../../../core/orders';
+import { useAppNavigation, useFeedback, useStore } from '../../../hooks';
+import type { DraftAutosave } from './useDraftAutosave';
+
+/** On Back from a changed `draft` while `isEnabled`, says that it is kept, or deletes it where nothing is left in it. */
+export function useDraftLeave(
+  draft: Draft,
+  { flushDraft, discardChanges }: DraftAutosave,
+  isEnabled: boolean,
+): void {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const { showError, showMessage } = useFeedback();
+  const [initialDraft] = useState(draft);
+
+  const leaveDraft = useEffectEvent(async () => {
+    if (!isEnabled || draft === initialDraft) return;
+    try {
+      if (draft.lines.length > 0 || draft.partyId !== null || draft.notes.trim() !== '') {
+        await flushDraft();
+        showMessage(t('orders.draftSaved'));
+      } else {
+        const orderId = await discardChanges();
+        if (orderId) await store.runCommand(deleteDraft, orderId);
+      }
+    } catch (error) {
+      showError(error);
+    }
+  });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type !== 'REPLACE') void leaveDraft();
+      }),
+    [navigation],
+  );
+}
