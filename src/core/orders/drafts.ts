@@ -48,20 +48,24 @@ export async function saveDraft(
     ),
     (product) => product.id,
   );
-  const lineRows = lines.map(({ pack, ...line }, lineIndex) => {
-    const { name, sku, unit } = requireRow(products.get(line.productId));
+  const lineRows = lines.map(({ productId, pack, qty, unitPrice, discountPct, taxPct }, lineIndex) => {
+    const { name, sku, unit } = requireRow(products.get(productId));
     const { netShare, taxShare } = requireRow(lineTotals[lineIndex]);
     return {
-      ...line,
       id: generateId(),
       orderId: id,
       lineIndex,
+      productId,
       productName: name,
       productSku: sku,
       unit,
       packName: pack?.name ?? null,
       packSize: pack?.size ?? null,
-      baseQty: toBaseQuantity(line.qty, pack),
+      qty,
+      baseQty: toBaseQuantity(qty, pack),
+      unitPrice,
+      discountPct,
+      taxPct,
       netShare,
       taxShare,
     };

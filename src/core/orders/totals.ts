@@ -1,4 +1,3 @@
-import Big, { type BigSource } from 'big.js';
 import {
   type Amount,
   FULL_PERCENT,
@@ -8,18 +7,21 @@ import {
   type Price,
   QUANTITY_SCALE,
   type Quantity,
-  type Quotient,
-  apportionTotal,
   assertStorable,
   getCurrencyScale,
   groupBy,
   requireRow,
-  roundQuotientSum,
+  roundQuotient,
   sumBy,
-  sumDecimals,
-  toDecimal,
-  toScaledInteger,
 } from '../lib';
+import {
+  type Fraction,
+  ZERO_FRACTION,
+  addFractions,
+  apportionTotal,
+  roundFraction,
+  toFraction,
+} from './fractions';
 
 /** A line's figures as stored. */
 export interface LineFigures {
@@ -30,7 +32,7 @@ export interface LineFigures {
 }
 
 /** A line's figures as decimals of any precision. */
-export type DecimalLine = Record<keyof LineFigures, Exclude<BigSource, number>>;
+export type DecimalLine = Record<keyof LineFigures, Fraction | string>;
 
 /** How an order's prices are stated. An order keeps both values from its creation. */
 export interface OrderPricing {
@@ -42,7 +44,7 @@ export interface OrderPricing {
 export interface LineAmount {
   taxPct: Percent;
   /** Unrounded, in minor units. */
-  exactAmount: Big;
+  exactAmount: Fraction;
   /** Rounded, as printed. */
   amount: Amount;
 }
@@ -77,16 +79,16 @@ export interface OrderTotals extends OrderSums {
 /** One line, or all lines at one rate. */
 type TaxedAmount = Omit<LineAmount, 'amount'>;
 
-const ZERO = new Big(0);
-const ONE = new Big(1);
-const ONE_PERCENT = new Big('0.01');
+const QUANTITY_DENOMINATOR = BigInt(10 ** QUANTITY_SCALE);
+const PRICE_DENOMINATOR = BigInt(10 ** PRICE_SCALE);
+const PERCENT_DENOMINATOR = BigInt(10 ** PERCENT_SCALE);
 
 export function toDecimalLine({ qty, unitPrice, discountPct, taxPct }: LineFigures): DecimalLine {
   return {
-    qty: toDecimal(qty, QUANTITY_SCALE),
-    unitPrice: toDecimal(unitPrice, PRICE_SCALE),
-    discountPct: toDecimal(discountPct, PERCENT_SCALE),
-    taxPct: toDecimal(taxPct, PERCENT_SCALE),
+    qty: { numerator: BigInt(qty), denominator: QUANTITY_DENOMINATOR },
+    unitPrice: { numerator: BigInt(unitPrice), denominator: PRICE_DENOMINATOR },
+    discountPct: { numerator: BigInt(discountPct), denominator: PERCENT_DENOMINATOR },
+    taxPct: { numerator: BigInt(taxPct), denominator: PERCENT_DENOMINATOR },
   };
 }
 
@@ -104,11 +106,10 @@ export function calculateOrderTotals(
   currency: string,
   isTaxInclusive = false,
 ): OrderTotals {
-  const lines = decimalLines.map((line) => ({
-    ...calculateLineAmount(line, currency),
-    netShare: 0,
-    taxShare: 0,
-  }));
+  const lines = decimalLines.map((line) => {
+    const { taxPct, exactAmount, amount } = calculateLineAmount(line, currency);
+    return { taxPct, exactAmount, amount, netShare: 0, taxShare: 0 };
+  });
   const sums = sumLineAmounts(lines, isTaxInclusive);
   const linesByRate = groupBy(lines, (line) => line.taxPct);
   for (const { taxPct, netAmount, taxAmount } of sums.taxRates) {
@@ -119,18 +120,24 @@ export function calculateOrderTotals(
   return { ...sums, lines: lines.map(({ amount, netShare, taxShare }) => ({ amount, netShare, taxShare })) };
 }
 
-export function calculateLineAmount(
-  { qty, unitPrice, discountPct, taxPct }: DecimalLine,
-  currency: string,
-): LineAmount {
-  const exactAmount = ONE.minus(ONE_PERCENT.times(discountPct))
-    .times(qty)
-    .times(unitPrice)
-    .times(10 ** getCurrencyScale(currency));
+export function calculateLineAmount(line: DecimalLine, currency: string): LineAmount {
+  const qty = toFraction(line.qty);
+  const unitPrice = toFraction(line.unitPrice);
+  const discountPct = toFraction(line.discountPct);
+  const taxPct = toFraction(line.taxPct);
+  const fullPercent = 100n * discountPct.denominator;
+  const exactAmount = {
+    numerator:
+      qty.numerator *
+      unitPrice.numerator *
+      (fullPercent - discountPct.numerator) *
+      BigInt(10 ** getCurrencyScale(currency)),
+    denominator: qty.denominator * unitPrice.denominator * fullPercent,
+  };
   return {
-    taxPct: toScaledInteger(taxPct, PERCENT_SCALE),
+    taxPct: roundQuotient(taxPct.numerator * PERCENT_DENOMINATOR, taxPct.denominator),
     exactAmount,
-    amount: toScaledInteger(exactAmount, 0),
+    amount: roundFraction(exactAmount),
   };
 }
 
@@ -142,8 +149,10 @@ export function sumLineAmounts(lines: readonly LineAmount[], isTaxInclusive: boo
   const rates = [...groupBy(lines, (line) => line.taxPct)]
     .map(([taxPct, rateLines]) => ({ taxPct, exactAmount: sumExactAmounts(rateLines) }))
     .sort((a, b) => a.taxPct - b.taxPct);
-  const amountSum = toScaledInteger(sumExactAmounts(rates), 0);
-  const taxTotal = roundQuotientSum(rates.map((rate) => calculateExactTax(rate, isTaxInclusive)));
+  const amountSum = roundFraction(sumExactAmounts(rates));
+  const taxTotal = roundFraction(
+    rates.map((rate) => calculateExactTax(rate, isTaxInclusive)).reduce(addFractions, ZERO_FRACTION),
+  );
   const subtotal = isTaxInclusive ? amountSum - taxTotal : amountSum;
   const shares = apportionShares(subtotal, taxTotal, rates, isTaxInclusive);
   return {
@@ -159,12 +168,15 @@ export function sumLineAmounts(lines: readonly LineAmount[], isTaxInclusive: boo
   };
 }
 
-function sumExactAmounts(parts: readonly TaxedAmount[]): Big {
-  return sumDecimals(parts.map((part) => part.exactAmount));
+function sumExactAmounts(parts: readonly TaxedAmount[]): Fraction {
+  return parts.map((part) => part.exactAmount).reduce(addFractions, ZERO_FRACTION);
 }
 
-function calculateExactTax({ exactAmount, taxPct }: TaxedAmount, isTaxInclusive: boolean): Quotient {
-  return { dividend: exactAmount.times(taxPct), divisor: FULL_PERCENT + (isTaxInclusive ? taxPct : 0) };
+function calculateExactTax({ exactAmount, taxPct }: TaxedAmount, isTaxInclusive: boolean): Fraction {
+  return {
+    numerator: exactAmount.numerator * BigInt(taxPct),
+    denominator: exactAmount.denominator * BigInt(FULL_PERCENT + (isTaxInclusive ? taxPct : 0)),
+  };
 }
 
 /** Apportions the two figures that were rounded, so a part that includes tax keeps its share of the gross. */
@@ -178,12 +190,10 @@ function apportionShares(
     isTaxInclusive ? netAmount + taxAmount : netAmount,
     parts.map((part) => part.exactAmount),
   );
-  const exactTaxes = parts.map((part, index) => {
-    // A gross share of 0 contains no tax; its net share would be negative otherwise.
-    if (isTaxInclusive && amountShares[index] === 0) return ZERO;
-    const { dividend, divisor } = calculateExactTax(part, isTaxInclusive);
-    return dividend.div(divisor);
-  });
+  // A gross share of 0 contains no tax; its net share would be negative otherwise.
+  const exactTaxes = parts.map((part, index) =>
+    isTaxInclusive && amountShares[index] === 0 ? ZERO_FRACTION : calculateExactTax(part, isTaxInclusive),
+  );
   return apportionTotal(taxAmount, exactTaxes).map((taxShare, index) => ({
     netShare: (amountShares[index] ?? 0) - (isTaxInclusive ? taxShare : 0),
     taxShare,
