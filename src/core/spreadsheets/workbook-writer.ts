@@ -47,7 +47,7 @@ export async function writeWorkbook(
     bookType: 'xlsx',
     bookSST: true,
   }) as Uint8Array;
-  return applySheetLayout(content, tables);
+  return applySheetLayout(sheetJs, content, tables);
 }
 
 function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {

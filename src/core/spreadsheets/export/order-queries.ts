@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
-import { type Database, type Page, type PageRequest, selectPage } from '../../database';
-import type { CalendarDate } from '../../lib';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Database, type Store, type Tables, selectValues } from '../../database';
 import { type OrderFilter, type OrderLine, type OrderSummary, filterOrders } from '../../orders';
 import type { Party } from '../../parties';
+import { BATCH_ROW_COUNT } from './table-source';
 
 const HEADER_COLUMNS = [
   'orders.id',
@@ -38,36 +38,43 @@ export type ExportedOrder = ExportedOrderHeader &
   Pick<Party, 'company' | 'taxId'>;
 export type ExportedOrderLine = ExportedOrderHeader & Pick<OrderLine, (typeof LINE_COLUMNS)[number]>;
 
-export function listExportedOrders(
-  database: Database,
+/**
+ * Yields the rows that `listRows` has for the matching orders, in batches of whole orders. It evaluates `filter`
+ * once, because some filters cost as much for one page as for all.
+ */
+export async function* iterateOrderBatches<Row>(
+  store: Store,
   filter: OrderFilter,
-  page: PageRequest,
-): Promise<Page<ExportedOrder>> {
-  const query = filterOrders(database, narrowDateRange(filter, page))
-    .leftJoin('parties', 'parties.id', 'orders.partyId')
-    .select(HEADER_COLUMNS)
-    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId']);
-  return selectPage(query, { table: 'orders', columns: ['date', 'id'], direction: 'desc' }, page);
+  listRows: (database: Database, orderIds: string[]) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
+  const orderIds: string[] = [];
+  let batchLineCount = 0;
+  for (const { id, lineCount } of await store.runQuery(listLineCounts, filter)) {
+    orderIds.push(id);
+    batchLineCount += lineCount;
+    if (batchLineCount < BATCH_ROW_COUNT) continue;
+    yield await store.runQuery(listRows, orderIds.splice(0));
+    batchLineCount = 0;
+  }
+  yield await store.runQuery(listRows, orderIds);
 }
 
-/** Pages by line and not by order, so that long orders do not enlarge a page. */
-export function listExportedOrderLines(
-  database: Database,
-  filter: OrderFilter,
-  page: PageRequest,
-): Promise<Page<ExportedOrderLine>> {
-  const lines = filterOrders(database, narrowDateRange(filter, page))
+export function listExportedOrders(database: Database, orderIds: string[]): Promise<ExportedOrder[]> {
+  return selectNewestFirst(database, orderIds)
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
+    .select(HEADER_COLUMNS)
+    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId'])
+    .execute();
+}
+
+export function listExportedOrderLines(database: Database, orderIds: string[]): Promise<ExportedOrderLine[]> {
+  return selectNewestFirst(database, orderIds)
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
     .select(HEADER_COLUMNS)
     .select(LINE_COLUMNS.map((column) => `orderLines.${column}` as const))
-    // A keyset has one direction, but orders descend while their lines ascend.
-    .select(sql<number>`-orderLines.lineIndex`.as('negatedLineIndex'));
-  return selectPage(
-    database.selectFrom(lines.as('lines')).selectAll(),
-    { table: 'lines', columns: ['date', 'id', 'negatedLineIndex'], direction: 'desc' },
-    page,
-  );
+    .orderBy('lineIndex')
+    .execute();
 }
 
 export function summarizeExportedOrderLines(
@@ -84,8 +91,24 @@ export function summarizeExportedOrderLines(
     .executeTakeFirstOrThrow();
 }
 
-/** Ends the date range at the cursor. SQLite seeks by only one upper bound, and could pick the looser one. */
-function narrowDateRange(filter: OrderFilter, { cursor }: PageRequest): OrderFilter {
-  if (!filter.dateRange || !cursor) return filter;
-  return { ...filter, dateRange: { ...filter.dateRange, to: cursor[0] as CalendarDate } };
+function listLineCounts(
+  database: Database,
+  filter: OrderFilter,
+): Promise<{ id: string; lineCount: number }[]> {
+  return filterOrders(database, filter)
+    .select(['id', sql<number>`(select count(*) from orderLines where orderId = orders.id)`.as('lineCount')])
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+}
+
+function selectNewestFirst(
+  database: Database,
+  orderIds: string[],
+): SelectQueryBuilder<Tables, 'orders', object> {
+  return database
+    .selectFrom('orders')
+    .where('orders.id', 'in', selectValues(orderIds))
+    .orderBy('orders.date', 'desc')
+    .orderBy('orders.id', 'desc');
 }

@@ -5,11 +5,12 @@ import {
   type ExportedOrder,
   type ExportedOrderHeader,
   type ExportedOrderLine,
+  iterateOrderBatches,
   listExportedOrderLines,
   listExportedOrders,
   summarizeExportedOrderLines,
 } from './order-queries';
-import { type SourceColumn, type TableSource, createPagedSource } from './table-source';
+import { type SourceColumn, type TableSource, createBatchedSource } from './table-source';
 
 type OrderHeaderKey = 'number' | 'type' | 'date' | 'status' | 'party' | 'company' | 'taxId' | 'notes';
 type LineHeaderKey = 'sku' | 'product' | 'quantity' | 'unit' | 'unitPrice' | 'discountPct' | 'taxPct';
@@ -31,10 +32,10 @@ export async function createOrderSource(
   labels: OrderExportLabels,
 ): Promise<TableSource> {
   const { sheetNames, headers } = labels;
-  return createPagedSource<ExportedOrder>({
+  return createBatchedSource<ExportedOrder>({
     name: sheetNames.orders,
     rowCount: await store.runQuery(countOrders, filter),
-    readPage: (page) => store.runQuery(listExportedOrders, filter, page),
+    readRows: () => iterateOrderBatches(store, filter, listExportedOrders),
     columns: addOrderColumns(labels, [
       { header: headers.company, type: 'text', getValue: (row) => row.company },
       { header: headers.taxId, type: 'text', getValue: (row) => row.taxId },
@@ -58,10 +59,10 @@ export async function createOrderLineSource(
     summarizeExportedOrderLines,
     filter,
   );
-  return createPagedSource<ExportedOrderLine>({
+  return createBatchedSource<ExportedOrderLine>({
     name: sheetNames.orderLines,
     rowCount,
-    readPage: (page) => store.runQuery(listExportedOrderLines, filter, page),
+    readRows: () => iterateOrderBatches(store, filter, listExportedOrderLines),
     columns: addOrderColumns<ExportedOrderLine>(labels, [
       { header: headers.sku, type: 'code', getValue: (row) => row.productSku },
       { header: headers.product, type: 'text', getValue: (row) => row.productName },

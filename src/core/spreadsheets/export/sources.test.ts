@@ -138,7 +138,7 @@ describe('orders', () => {
     ]);
   });
 
-  test('keeps every line, in order, where a batch ends inside an order', async () => {
+  test('keeps every line, in order, across batches', async () => {
     const quantities = Array.from({ length: 1_500 }, (_, index) => index + 1);
     const lines = quantities.map((quantity) => ({ productId, qty: String(quantity) }));
     for (const date of ['2026-03-01', TEST_DATE, TEST_DATE]) await createOrder(store, { date, lines });

@@ -20,12 +20,11 @@ export interface SourceColumn<Row> extends TableColumn {
   getValue: (row: Row) => CellValue;
 }
 
-interface PagedTable<Row> extends Pick<TableSource, 'name' | 'rowCount'> {
+interface CountedTable<Row> extends Pick<TableSource, 'name' | 'rowCount'> {
   columns: readonly SourceColumn<NoInfer<Row>>[];
-  readPage: (page: PageRequest) => Promise<Page<Row>>;
 }
 
-const BATCH_ROW_COUNT = 2_000;
+export const BATCH_ROW_COUNT = 2_000;
 
 /** The part of a workbook export that precedes the SheetJS call. */
 export const READ_PROGRESS_FRACTION = 0.4;
@@ -34,15 +33,24 @@ export function toTableSource({ rows, ...table }: Table): TableSource {
   return { ...table, rowCount: rows.length, readBatches: () => [rows] };
 }
 
-export function createPagedSource<Row>({ readPage, ...table }: PagedTable<Row>): TableSource {
+export function createBatchedSource<Row>({
+  readRows,
+  ...table
+}: CountedTable<Row> & { readRows: () => AsyncIterable<Row[]> }): TableSource {
   return {
     ...table,
     async *readBatches() {
-      for await (const rows of iteratePages(readPage, BATCH_ROW_COUNT)) {
+      for await (const rows of readRows())
         yield rows.map((row) => table.columns.map((column) => column.getValue(row)));
-      }
     },
   };
+}
+
+export function createPagedSource<Row>({
+  readPage,
+  ...table
+}: CountedTable<Row> & { readPage: (page: PageRequest) => Promise<Page<Row>> }): TableSource {
+  return createBatchedSource({ ...table, readRows: () => iteratePages(readPage, BATCH_ROW_COUNT) });
 }
 
 /** Writes one sheet per source. Throws `workbookTooLarge` before reading any row. */
