@@ -35,8 +35,14 @@ function buildInsert(
   columns: string[],
   rows: readonly Record<string, unknown>[],
 ): RawBuilder<unknown> {
-  const rowsJson = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
-  const selections = sql.raw(columns.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
+  // Columns that are null in every row, often a third of them, stay out of the JSON.
+  const jsonColumns = columns.filter((column) => rows.some((row) => row[column] !== null));
+  const rowsJson = JSON.stringify(rows.map((row) => jsonColumns.map((column) => row[column])));
+  const selections = sql.raw(
+    columns
+      .map((column) => (jsonColumns.includes(column) ? `value ->> ${jsonColumns.indexOf(column)}` : 'null'))
+      .join(', '),
+  );
   const columnNames = sql.join(columns.map((column) => sql.id(column)));
   return sql`insert into ${sql.table(table)} (${columnNames}) select ${selections} from jsonb_each(${rowsJson})`;
 }

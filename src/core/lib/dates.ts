@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
@@ -15,15 +15,13 @@ export interface DateRange {
   to: CalendarDate;
 }
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-
 /** Returns the device's local day at `instant`. */
 export function toCalendarDate(instant: Instant | Date): CalendarDate {
-  return dayjs(instant).format(CALENDAR_DATE_FORMAT);
+  return formatDay(dayjs(instant));
 }
 
 export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && dayjs.utc(text).format(CALENDAR_DATE_FORMAT) === text;
+  return /^\d{4}-\d\d-\d\d$/.test(text) && formatDay(dayjs.utc(text)) === text;
 }
 
 export function getStartOfDay(date: CalendarDate): Instant {
@@ -35,14 +33,23 @@ export function getEndOfDay(date: CalendarDate): Instant {
 }
 
 export function addToDate(date: CalendarDate, count: number, unit: CalendarUnit): CalendarDate {
-  return dayjs.utc(date).add(count, unit).format(CALENDAR_DATE_FORMAT);
+  return formatDay(dayjs.utc(date).add(count, unit));
 }
 
 /** Returns the day, month or year that contains `date`. */
 export function getPeriodRange(date: CalendarDate, unit: CalendarUnit): DateRange {
   const day = dayjs.utc(date);
   return {
-    from: day.startOf(unit).format(CALENDAR_DATE_FORMAT),
-    to: day.endOf(unit).format(CALENDAR_DATE_FORMAT),
+    from: formatDay(day.startOf(unit)),
+    to: formatDay(day.endOf(unit)),
   };
+}
+
+/** Reports call this for each period, and it is several times as fast as `Dayjs.format`. */
+function formatDay(day: Dayjs): CalendarDate {
+  return `${padNumber(day.year(), 4)}-${padNumber(day.month() + 1, 2)}-${padNumber(day.date(), 2)}`;
+}
+
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
 }

@@ -7,8 +7,16 @@ import {
   containsTerm,
   countRows,
   selectPage,
+  selectValues,
 } from '../database';
-import { type Amount, type DateRange, type Percent, requireRow, splitSearchTerms } from '../lib';
+import {
+  type Amount,
+  type CalendarDate,
+  type DateRange,
+  type Percent,
+  requireRow,
+  splitSearchTerms,
+} from '../lib';
 import type { Order, OrderKind, OrderStatus, OrderSummary } from './model';
 
 export interface OrderFilter {
@@ -40,13 +48,24 @@ export interface CurrencyTotal {
 type OrderQuery<Row = object> = SelectQueryBuilder<Tables, 'orders', Row>;
 
 /** Lists orders by date, newest first. */
-export function listOrders(
+export async function listOrders(
   database: Database,
   filter: OrderFilter,
-  page?: PageRequest,
+  page: PageRequest = {},
 ): Promise<Page<OrderSummary>> {
-  const query = selectSummaryColumns(filterOrders(database, filter));
-  return selectPage(query, { table: 'orders', columns: ['date', 'id'], direction: 'desc' }, page);
+  // Without a join, SQLite reads one page of the index for each status and kind, instead of sorting every match.
+  const keys = filterOrders(database, narrowDateRange(filter, page)).select(['date', 'id']);
+  const { rows, nextCursor } = await selectPage(
+    keys,
+    { table: 'orders', columns: ['date', 'id'], direction: 'desc' },
+    page,
+  );
+  const summaries = await selectSummaryColumns(database.selectFrom('orders'))
+    .where('id', 'in', selectValues(rows.map(({ id }) => id)))
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  return { rows: summaries, nextCursor };
 }
 
 /** Lists the orders that changed last. */
@@ -109,6 +128,8 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
   const lineOrderIds = database.selectFrom('orderLines').select('orderId');
   let query = database.selectFrom('orders');
   if (kind) query = query.where('orders.kind', '=', kind);
+  // The status index reaches its date column only through its kind column.
+  else if (statuses) query = query.where('orders.kind', 'in', ['sale', 'purchase']);
   if (statuses) query = query.where('orders.status', 'in', statuses);
   if (dateRange)
     query = query.where('orders.date', '>=', dateRange.from).where('orders.date', '<=', dateRange.to);
@@ -153,6 +174,12 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
     );
   }
   return query;
+}
+
+/** Ends the date range at the cursor. SQLite seeks by only one upper bound, and could pick the looser one. */
+function narrowDateRange(filter: OrderFilter, { cursor }: PageRequest): OrderFilter {
+  if (!filter.dateRange || !cursor) return filter;
+  return { ...filter, dateRange: { ...filter.dateRange, to: cursor[0] as CalendarDate } };
 }
 
 function selectSummaryColumns(query: OrderQuery): OrderQuery<OrderSummary> {

@@ -3,12 +3,10 @@ import { type CalendarDate, getPeriodRange } from '../lib';
 import {
   type CurrencyTotal,
   OPEN_STATUSES,
-  type OrderFilter,
   type OrderKind,
   type OrderSummary,
   countOrders,
   listRecentOrders,
-  sumOrders,
 } from '../orders';
 import { countProducts } from '../products';
 import { getSettings } from '../settings';
@@ -33,22 +31,20 @@ export interface Dashboard {
 
 export async function getDashboard(database: Database, today: CalendarDate): Promise<Dashboard> {
   const { hasStockAlerts, currency } = await getSettings(database);
-  const monthFilter: OrderFilter = { statuses: ['completed'], dateRange: getPeriodRange(today, 'month') };
-  const monthSales = await sumOrders(database, { ...monthFilter, kind: 'sale' });
-
-  async function listCreditedSums(kind: OrderKind): Promise<CurrencySum[]> {
-    return (await sumByCurrency(database, { kind, dateRange: monthFilter.dateRange })).filter(
-      (sum) => sum.credit,
-    );
-  }
-
+  const dateRange = getPeriodRange(today, 'month');
+  const saleSums = await sumByCurrency(database, { kind: 'sale', dateRange });
+  const purchaseSums = await sumByCurrency(database, { kind: 'purchase', dateRange });
+  const monthSales = listOrderTotals(saleSums);
   return {
     productCount: await countProducts(database, {}),
     openOrderCount: await countOrders(database, { statuses: OPEN_STATUSES }),
     alertCount: hasStockAlerts ? await countProducts(database, { hasAlert: true }) : 0,
     monthSales,
-    monthPurchases: await sumOrders(database, { ...monthFilter, kind: 'purchase' }),
-    monthCredits: { sale: await listCreditedSums('sale'), purchase: await listCreditedSums('purchase') },
+    monthPurchases: listOrderTotals(purchaseSums),
+    monthCredits: {
+      sale: saleSums.filter((sum) => sum.credit),
+      purchase: purchaseSums.filter((sum) => sum.credit),
+    },
     salesTrend: await sumByPeriod(
       database,
       { kind: 'sale', currency: chooseCurrency(monthSales, currency), dateRange: getLastTwelveMonths(today) },
@@ -56,4 +52,10 @@ export async function getDashboard(database: Database, today: CalendarDate): Pro
     ),
     recentOrders: await listRecentOrders(database, RECENT_ORDER_COUNT),
   };
+}
+
+function listOrderTotals(sums: readonly CurrencySum[]): CurrencyTotal[] {
+  return sums
+    .filter((sum) => sum.orderCount > 0)
+    .map(({ currency, orderCount, amount }) => ({ currency, orderCount, total: amount }));
 }

@@ -23,6 +23,7 @@ export interface Period {
 export type PeriodSum = Period & OrderSum;
 
 const PERIOD_ID_LENGTHS: Record<CalendarUnit, number> = { year: 4, month: 7, day: 10 };
+const DAY_SUFFIXES = Array.from({ length: 31 }, (_, dayIndex) => `-${String(dayIndex + 1).padStart(2, '0')}`);
 
 /** Sums each period of `scope.dateRange`, empty ones too. The default range spans the periods that have orders. */
 export async function sumByPeriod(
@@ -52,10 +53,13 @@ export async function sumByPeriod(
   sums.sort((a, b) => (a.id < b.id ? -1 : 1));
 
   const sumsById = indexBy(sums, (sum) => sum.id);
-  return listReportPeriods(scope, unit, sums[0]?.firstDate, sums.at(-1)?.firstDate).map((period) => ({
-    ...period,
-    ...addSums([sumsById.get(period.id) ?? EMPTY_SUM]),
-  }));
+  return listReportPeriods(scope, unit, sums[0]?.firstDate, sums.at(-1)?.firstDate).map(
+    ({ id, dateRange }) => {
+      const sum = sumsById.get(id) ?? EMPTY_SUM;
+      const period = { id, dateRange, orderCount: sum.orderCount, amount: sum.amount };
+      return sum.credit ? { ...period, credit: addSums([sum.credit]) } : period;
+    },
+  );
 }
 
 /** Lists the periods of `dateRange`, or without one those from `firstDate` to `lastDate`. */
@@ -79,14 +83,22 @@ export function getPeriodId(date: CalendarDate, unit: CalendarUnit): string {
 
 /** Splits `dateRange` at the start of each day, month or year. */
 export function listPeriods(dateRange: DateRange, unit: CalendarUnit): Period[] {
+  if (unit === 'day') return listPeriods(dateRange, 'month').flatMap(listDaysOfMonth);
   const periods: Period[] = [];
   for (let from = dateRange.from; ;) {
-    const periodEnd = unit === 'day' ? from : getPeriodRange(from, unit).to;
+    const periodEnd = getPeriodRange(from, unit).to;
     const to = periodEnd < dateRange.to ? periodEnd : dateRange.to;
     periods.push({ id: getPeriodId(from, unit), dateRange: { from, to } });
     if (to === dateRange.to) return periods;
     from = addToDate(to, 1, 'day');
   }
+}
+
+function listDaysOfMonth({ id: monthId, dateRange: { from, to } }: Period): Period[] {
+  return DAY_SUFFIXES.slice(Number(from.slice(-2)) - 1, Number(to.slice(-2))).map((suffix) => {
+    const date = monthId + suffix;
+    return { id: date, dateRange: { from: date, to: date } };
+  });
 }
 
 /** Returns the month of `today` and the eleven before it. */
