@@ -1,9 +1,9 @@
 import { type AppError, groupBy } from '../../lib';
-import type { Table } from '../table';
+import type { CellValue, Table } from '../table';
 import type { ImportTable } from './columns/locate-table';
 import { findColumnTarget } from './columns/mapping';
 import type { ImportIssue, ImportIssues } from './model';
-import { getCellText, getColumnLetter, isFilled } from './reading/sheet';
+import { type Cell, getCellText, getColumnLetter, isFilled } from './reading/sheet';
 import { expandVariantRows } from './rows/variants';
 
 export interface RejectedRowLabels {
@@ -12,6 +12,9 @@ export interface RejectedRowLabels {
   reasonHeader: string;
   describeReason: (reason: AppError) => string;
 }
+
+/** Excel's limit, past which SheetJS refuses to write. A cell of a CSV file can exceed it. */
+const MAX_CELL_LENGTH = 32_767;
 
 /** Sorts the issues of all `stages` by row. A skipped row needs no warning, and a column's currency only one. */
 export function mergeIssues(
@@ -65,11 +68,13 @@ export function createRejectedRowTable(
       return columnIndex === undefined ? description : `${getColumnName(table, columnIndex)}: ${description}`;
     });
     if (!reasons) return [];
-    const values = table.headers.map((_, index) =>
-      typeof cells[index] === 'number' ? cells[index] : getCellText(cells[index]),
-    );
-    return [[...values, rowNumber, reasons.join(' ')]];
+    const values = table.headers.map((_, index) => toCellValue(cells[index]));
+    return [[...values, rowNumber, toCellValue(reasons.join(' '))]];
   });
   const headers = [...table.headers, labels.rowNumberHeader, labels.reasonHeader];
   return { name: labels.sheetName, columns: headers.map((header) => ({ header, type: 'text' })), rows };
+}
+
+function toCellValue(cell: Cell | undefined): CellValue {
+  return typeof cell === 'number' ? cell : getCellText(cell).slice(0, MAX_CELL_LENGTH);
 }

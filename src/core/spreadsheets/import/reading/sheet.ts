@@ -39,7 +39,7 @@ export const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 2 * HEADER_SEARCH_ROW_
 /** Spreadsheets keep 15 significant digits; further ones are floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-export function removeFloatNoise(value: number): number {
+function removeFloatNoise(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
