@@ -7,7 +7,7 @@ import { findWalkInCustomer } from './walk-in';
 /** Creates the party, or updates it where `input.id` is set. Returns its ID. */
 export async function saveParty(context: CommandContext, input: PartyInput): Promise<string> {
   const values = parseInput(partySchema, input);
-  const id = values.id ?? context.generateId();
+  const id = values.id ? (await getParty(context.transaction, values.id)).id : context.generateId();
   await writeParties(context, [{ ...values, id }]);
   return id;
 }

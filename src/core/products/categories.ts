@@ -60,7 +60,8 @@ export function getCategory(database: Database, id: string): Promise<Category> {
 /** Creates the category, or renames it where `input.id` is set. Returns its ID. */
 export async function saveCategory(context: CommandContext, input: CategoryInput): Promise<string> {
   const { transaction } = context;
-  const { id = context.generateId(), name } = parseInput(categorySchema, input);
+  const { name } = parseInput(categorySchema, input);
+  const id = input.id ? (await getCategory(transaction, input.id)).id : context.generateId();
   const duplicate = await transaction
     .selectFrom('categories')
     .select('name')
