@@ -2,19 +2,13 @@ import { copyFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { restoreBackup, validateBackup } from '../src/core/backup';
-import { listTableNames } from '../src/core/workflows';
 import { createTemporaryDirectory } from './core';
+import { readTables } from './tables';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Returns the rows of every table except `backupState`, by table name. */
 export function dumpTables(store) {
-  return store.runQuery(async (database) => {
-    const rowsByTable = {};
-    for (const name of await listTableNames(database))
-      if (name !== 'backupState') rowsByTable[name] = await database.selectFrom(name).selectAll().execute();
-    return rowsByTable;
-  });
+  return store.runQuery(readTables);
 }
 
 export async function restoreFrom(store, source, options = {}) {

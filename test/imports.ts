@@ -1,4 +1,5 @@
 import { commitImport, exportEntity, previewImport, readSpreadsheet } from '../src/core/spreadsheets';
+import { readTables } from './tables';
 
 /** Previews `file`, which is CSV text or bytes, and throws its refusal. */
 export async function previewFile(store, file, { entity = 'products', encoding, ...options } = {}) {
@@ -34,12 +35,7 @@ export function formatIssues(issues) {
 }
 
 /** Returns the content of every table that an import writes. */
-export function dumpImportedTables(store) {
-  return store.runQuery(async (database) => {
-    const rowsByTable = {};
-    for (const table of ['categories', 'products', 'movements', 'parties', 'importMappings']) {
-      rowsByTable[table] = await database.selectFrom(table).selectAll().execute();
-    }
-    return rowsByTable;
-  });
+export async function dumpImportedTables(store) {
+  const { categories, products, movements, parties, importMappings } = await store.runQuery(readTables);
+  return { categories, products, movements, parties, importMappings };
 }

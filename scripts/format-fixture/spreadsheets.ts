@@ -1,9 +1,14 @@
 import type { Store } from '../../src/core/database';
 import { requireRow } from '../../src/core/lib';
-import { commitImport, exportEntity, previewImport, readSpreadsheet } from '../../src/core/spreadsheets';
+import {
+  type ImportPreview,
+  exportEntity,
+  previewImport,
+  readSpreadsheet,
+} from '../../src/core/spreadsheets';
 
-/** Exports the products, changes the last one's sale price, and imports the result with an explicit column mapping. */
-export async function importEditedExport(store: Store): Promise<void> {
+/** Exports the products, changes the last one's sale price, and previews its import with an explicit column mapping. */
+export async function previewEditedExport(store: Store): Promise<ImportPreview> {
   const entity = 'products';
   const workbook = await exportEntity(store, { entity, sheetName: 'Products' });
   const spreadsheet = await readSpreadsheet(workbook, entity);
@@ -16,5 +21,5 @@ export async function importEditedExport(store: Store): Promise<void> {
     options: { mapping: table.mapping },
   });
   if (preview.refusal) throw preview.refusal;
-  await store.runCommand(commitImport, preview);
+  return preview;
 }

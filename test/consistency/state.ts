@@ -1,18 +1,15 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
-import { listTableNames } from '../../src/core/workflows';
+import { readTables } from '../tables';
 import { invariants } from './registry';
 
-/** Returns the schema, the format version and, by table name, all rows except the bookkeeping of backups. */
+/** Returns the schema, the format version and the result of `readTables`. */
 export async function readState(database) {
-  const state = {
+  return {
     schema: await database.selectFrom('sqlite_schema').select('sql').orderBy('name').execute(),
     formatVersion: (await sql`pragma user_version`.execute(database)).rows,
+    ...(await readTables(database)),
   };
-  for (const tableName of await listTableNames(database))
-    if (tableName !== 'backupState')
-      state[tableName] = await database.selectFrom(tableName).selectAll().execute();
-  return state;
 }
 
 export function listDifferences(state, expectedState) {

@@ -1,3 +1,4 @@
+import { previewEditedExport } from '../../../scripts/format-fixture/spreadsheets';
 import { commitImport, previewImport, readSpreadsheet, rememberExport } from '../../../src/core/spreadsheets';
 
 async function previewRows({ store }, entity, rows) {
@@ -26,4 +27,11 @@ export const commands = {
     ]);
   },
   rememberExport: async ({ pickRow }) => [rememberExport, 'products', [await pickRow('products')]],
+};
+
+export const scenarios = {
+  async importEditedExport(store) {
+    const preview = await previewEditedExport(store);
+    return () => store.runCommand(commitImport, preview);
+  },
 };
