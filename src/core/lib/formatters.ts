@@ -72,8 +72,11 @@ export function createFormatters(dateLocale: string, numberLocale = dateLocale):
       currency,
       minimumFractionDigits: getCurrencyScale(currency),
     });
-    // Without the mark, `US$` at the end of a right-to-left amount is shown as `$US`.
-    return direction === 'rtl' ? text.replace(/[A-Z]\p{Sc}/u, `$&${DIRECTION_MARKS.ltr}`) : text;
+    if (direction === 'ltr') return text;
+    // Without the marks, a Latin symbol changes sides on a negative amount, and `US$` is shown as `$US`.
+    return text
+      .replace(NO_BREAK_SPACE, `$&${DIRECTION_MARKS.rtl}`)
+      .replace(/[A-Z]\p{Sc}/u, `$&${DIRECTION_MARKS.ltr}`);
   }
 
   function appendUnit(number: string, unit?: string): string {
