@@ -1,0 +1,69 @@
+import {
+  chooseMenuAction,
+  fillFields,
+  getButton,
+  getRow,
+  getText,
+  getValue,
+  openTile,
+  pressButton,
+  pressDialogButton,
+  returnToHome,
+  submitForm,
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import {
+  createConfirmedOrder,
+  createDraft,
+  createParty,
+  createProduct,
+  openProduct,
+} from './support/records';
+
+test('stock entered before set-up takes the tax rate and its first purchase price', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug', 'Opening stock': '12' });
+  await openTile(page, 'Settings');
+  await fillFields(page, { 'Company name': 'Harbour Goods', 'Default tax %': '20' });
+  await pressButton(page, 'Save');
+  await pressDialogButton(page, 'Change to 20%');
+  await expect(getText(page, 'Settings saved')).toBeVisible();
+
+  await openProduct(page, 'Blue Mug');
+  await expect(getRow(page, 'Opening stock')).toContainText('+12');
+  await pressButton(page, 'Edit');
+  await submitForm(page, { 'Purchase price': '2' });
+  await expect(getValue(page, 'In stock')).toContainText('12');
+  await expect(getValue(page, 'Stock value')).toContainText('€24.00');
+  await expect(getValue(page, 'Tax')).toContainText('20%');
+});
+
+test('an order keeps its party after a rename, and can be filtered by it once archived', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug' });
+  await createParty(page, 'Customers', { Name: 'Corner Café' });
+  await createConfirmedOrder(page, { partyName: 'Corner Café', lines: { 'Blue Mug': {} } });
+  await getRow(page, 'Corner Café').click();
+  await pressButton(page, 'Edit');
+  await submitForm(page, { Name: 'Quay Bistro' });
+  await chooseMenuAction(page, 'Archive');
+  await pressButton(page, 'Back');
+  await expect(getRow(page, 'Corner Café')).toContainText('Now called Quay Bistro');
+
+  await openTile(page, 'Sales orders');
+  await pressButton(page, 'Anyone');
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
+  await expect(getButton(page, 'New customer')).toBeHidden();
+  await getRow(page, 'Quay Bistro').click();
+  await expect(getButton(page, 'Clear Quay Bistro')).toBeVisible();
+  await expect(getRow(page, 'SO-00001')).toBeVisible();
+});
+
+test('Back removes an emptied draft, and says that any other is kept', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug' });
+  await createDraft(page, { lines: { 'Blue Mug': { Quantity: '1' } } });
+  await pressButton(page, 'One less Blue Mug');
+  await createDraft(page, { lines: { 'Blue Mug': {} } });
+  await pressButton(page, 'Back');
+  await expect(getText(page, 'Draft saved')).toBeVisible();
+  await returnToHome(page);
+  await expect(getRow(page, 'Open orders')).toHaveText('1Open orders');
+});
