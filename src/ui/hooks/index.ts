@@ -1,6 +1,7 @@
 export * from './contexts';
 export * from './navigation';
 export * from './useAsyncHandler';
+export * from './useContentInsets';
 export * from './useDatabaseQuery';
 export * from './useDiscardGuard';
 export * from './useEntityExport';

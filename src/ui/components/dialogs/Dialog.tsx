@@ -1,10 +1,9 @@
 import type { ComponentRef, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACING, createStyleHook } from '../../theme';
 import { ButtonRow, Text } from '../base';
 import { DialogPortal } from './DialogHost';
+import { DialogOverlay } from './DialogOverlay';
 
 interface DialogProps {
   title: string;
@@ -17,47 +16,53 @@ interface DialogProps {
 }
 
 /** Open while mounted. It renders in a portal, so `children` see the app's contexts but not the screen's. */
-export function Dialog({ title, onDismiss, variant = 'alert', buttons, children }: DialogProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
+export function Dialog(props: DialogProps): ReactNode {
   return (
     <DialogPortal>
-      <Modal
-        visible
-        dismissable={Boolean(onDismiss)}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.container}
-      >
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[variant]]}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            tabIndex={-1}
-            onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDismiss?.()}
-            style={[styles.dialog, styles.noFocusRing]}
-          >
-            <View ref={focusView} tabIndex={-1} style={[styles.inset, styles.noFocusRing]}>
-              <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
-                {title}
-              </Text>
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={variant === 'alert' ? styles.inset : styles.sheetInset}
-            >
-              {children}
-            </ScrollView>
-            {buttons && (
-              <View style={styles.buttons}>
-                <ButtonRow>{buttons}</ButtonRow>
-              </View>
-            )}
-          </View>
-        </KeyboardAvoidingView>
-      </Modal>
+      <DialogView {...props} />
     </DialogPortal>
+  );
+}
+
+/** A dialog for a component that is already in a `DialogPortal`. */
+export function DialogView({
+  title,
+  onDismiss,
+  variant = 'alert',
+  buttons,
+  children,
+}: DialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <DialogOverlay onDismiss={onDismiss}>
+      <View style={[styles.container, styles[variant]]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={-1}
+          onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDismiss?.()}
+          style={[styles.dialog, styles.noFocusRing]}
+        >
+          <View ref={focusView} tabIndex={-1} style={[styles.inset, styles.noFocusRing]}>
+            <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
+              {title}
+            </Text>
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={variant === 'alert' ? styles.inset : styles.sheetInset}
+          >
+            {children}
+          </ScrollView>
+          {buttons && (
+            <View style={styles.buttons}>
+              <ButtonRow>{buttons}</ButtonRow>
+            </View>
+          )}
+        </View>
+      </View>
+    </DialogOverlay>
   );
 }
 

@@ -1,3 +1,3 @@
 export * from './Dialog';
-export { DialogHost } from './DialogHost';
+export * from './DialogHost';
 export * from './FeedbackProvider';

@@ -2,7 +2,7 @@ import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../base';
-import { Dialog } from '../dialogs';
+import { DialogPortal, DialogView } from '../dialogs';
 import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
 
 interface FormDialogProps<Values> extends SchemaFormOptions<Values> {
@@ -14,7 +14,17 @@ interface FormDialogProps<Values> extends SchemaFormOptions<Values> {
 }
 
 /** A form of a few fields. Once edited, a tap outside no longer closes it. */
-export function FormDialog<Values extends FormikValues>({
+export function FormDialog<Values extends FormikValues>(props: FormDialogProps<Values>): ReactNode {
+  // The form's state must be inside the portal. Props cross it one commit late, and a native input whose
+  // `value` is late reverts the typed text, which moves the caret.
+  return (
+    <DialogPortal>
+      <FormDialogView {...props} />
+    </DialogPortal>
+  );
+}
+
+function FormDialogView<Values extends FormikValues>({
   title,
   submitLabel,
   onSubmit,
@@ -37,8 +47,8 @@ export function FormDialog<Values extends FormikValues>({
     </>
   );
   return (
-    <Dialog title={title} onDismiss={formik.dirty ? undefined : onClose} buttons={buttons}>
+    <DialogView title={title} onDismiss={formik.dirty ? undefined : onClose} buttons={buttons}>
       <FormikProvider value={formik}>{children}</FormikProvider>
-    </Dialog>
+    </DialogView>
   );
 }

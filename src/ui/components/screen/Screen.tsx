@@ -1,8 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Action } from '../../hooks';
+import { View } from 'react-native';
+import { type Action, useContentInsets } from '../../hooks';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
 import { Button, Column } from '../base';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -18,13 +17,12 @@ export interface ScreenLayoutProps extends ScreenHeaderProps {
 
 export function Screen({ footer, floatingAction, children, ...headerProps }: ScreenLayoutProps): ReactNode {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, horizontal, bottom } = useContentInsets();
   return (
-    <KeyboardAvoidingView
+    <View
       testID={`screen-${useRoute().name}`}
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}
+
+      style={[styles.screen, { paddingTop: top, paddingHorizontal: horizontal }]}
     >
       <View style={[styles.body, styles.centered]}>
         <ScreenHeader {...headerProps} />
@@ -41,7 +39,7 @@ export function Screen({ footer, floatingAction, children, ...headerProps }: Scr
           </Column>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
