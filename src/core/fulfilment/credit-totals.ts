@@ -3,13 +3,12 @@ import {
   type LineQuantity,
   type Order,
   type OrderLine,
+  type Shares,
   getOpenQuantity,
   listLineQuantities,
 } from '../orders';
 import type { CreditNote, FulfilmentLine, OrderWithFulfilment, QuantityTexts } from './model';
 import { readLineQuantity } from './quantities';
-
-type Shares = Pick<OrderLine, 'netShare' | 'taxShare'>;
 
 export type CreditLine = LineQuantity & Shares;
 

@@ -37,6 +37,11 @@ export class AppError<Code extends ErrorCode = ErrorCode> extends Error {
     this.parameters = parameters;
     this.field = field;
   }
+
+  /** Returns the same failure, attributed to `field`. */
+  withField(field: string): AppError<Code> {
+    return new AppError(this.code, this.parameters, field);
+  }
 }
 
 export function isAppError<Code extends ErrorCode>(error: unknown, code?: Code): error is AppError<Code> {

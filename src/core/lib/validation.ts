@@ -26,7 +26,7 @@ export function listFieldErrors(zodError: z.ZodError): AppError[] {
     const cause: unknown = issue.code === 'custom' && issue.params?.error;
     // Any other issue means that the caller passed a value of the wrong type.
     if (!isAppError(cause)) throw zodError;
-    return new AppError(cause.code, cause.parameters, issue.path.join('.'));
+    return cause.withField(issue.path.join('.'));
   });
 }
 

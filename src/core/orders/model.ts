@@ -108,7 +108,7 @@ export const orderLineSchema = z
       toBaseQuantity(qty, pack);
     } catch (error) {
       if (!isAppError(error)) throw error;
-      addErrorIssue(context, new AppError(error.code, error.parameters, 'qty'));
+      addErrorIssue(context, error.withField('qty'));
     }
   });
 

@@ -22,7 +22,7 @@ export function toStrokePath(stroke: Stroke): string {
   return outline.length === 0 ? '' : `M${midpoints.at(-1)}Q${curves.join(' ')}Z`;
 }
 
-/** Crops `strokes` to their bounds, so that the signature fills its place wherever on the pad it was drawn. */
+/** Crops `strokes` to their bounds, so that the signature fills its box wherever on the pad it was drawn. */
 export function createSignatureDrawing(strokes: readonly Stroke[]): SignatureDrawing {
   const points = strokes.flat();
   const horizontal = calculateRange(points.map(([x]) => x));

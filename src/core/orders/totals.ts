@@ -49,7 +49,7 @@ export interface LineAmount {
   amount: Amount;
 }
 
-interface Shares {
+export interface Shares {
   netShare: Amount;
   taxShare: Amount;
 }

@@ -51,7 +51,7 @@ export function toUnitCost(rate: CostRate, currency: string): Price {
   return calculateCost(rate, getPriceQuantity(currency));
 }
 
-export function calculateCost(rate: CostRate, qty: Quantity): Amount {
+function calculateCost(rate: CostRate, qty: Quantity): Amount {
   return prorateInteger(rate.amount, qty, rate.qty);
 }
 

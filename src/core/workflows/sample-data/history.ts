@@ -47,7 +47,7 @@ export async function simulateShop(
     time = firstDay.add(dayIndex, 'day').hour(OPENING_HOUR);
     if (time.date() === PAYMENT_DAY_OF_MONTH) await payBalances(context);
     if (time.date() === RESTOCK_DAY_OF_MONTH)
-      await placePurchase(simulation, findScarcestItem(simulation).supplierId, 'completed');
+      await placePurchase(simulation, findLowestStockItem(simulation).supplierId, 'completed');
     unmetDemand +=
       INITIAL_DAILY_DEMAND * YEARLY_GROWTH_FACTOR ** (dayIndex / 365) * (SEASONAL_FACTORS[time.month()] ?? 1);
     while (unmetDemand > 0) {
@@ -63,16 +63,16 @@ export async function simulateShop(
 async function addPendingWork(simulation: Simulation): Promise<void> {
   for (const status of ['confirmed', 'draft', 'completed', 'confirmed'] as const)
     await placeSale(simulation, status);
-  const scarcestItem = findScarcestItem(simulation);
-  await placePurchase({ ...simulation, items: [scarcestItem] }, scarcestItem.supplierId, 'completed');
+  const lowestStockItem = findLowestStockItem(simulation);
+  await placePurchase({ ...simulation, items: [lowestStockItem] }, lowestStockItem.supplierId, 'completed');
   for (const { sku, unitCount, note } of CLOSING_STOCK) {
     const item = requireRow(simulation.items.find(({ product }) => product.sku === sku));
     await adjustStock(simulation.context, item, unitCount, note);
   }
-  await placePurchase(simulation, findScarcestItem(simulation).supplierId, 'confirmed');
+  await placePurchase(simulation, findLowestStockItem(simulation).supplierId, 'confirmed');
 }
 
-function findScarcestItem({ items }: Simulation): StockItem {
+function findLowestStockItem({ items }: Simulation): StockItem {
   return items.reduce((a, b) => (a.unitCount / a.packSize <= b.unitCount / b.packSize ? a : b));
 }
 

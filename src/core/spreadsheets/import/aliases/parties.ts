@@ -1,13 +1,13 @@
-import type { EverydayAliases } from './types';
+import type { CommonAliases } from './types';
 
-export const PARTY_ALIASES: EverydayAliases = {
+export const PARTY_ALIASES: CommonAliases = {
   name: {
     en: 'full name, display name, customer name, client name, supplier name, vendor name, party name',
     fr: 'nom complet, nom et prénom, nom, nom du client, nom du fournisseur',
     es: 'nombre completo, nombre y apellidos, nombre y apellido, nombre, nombres, nombre del cliente, nombre del proveedor',
     de: 'vollständiger name, kundenname, lieferantenname, name 1',
     ar: 'الاسم, الاسم الكامل, اسم العميل, اسم الزبون, اسم المورد',
-    vague: `customer, client, cliente, kunde, العميل, الزبون, supplier, vendor, fournisseur, proveedor, lieferant,
+    generic: `customer, client, cliente, kunde, العميل, الزبون, supplier, vendor, fournisseur, proveedor, lieferant,
       المورد, contact name, contact person, nom du contact, persona de contacto, ansprechpartner, contact,
       contacto, kontakt`,
   },
@@ -55,7 +55,7 @@ export const PARTY_ALIASES: EverydayAliases = {
     es: 'dirección, dirección 1, dirección 2, domicilio, calle, colonia',
     de: 'anschrift, straße, str, straße und hausnummer, straße nr, adresszusatz',
     ar: 'العنوان, الشارع, الحي',
-    vague: `billing address, billing address 1, billing address 2, billing street, billing street 2,
+    generic: `billing address, billing address 1, billing address 2, billing street, billing street 2,
       adresse de facturation, dirección fiscal, rechnungsadresse`,
   },
   houseNumber: { en: 'house number, house no', es: 'número exterior', de: 'hausnummer, haus nr' },
@@ -65,7 +65,7 @@ export const PARTY_ALIASES: EverydayAliases = {
     es: 'ciudad, población, localidad, municipio, provincia, código postal',
     de: 'ort, stadt, wohnort, plz, plz ort, postleitzahl, bundesland',
     ar: 'المدينة, المنطقة, المحافظة, الولاية, الرمز البريدي',
-    vague: 'billing city, billing state, billing zip, billing postcode, billing postal code',
+    generic: 'billing city, billing state, billing zip, billing postcode, billing postal code',
   },
   country: {
     en: 'country, country name, country/region, billing country',
@@ -82,7 +82,7 @@ export const PARTY_ALIASES: EverydayAliases = {
     es: 'nif, cif, nif/cif, dni/nif, rfc, cuit, ruc, rut, nit, identificación fiscal',
     de: 'ust-idnr, ust-id, umsatzsteuer-id, umsatzsteuer-identifikationsnummer, uid-nummer, steuernummer, steuer nr',
     ar: 'الرقم الضريبي, رقم التسجيل الضريبي, المعرف الجبائي',
-    vague: 'vat, siret',
+    generic: 'vat, siret',
   },
   notes: {
     en: 'note, comments, comment, remarks, memo',

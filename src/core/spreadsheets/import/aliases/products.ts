@@ -1,6 +1,6 @@
-import type { EverydayAliases } from './types';
+import type { CommonAliases } from './types';
 
-export const PRODUCT_ALIASES: EverydayAliases = {
+export const PRODUCT_ALIASES: CommonAliases = {
   sku: {
     en: `sku code, product sku, item sku, item code, product code, stock code, article code, item number, item no,
       product number, product no, article number, article no, art no, part number, part no, internal reference,
@@ -11,7 +11,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
       cód producto, clave`,
     de: 'artikelnummer, artikel nr, art nr, artikelcode, produktnummer, produkt nr, interne referenz, referenz',
     ar: 'رمز المنتج, رمز الصنف, كود المنتج, كود الصنف, رقم المنتج, رقم الصنف, رمز المادة, رقم المادة, المرجع',
-    vague: 'code, código, cód, الرمز, الكود, plu, product id, item id, inventory id, bestellnummer',
+    generic: 'code, código, cód, الرمز, الكود, plu, product id, item id, inventory id, bestellnummer',
   },
   name: {
     en: 'product name, item name, article name, product title, product/service name',
@@ -20,7 +20,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'nombre, nombre del producto, nombre del artículo, denominación',
     de: 'artikelname, produktname, bezeichnung, bezeichnung 1, artikelbezeichnung, produktbezeichnung, kurztext',
     ar: 'الاسم, اسم المنتج, اسم الصنف, اسم المادة, اسم السلعة, التسمية',
-    vague: `title, titre, título, titel, product, products, produit, produits, producto, productos, produkt, المنتج,
+    generic: `title, titre, título, titel, product, products, produit, produits, producto, productos, produkt, المنتج,
       item, items, article, articles, artículo, artikel, الصنف, المادة, السلعة, particulars, البيان,
       item description, product description, description, descripción, descripción del producto,
       descripción del artículo, concepto, beschreibung, artikelbeschreibung, الوصف`,
@@ -38,7 +38,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'categoría, categorías, categoría de producto, familia, rubro',
     de: 'kategorie, kategorien, produktkategorie, warengruppe, produktgruppe, artikelgruppe',
     ar: 'الفئة, التصنيف, فئة المنتج, المجموعة, القسم',
-    vague: 'group, groupe, grupo, gruppe, department, dept, departamento, family',
+    generic: 'group, groupe, grupo, gruppe, department, dept, departamento, family',
   },
   unit: {
     en: 'unit of measure, unit of measurement, uom, sales unit, stock unit, base unit, unit name',
@@ -64,7 +64,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'precio normal, precio de venta, precio de venta unitario, p venta',
     de: 'regulärer preis, verkaufspreis, vk-preis, vk, verkauf, nettopreis',
     ar: 'سعر البيع, ثمن البيع',
-    vague: `price, prix, precio, preis, السعر, الثمن, unit price, price per unit, price each, item price,
+    generic: `price, prix, precio, preis, السعر, الثمن, unit price, price per unit, price each, item price,
       product price, prix unitaire, pu, precio unitario, einzelpreis, stückpreis, سعر الوحدة, list price,
       listenpreis, retail, rate, tarif, tarifa, bruttopreis, prix public, pvp, uvp, rrp, mrp, msrp`,
   },
@@ -74,7 +74,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'tipo de iva, tasa de iva, porcentaje de iva, tasa de impuesto',
     de: 'steuersatz, mwst-satz, ust-satz, mehrwertsteuersatz, umsatzsteuersatz',
     ar: 'نسبة الضريبة, معدل الضريبة',
-    vague: `vat, gst, tax, tva, taxe, iva, impuesto, mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, الضريبة,
+    generic: `vat, gst, tax, tva, taxe, iva, impuesto, mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, الضريبة,
       ضريبة القيمة المضافة`,
   },
   stockQty: {
@@ -87,7 +87,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     de: `istbestand, bestand, lagerbestand, aktueller bestand, warenbestand, lagermenge, gesamtbestand,
       lagerbestand gesamt, vorrat`,
     ar: 'المخزون, كمية المخزون, الكمية المتوفرة, الكمية المتاحة, الكمية الحالية, الرصيد, الرصيد الحالي',
-    vague: `quantity, qty, quantité, qté, cantidad, cant, unidades, menge, anzahl, stückzahl, الكمية, العدد, count,
+    generic: `quantity, qty, quantité, qté, cantidad, cant, unidades, menge, anzahl, stückzahl, الكمية, العدد, count,
       total stock, balance, lager, opening stock, opening stock quantity,
       stock initial, stock inicial, anfangsbestand`,
   },
@@ -98,7 +98,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'stock mínimo, existencia mínima, existencias mínimas, inventario mínimo, inv mínimo, punto de pedido',
     de: 'mindestbestand, meldebestand, mindestlagerbestand, minimalbestand, min bestand',
     ar: 'الحد الأدنى, الحد الأدنى للمخزون, حد الطلب, حد إعادة الطلب',
-    vague: 'min, minimum, mínimo',
+    generic: 'min, minimum, mínimo',
   },
   maxStock: {
     en: 'maximum stock, maximum stock level, max stock level',
@@ -106,7 +106,7 @@ export const PRODUCT_ALIASES: EverydayAliases = {
     es: 'stock máximo, existencia máxima, existencias máximas, inventario máximo, inv máximo',
     de: 'höchstbestand, maximalbestand, max bestand',
     ar: 'الحد الأقصى, الحد الأعلى, الحد الأقصى للمخزون',
-    vague: 'max, maximum, máximo',
+    generic: 'max, maximum, máximo',
   },
   optionValue: {
     en: 'variant, variant name, variation, variations, option 1 value, option 2 value, option 3 value',

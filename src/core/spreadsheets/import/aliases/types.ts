@@ -5,14 +5,14 @@ export type PhraseList = string;
 
 export type LocalizedPhrases = Partial<Record<'en' | 'fr' | 'es' | 'de' | 'ar', PhraseList>>;
 
-/** `vague` names, in any language, apply only where no column has a more specific one. */
-export type EverydayAliases = Partial<Record<ColumnTarget, LocalizedPhrases & { vague?: PhraseList }>>;
+/** `generic` names, in any language, apply only where no column has a more specific one. */
+export type CommonAliases = Partial<Record<ColumnTarget, LocalizedPhrases & { generic?: PhraseList }>>;
 
 /** In a system's phrases, `*` stands for any text. */
 export interface SystemAliases {
   /** The headers that together identify the system's files. */
   signature: PhraseList;
-  /** These win over the everyday aliases, and later ones back up an empty cell. `''` leaves a target unmapped. */
+  /** These win over the common aliases, and later ones back up an empty cell. `''` leaves a target unmapped. */
   aliases: Partial<Record<ColumnTarget, PhraseList>>;
 }
 

@@ -3,7 +3,7 @@ import type { SpreadsheetEntity } from '../../entities';
 import type { PhraseList } from './types';
 
 /** Words of a header that do not change its meaning. */
-export const FILLER_WORDS: PhraseList = `the, of, in, per, and, default, standard, std, base, main, primary, business,
+export const STOP_WORDS: PhraseList = `the, of, in, per, and, default, standard, std, base, main, primary, business,
   de, du, d, la, l, à, au, en, et, par, pour, del, el, por, y, pro, je, und, 1, pcs, each, pièce, stk, stück, kg,
   euro, euros, rs, rp, ksh, kr, fr, dh, dhs, da, dt, cfa, fcfa, ريال, بالريال, درهم, دينار, جنيه`;
 

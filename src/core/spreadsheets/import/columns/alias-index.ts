@@ -20,10 +20,10 @@ export interface SystemPatterns {
 }
 
 /** Exceeds the rank of every specific alias. */
-export const VAGUE_RANK = 10_000;
+export const GENERIC_RANK = 10_000;
 
-/** Indexes the app's own headers and the everyday aliases by their literal and their loose key. */
-export function indexEverydayAliases(
+/** Indexes the app's own headers and the common aliases by their literal and their loose key. */
+export function indexCommonAliases(
   entity: SpreadsheetEntity,
   analyzeHeader: (header: string) => HeaderAnalysis,
 ): Map<string, Alias> {
@@ -40,12 +40,12 @@ export function indexEverydayAliases(
   const isParty = isPartyEntity(entity);
   for (const { field, header } of ENTITY_COLUMNS[isParty ? entity : 'products'])
     addAliases(field, [header, field], 0);
-  for (const [target, { vague = '', ...languages }] of Object.entries(
+  for (const [target, { generic = '', ...languages }] of Object.entries(
     isParty ? PARTY_ALIASES : PRODUCT_ALIASES,
   )) {
     for (const phraseList of Object.values(languages))
       addAliases(target as ColumnTarget, splitPhrases(phraseList), 2);
-    addAliases(target as ColumnTarget, splitPhrases(vague), VAGUE_RANK);
+    addAliases(target as ColumnTarget, splitPhrases(generic), GENERIC_RANK);
   }
   return index;
 }

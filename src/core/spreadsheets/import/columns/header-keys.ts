@@ -2,7 +2,7 @@ import { CURRENCIES, normalizeText } from '../../../lib';
 import { type PhraseList, splitPhrases } from '../aliases/types';
 import {
   DISTINGUISHING_WORDS,
-  FILLER_WORDS,
+  STOP_WORDS,
   GROSS_PRICE_NAMES,
   GROSS_QUALIFIERS,
   NET_QUALIFIERS,
@@ -30,7 +30,7 @@ export function createPhraseKeys(phraseList: PhraseList): string[] {
 }
 
 export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
-  const fillerWords = createPhraseKeys(FILLER_WORDS);
+  const stopWords = createPhraseKeys(STOP_WORDS);
   const netPattern = createPhrasePattern(NET_QUALIFIERS);
   const grossPattern = createPhrasePattern(GROSS_QUALIFIERS, GROSS_PRICE_NAMES);
   const grossQualifierPattern = createPhrasePattern(GROSS_QUALIFIERS);
@@ -43,13 +43,13 @@ export function createHeaderAnalyzer(): (header: string) => HeaderAnalysis {
     return grossQualifierPattern.test(words.replace(netPattern, ' ')) ? undefined : 'net';
   }
 
-  /** Also ignores word order, filler words, a currency code and a tax qualifier. */
+  /** Also ignores word order, stop words, a currency code and a tax qualifier. */
   function createLooseKey(text: string): string {
     return splitWords(text)
       .join(' ')
       .replace(qualifierPattern, ' ')
       .split(' ')
-      .filter((word) => word !== '' && !fillerWords.includes(word) && !CURRENCIES.has(word.toUpperCase()))
+      .filter((word) => word !== '' && !stopWords.includes(word) && !CURRENCIES.has(word.toUpperCase()))
       .map((word) => word.replace(ARABIC_ARTICLE_PATTERN, ''))
       .sort()
       .join(' ');

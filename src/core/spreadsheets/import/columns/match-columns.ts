@@ -2,7 +2,7 @@ import { AppError, groupBy } from '../../../lib';
 import { ENTITY_COLUMNS, type SpreadsheetEntity } from '../../entities';
 import type { ImportIssue } from '../model';
 import type { SheetRow } from '../reading/sheet';
-import { type Alias, VAGUE_RANK, indexEverydayAliases, listSystemPatterns } from './alias-index';
+import { type Alias, GENERIC_RANK, indexCommonAliases, listSystemPatterns } from './alias-index';
 import { createHeaderAnalyzer, createHeaderKey } from './header-keys';
 import {
   type ColumnMapping,
@@ -30,33 +30,33 @@ interface Candidate extends Alias {
 const MAX_HEADER_LENGTH = 120;
 /** Added to a rank for each step by which a header differs from its alias. */
 const LOOSE_MATCH_PENALTY = 100;
-const UNSUITABLE_PENALTY = 2 * VAGUE_RANK;
+const UNSUITABLE_PENALTY = 2 * GENERIC_RANK;
 /** Targets whose columns are equivalent, so that one backs up an empty cell in another. */
 const FALLBACK_TARGETS: readonly ColumnTarget[] = ['barcode', 'email', 'phone'];
 const CODE_PATTERN = /^\S*\d\S*$|^[\d\s+()/.-]+$/;
 
 export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePrices = false): ColumnMatcher {
   const analyzeHeader = createHeaderAnalyzer();
-  const everydayAliases = indexEverydayAliases(entity, analyzeHeader);
+  const commonAliases = indexCommonAliases(entity, analyzeHeader);
   const systems = listSystemPatterns(entity);
 
-  function findEverydayAlias(header: string): Alias | undefined {
+  function findCommonAlias(header: string): Alias | undefined {
     // "In stock?" holds a flag, not a quantity.
     if (header.endsWith('?')) return undefined;
     const { keys, taxQualifier } = analyzeHeader(header);
-    const keyIndex = keys.findIndex((key) => everydayAliases.has(key));
-    const alias = everydayAliases.get(keys[keyIndex] ?? '');
+    const keyIndex = keys.findIndex((key) => commonAliases.has(key));
+    const alias = commonAliases.get(keys[keyIndex] ?? '');
     // "Net quantity" is the content of a package, not a stock level.
     if (!alias || (taxQualifier && !isPriceField(alias.target))) return undefined;
     return {
       ...alias,
-      rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier ? VAGUE_RANK / 2 : 0),
+      rank: alias.rank + keyIndex * LOOSE_MATCH_PENALTY - (taxQualifier ? GENERIC_RANK / 2 : 0),
     };
   }
 
   /** Matches a header such as "EAN / Barcode", whose parts all mean the same. */
   function findSynonymAlias(header: string): Alias | undefined {
-    const [alias, ...otherAliases] = header.includes('/') ? header.split('/').map(findEverydayAlias) : [];
+    const [alias, ...otherAliases] = header.includes('/') ? header.split('/').map(findCommonAlias) : [];
     return otherAliases.every((other) => other?.target === alias?.target) ? alias : undefined;
   }
 
@@ -76,7 +76,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
         const rank = patterns.findIndex((pattern) => pattern.test(key));
         if (rank >= 0) return { target, rank };
       }
-      const alias = findEverydayAlias(header) ?? findSynonymAlias(header);
+      const alias = findCommonAlias(header) ?? findSynonymAlias(header);
       const patterns = alias && system?.patternsByTarget.get(alias.target);
       return patterns && (patterns.length === 0 || patterns.some(hasHeader)) ? undefined : alias;
     }
@@ -86,7 +86,7 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
       if (!alias) return [];
       const hasOtherTaxMode = isOtherTaxMode(alias.target, analyzeHeader(header), hasTaxInclusivePrices);
       const isUnsuitable =
-        hasOtherTaxMode || (alias.target === 'name' && holdsOnlyCodes(sampleRows, columnIndex));
+        hasOtherTaxMode || (alias.target === 'name' && containsOnlyCodes(sampleRows, columnIndex));
       return [
         {
           ...alias,
@@ -104,52 +104,57 @@ export function createColumnMatcher(entity: SpreadsheetEntity, hasTaxInclusivePr
 
     const match: ColumnMatch = { mapping: {}, warnings: [] };
     for (const target of listColumnTargets(entity)) {
-      const rivals = candidatesByTarget.get(target);
-      if (!rivals) continue;
-      const chosen = chooseCandidates(
+      const rankedCandidates = candidatesByTarget.get(target);
+      if (!rankedCandidates) continue;
+      const selectedCandidates = chooseCandidates(
         target,
-        rivals,
+        rankedCandidates,
         system?.patternsByTarget.get(target)?.some(hasHeader) ?? false,
       );
-      match.mapping[target] = chosen.map(({ columnIndex }) => columnIndex);
-      match.warnings.push(...listWarnings(entity, chosen, rivals));
+      match.mapping[target] = selectedCandidates.map(({ columnIndex }) => columnIndex);
+      match.warnings.push(...listWarnings(entity, selectedCandidates, rankedCandidates));
     }
     return match;
   };
 }
 
-/** `rivals` are the candidates for `target`, by rank. */
-function chooseCandidates(target: ColumnTarget, rivals: Candidate[], isSystemTarget: boolean): Candidate[] {
+/** `rankedCandidates` are those for `target`, the best one first. */
+function chooseCandidates(
+  target: ColumnTarget,
+  rankedCandidates: Candidate[],
+  isSystemTarget: boolean,
+): Candidate[] {
   if (JOINED_TARGETS.includes(target)) {
-    const specificRivals = rivals.filter(({ rank }) => rank < VAGUE_RANK);
-    return (specificRivals.length > 0 ? specificRivals : [...rivals]).sort(
+    const specificCandidates = rankedCandidates.filter(({ rank }) => rank < GENERIC_RANK);
+    return (specificCandidates.length > 0 ? specificCandidates : [...rankedCandidates]).sort(
       (a, b) => a.columnIndex - b.columnIndex,
     );
   }
-  if (FALLBACK_TARGETS.includes(target)) return rivals;
-  if (isSystemTarget) return rivals.filter(({ rank }, index) => rank !== rivals[index - 1]?.rank);
-  return rivals.slice(0, 1);
+  if (FALLBACK_TARGETS.includes(target)) return rankedCandidates;
+  if (isSystemTarget)
+    return rankedCandidates.filter(({ rank }, index) => rank !== rankedCandidates[index - 1]?.rank);
+  return rankedCandidates.slice(0, 1);
 }
 
 /** Warns where a number could come from another column just as well. */
 function listWarnings(
   entity: SpreadsheetEntity,
-  chosen: Candidate[],
-  rivals: Candidate[],
+  selectedCandidates: Candidate[],
+  rankedCandidates: Candidate[],
 ): ColumnMatch['warnings'] {
-  const [best] = chosen;
+  const [best] = selectedCandidates;
   const column = ENTITY_COLUMNS[entity].find(({ field }) => field === best?.target);
   if (!best || column?.scale === undefined) return [];
-  const rival = rivals.find(
-    (other) => !chosen.includes(other) && other.hasOtherTaxMode === best.hasOtherTaxMode,
+  const alternative = rankedCandidates.find(
+    (other) => !selectedCandidates.includes(other) && other.hasOtherTaxMode === best.hasOtherTaxMode,
   );
-  if (!rival) return [];
-  const reason = new AppError('columnAmbiguous', { otherHeader: rival.header });
+  if (!alternative) return [];
+  const reason = new AppError('columnAmbiguous', { otherHeader: alternative.header });
   return [{ field: column.field, columnIndex: best.columnIndex, reason }];
 }
 
 /** A column such as "Item" or "Customer" can hold numbers instead of names. */
-function holdsOnlyCodes(sampleRows: readonly SheetRow[], columnIndex: number): boolean {
+function containsOnlyCodes(sampleRows: readonly SheetRow[], columnIndex: number): boolean {
   const texts = sampleRows.flatMap((row) => listCellTexts(row, [columnIndex]));
   return (
     texts.length > 0 && texts.every((text) => text.length <= MAX_HEADER_LENGTH && CODE_PATTERN.test(text))

@@ -30,7 +30,7 @@ export function convertFilePrices(
       values[field] = toDecimalText(convertedPrice, PRICE_SCALE);
     } catch (error) {
       if (!isAppError(error)) throw error;
-      return new AppError(error.code, error.parameters, field);
+      return error.withField(field);
     }
   }
   return values;
