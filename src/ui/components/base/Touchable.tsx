@@ -5,11 +5,19 @@ import { useAsyncHandler } from '../../hooks';
 
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: () => unknown;
+  /** Tells screen readers that this is the chosen one of several buttons. */
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control. It stays dimmed, and ignores taps, while a promise from `onPress` is pending. */
-export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  isSelected,
+  style,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactNode {
   const { runHandler, isRunning } = useAsyncHandler(onPress);
   const navigation = use(NavigationContext);
 
@@ -23,6 +31,9 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
       {...props}
       role={role}
       aria-busy={isRunning}
+      // Phones read the state, and browsers allow no `aria-selected` on a button.
+      accessibilityState={{ selected: isSelected }}
+      aria-current={isSelected}
       onPress={handlePress}
       style={({ pressed }) => [style, (pressed || isRunning || props.disabled) && styles.dimmed]}
     />

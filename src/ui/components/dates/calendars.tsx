@@ -1,30 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  DatePickerModal,
-  type TranslationsType,
-  ar,
-  de,
-  en,
-  es,
-  fr,
-  registerTranslation,
-} from 'react-native-paper-dates';
-import { type CalendarDate, type DateRange, getStartOfDay, toCalendarDate } from '../../../core/lib';
-import { useFormatters, usePlatform } from '../../hooks';
-import type { Language } from '../../i18n';
-import { DirectionView } from '../base';
-
-const PICKER_TRANSLATIONS: Record<Language, TranslationsType> = { en, fr, es, de, ar };
-
-const MODAL_PROPS = {
-  visible: true,
-  inputEnabled: false,
-  allowEditing: false,
-  startYear: 1990,
-  endYear: 2100,
-};
+import type { CalendarDate, DateRange } from '../../../core/lib';
+import { useFormatters } from '../../hooks';
+import { SPACING } from '../../theme';
+import { Button, Text } from '../base';
+import { Dialog } from '../dialogs';
+import { MonthGrid } from './MonthGrid';
 
 interface CalendarProps<Value> {
   value: Value | undefined;
@@ -35,70 +17,56 @@ interface CalendarProps<Value> {
 /** Open while mounted. Tapping a day picks it. */
 export function DateCalendar({ value, onChange, onClose }: CalendarProps<CalendarDate>): ReactNode {
   const { t } = useTranslation();
-  const modalProps = useModalProps();
 
-  function pickDate({ date }: { date: Date | undefined }): void {
+  function pickDate(date: CalendarDate): void {
     onClose();
-    if (date) onChange(toCalendarDate(date));
+    onChange(date);
   }
 
   return (
-    <CalendarFrame>
-      <DatePickerModal
-        {...modalProps}
-        mode="single"
-        label={t('common.date')}
-        date={toLocalDate(value)}
-        onChange={pickDate}
-        onConfirm={pickDate}
-        onDismiss={onClose}
-      />
-    </CalendarFrame>
+    <Dialog
+      variant="sheet"
+      title={t('common.date')}
+      onDismiss={onClose}
+      buttons={<Button variant="text" label={t('common.cancel')} onPress={onClose} />}
+    >
+      <MonthGrid selection={value ? { from: value, to: value } : undefined} onPick={pickDate} />
+    </Dialog>
   );
 }
 
-/** Open while mounted. */
+/** Open while mounted. Two taps pick the ends of the range, in either order. */
 export function DateRangeCalendar({ value, onChange, onClose }: CalendarProps<DateRange>): ReactNode {
   const { t } = useTranslation();
-  const modalProps = useModalProps();
+  const { formatDateRange } = useFormatters();
+  const [range, setRange] = useState(value);
+  const [anchorDate, setAnchorDate] = useState<CalendarDate>();
+
+  function pickDate(date: CalendarDate): void {
+    const otherDate = anchorDate ?? date;
+    setRange(date < otherDate ? { from: date, to: otherDate } : { from: otherDate, to: date });
+    setAnchorDate(anchorDate ? undefined : date);
+  }
+
+  function saveRange(): void {
+    onClose();
+    if (range) onChange(range);
+  }
+
+  const buttons = (
+    <>
+      <Button variant="tonal" grow={1} label={t('common.cancel')} onPress={onClose} />
+      <Button grow={2} label={t('common.save')} isDisabled={!range} onPress={saveRange} />
+    </>
+  );
   return (
-    <CalendarFrame>
-      <DatePickerModal
-        {...modalProps}
-        mode="range"
-        label={t('common.period.label')}
-        startLabel={t('statistics.table.from')}
-        endLabel={t('statistics.table.to')}
-        startDate={toLocalDate(value?.from)}
-        endDate={toLocalDate(value?.to)}
-        onConfirm={({ startDate, endDate }) => {
-          onClose();
-          if (startDate)
-            onChange({ from: toCalendarDate(startDate), to: toCalendarDate(endDate ?? startDate) });
-        }}
-        onDismiss={onClose}
-      />
-    </CalendarFrame>
+    <Dialog variant="sheet" title={t('common.period.label')} onDismiss={onClose} buttons={buttons}>
+      <Text aria-live="polite" color="neutral" style={styles.summary}>
+        {range ? formatDateRange(range) : t('common.period.hint')}
+      </Text>
+      <MonthGrid selection={range} onPick={pickDate} />
+    </Dialog>
   );
 }
 
-function useModalProps(): typeof MODAL_PROPS & { locale: string; startWeekOnMonday: boolean } {
-  const { i18n } = useTranslation();
-  const { dateLocale } = useFormatters();
-  // The picker reads its texts by the exact tag while it renders, so an effect would be too late.
-  registerTranslation(dateLocale, PICKER_TRANSLATIONS[i18n.language as Language]);
-  return { ...MODAL_PROPS, locale: dateLocale, startWeekOnMonday: usePlatform().locale.isMondayFirst };
-}
-
-/** The picker draws its arrows and the ends of a range for a left-to-right grid only. */
-function CalendarFrame({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
-      {children}
-    </DirectionView>
-  );
-}
-
-function toLocalDate(date: CalendarDate | undefined): Date | undefined {
-  return date ? new Date(getStartOfDay(date)) : undefined;
-}
+const styles = StyleSheet.create({ summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm } });

@@ -45,6 +45,8 @@ export const common = {
   crashTitle: 'Something went wrong',
   openFailedTitle: 'Your records could not be opened',
   dataKept: 'Nothing has been erased.',
+  previous: { month: 'Previous month', year: 'Previous year' },
+  next: { month: 'Next month', year: 'Next year' },
   period: {
     label: 'Period',
     all: 'Any date',
@@ -58,6 +60,7 @@ export const common = {
     lastYear: 'Last year',
     lastTwelveMonths: 'Last 12 months',
     custom: 'Choose dates',
+    hint: 'Tap the first and the last day.',
   },
 } as const;
 
