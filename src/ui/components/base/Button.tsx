@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { Action } from '../../hooks';
-import { type ColorName, type IconName, RADIUS, SIZES, SPACING, useColors } from '../../theme';
+import { type ColorName, type IconName, RADIUS, SIZES, SPACING, useColors, useLayoutMode } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,13 +30,22 @@ export function Button({
     variant
   ];
   const color = variant === 'filled' ? 'onPrimary' : tone;
+  // A growing button gets its padding from the free width, and gives up its icon before its row wraps.
+  const isGrowing = grow !== undefined;
+  const isCompact = useLayoutMode() !== 'regular' && isGrowing;
   return (
     <Touchable
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, { backgroundColor, flexGrow: grow }, style]}
+      style={[
+        styles.button,
+        isGrowing && styles.growing,
+        isCompact && styles.compact,
+        { backgroundColor, flexGrow: grow },
+        style,
+      ]}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !isCompact && <Icon name={icon} color={color} />}
       <Text variant="strong" color={color} style={styles.label}>
         {label}
       </Text>
@@ -69,6 +78,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
   },
+  growing: { minWidth: SIZES.touchTarget + SPACING.xl, paddingHorizontal: SPACING.sm },
+  compact: { paddingHorizontal: SPACING.sm - SPACING.xxs },
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: {
     width: SIZES.touchTarget,

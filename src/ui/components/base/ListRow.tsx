@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, SIZES, SPACING } from '../../theme';
+import { type ColorName, SIZES, SPACING, useLayoutMode } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +14,6 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Stacked and aligned to the end of the row. */
   trailing?: ReactNode;
-  /** Tells screen readers that this is the chosen one of several rows. */
   isSelected?: boolean;
   onPress?: () => unknown;
 }
@@ -30,31 +29,36 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const layoutMode = useLayoutMode();
+  const isRegular = layoutMode === 'regular';
+  const extraLineCount = isRegular ? 0 : 2;
+  const rowStyle = [
+    styles.row,
+    !isRegular && styles.compactRow,
+    layoutMode === 'stacked' && styles.wrappingRow,
+  ];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
+      <View style={layoutMode === 'stacked' ? styles.wideTexts : styles.texts}>
+        <Text variant="strong" color={titleColor} numberOfLines={2 + extraLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="neutral" numberOfLines={subtitleLineCount}>
+          <Text variant="caption" color="neutral" numberOfLines={subtitleLineCount + extraLineCount}>
             {subtitle}
           </Text>
         ) : null}
         {children}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.trailing, layoutMode === 'stacked' && styles.wideTrailing]}>{trailing}</View>
+      ) : null}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable
-      aria-current={isSelected}
-      accessibilityState={{ selected: isSelected }}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable isSelected={isSelected} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -69,6 +73,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  compactRow: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  // An icon stays beside the texts, and anything wider moves below them.
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   texts: { flex: 1 },
+  wideTexts: { flexGrow: 1, flexBasis: '65%' },
   trailing: { alignItems: 'flex-end', maxWidth: '50%' },
+  wideTrailing: { maxWidth: '100%', marginStart: 'auto' },
 });

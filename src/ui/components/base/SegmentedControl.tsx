@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
+import { RADIUS, SIZES, SPACING, createStyleHook, useLayoutMode } from '../../theme';
 import type { OptionProps } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,9 +16,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isRow = useLayoutMode() !== 'stacked';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
-      {options.map((option, optionIndex) => {
+    <View role="radiogroup" aria-label={label} style={[styles.control, isRow && styles.row]}>
+      {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -26,7 +27,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, optionIndex > 0 && styles.divided, isSelected && styles.selected]}
+            style={[styles.segment, isRow && styles.rowSegment, isSelected && styles.selected]}
           >
             <Text
               variant={isSelected ? 'strong' : 'body'}
@@ -44,15 +45,22 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStyleHook((colors) => ({
   control: {
-    flexDirection: 'row',
+    // The background shows through the gaps as dividers.
+    gap: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADIUS.md,
     borderColor: colors.controlOutline,
+    backgroundColor: colors.controlOutline,
+  },
+  row: { flexDirection: 'row' },
+  segment: {
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    padding: SPACING.xs,
     backgroundColor: colors.surface,
   },
-  segment: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget, padding: SPACING.xs },
-  divided: { borderStartWidth: 1, borderColor: colors.controlOutline },
+  rowSegment: { flex: 1 },
   selected: { backgroundColor: colors.selection },
   label: { textAlign: 'center' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type Tone, useColors } from '../../theme';
+import { RADIUS, SPACING, type Tone, useColors, useLayoutMode } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,11 +11,21 @@ interface StatTileProps {
   onPress?: () => unknown;
 }
 
-/** A figure above its label. Tiles in a `Row` share its width and height. */
+/** Gives its tiles equal widths and heights. */
+export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.tiles, useLayoutMode() !== 'stacked' && styles.row]}>{children}</View>;
+}
+
+/** A figure above its label. */
 export function StatTile({ label, value, tone, onPress }: StatTileProps): ReactNode {
   const colors = useColors();
+  const layoutMode = useLayoutMode();
   const backgroundColor = tone ? colors[`${tone}Container`] : colors.surface;
-  const style = [styles.tile, { backgroundColor, borderColor: tone ? backgroundColor : colors.outline }];
+  const style = [
+    styles.tile,
+    styles[layoutMode],
+    { backgroundColor, borderColor: tone ? backgroundColor : colors.outline },
+  ];
   const content = (
     <>
       <Text variant="headline" color={tone}>
@@ -40,12 +50,10 @@ export function StatTile({ label, value, tone, onPress }: StatTileProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignSelf: 'stretch',
-    borderWidth: 1,
-    borderRadius: RADIUS.lg,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  tiles: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  tile: { borderWidth: 1, borderRadius: RADIUS.lg, paddingVertical: SPACING.sm },
+  regular: { flex: 1, paddingHorizontal: SPACING.md },
+  compact: { flex: 1, paddingStart: SPACING.md, paddingEnd: SPACING.xxs },
+  stacked: { paddingHorizontal: SPACING.md },
 });

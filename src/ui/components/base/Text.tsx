@@ -4,6 +4,9 @@ import { DETAIL_SEPARATOR, markParagraph } from '../../../core/lib';
 import { type ColorName, TYPOGRAPHY, type TextVariant, useColors } from '../../theme';
 import { useDirection } from './DirectionView';
 
+/** Text that is already large grows less with the phone's text size, as in the system's own screens. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, headline: 1.5 };
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -13,7 +16,11 @@ export function Text({ variant = 'body', color = 'text', style, children, ...pro
   const colors = useColors();
   const direction = useDirection();
   return (
-    <NativeText {...props} style={[styles.text, styles[variant], { color: colors[color] }, style]}>
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...props}
+      style={[styles.text, styles[variant], { color: colors[color] }, style]}
+    >
       {typeof children === 'string' ? markParagraph(children, direction) : children}
     </NativeText>
   );

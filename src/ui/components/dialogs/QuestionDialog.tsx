@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../hooks';
-import { Button, Text } from '../base';
+import { Button, Column, Text } from '../base';
 import { Dialog } from './Dialog';
 
 export interface QuestionDialogProps extends Question<unknown> {
@@ -24,7 +24,19 @@ export function QuestionDialog({
     <Button key={button.label} {...button} variant="text" onPress={() => onAnswer(value)} />
   ));
   return (
-    <Dialog title={title} onDismiss={() => onAnswer()} buttons={buttons}>
+    <Dialog
+      title={title}
+      onDismiss={() => onAnswer()}
+      buttons={
+        buttons.length > 2 ? (
+          <Column gap="xxs" style={{ alignItems: 'flex-end', maxWidth: '100%' }}>
+            {buttons}
+          </Column>
+        ) : (
+          buttons
+        )
+      }
+    >
       <Text color="neutral">{message}</Text>
     </Dialog>
   );

@@ -1,7 +1,7 @@
 import { Children, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING, createStyleHook } from '../../theme';
-import { Text } from '../base';
+import { RADIUS, SPACING, createStyleHook, useLayoutMode } from '../../theme';
+import { Column, Text } from '../base';
 import type { FieldView } from './useFormField';
 
 interface FieldFrameProps {
@@ -44,6 +44,7 @@ export function FieldFrame({ error, hint, isFocused, isBare, ref, children }: Fi
 /** Puts short fields side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useLayoutMode() === 'stacked') return <Column>{children}</Column>;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}

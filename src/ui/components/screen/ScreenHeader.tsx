@@ -55,7 +55,13 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget + SPACING.lg,
     paddingHorizontal: SPACING.xs,
   },
-  titleRow: { flex: 1, paddingHorizontal: SPACING.xs },
+  titleRow: {
+    flex: 1,
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
   rootTitleRow: { paddingStart: SPACING.md },
   title: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import type { OrderKind } from '../../../core/orders';
 import { type BalanceTotal, sumBalances } from '../../../core/payments';
 import { Avatar, Badge, ListRow, RowGroup, Text } from '../../components';
 import { useAppNavigation, useDatabaseQuery, useFormatters, useSettings, useToday } from '../../hooks';
+import { useLayoutMode } from '../../theme';
 
 /** What customers owe the trader and what the trader owes suppliers. */
 export function BalanceCard(): ReactNode {
@@ -21,12 +22,13 @@ function TotalRow({ kind, totals }: { kind: OrderKind; totals: BalanceTotal[] | 
   const { formatAmount } = useFormatters();
   const settings = useSettings();
   const navigation = useAppNavigation();
+  const layoutMode = useLayoutMode();
   const owedTotals = totals?.filter((total) => total.kind === kind && total.owedAmount > 0);
   const zeroTotal = { currency: settings.currency, owedAmount: 0, overdueAmount: 0 };
   return (
     <ListRow
       title={t(`payments.owed.${kind}`)}
-      leading={<Avatar icon={kind === 'sale' ? 'cash-plus' : 'cash-minus'} />}
+      leading={layoutMode === 'regular' && <Avatar icon={kind === 'sale' ? 'cash-plus' : 'cash-minus'} />}
       trailing={(owedTotals?.length === 0 ? [zeroTotal] : owedTotals)?.map(
         ({ currency, owedAmount, overdueAmount }) => (
           <Fragment key={currency}>

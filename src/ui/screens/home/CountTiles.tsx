@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_STATUSES } from '../../../core/orders';
 import type { Dashboard } from '../../../core/statistics';
-import { Row, StatTile } from '../../components';
+import { StatTile, StatTileRow } from '../../components';
 import { useAppNavigation, useFormatters, useSettings } from '../../hooks';
 
 export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
@@ -11,7 +11,7 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { hasStockAlerts } = useSettings();
   const navigation = useAppNavigation();
   return (
-    <Row>
+    <StatTileRow>
       <StatTile
         label={t('products.title')}
         value={formatCount(dashboard.productCount)}
@@ -30,6 +30,6 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
           onPress={() => navigation.navigate('ProductList', { filter: { hasAlert: true } })}
         />
       )}
-    </Row>
+    </StatTileRow>
   );
 }

@@ -36,6 +36,6 @@ export function MonthCredits({ sums, onPress }: { sums: CurrencySum[]; onPress: 
 }
 
 const styles = StyleSheet.create({
-  credits: { minHeight: SIZES.touchTarget },
+  credits: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   row: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
 });

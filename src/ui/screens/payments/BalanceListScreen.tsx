@@ -59,7 +59,7 @@ export function BalanceListScreen({ navigation, route }: ScreenProps<'BalanceLis
         header={totals?.map((total) => (
           <TotalCard key={total.currency} total={total} />
         ))}
-        renderRow={(balance) => <BalanceRow title={balance.partyName} balance={balance} />}
+        renderRow={(balance) => <BalanceRow variant="party" balance={balance} />}
         emptyState={{
           icon: 'cash-check',
           title: t(`payments.noBalances.${kind}`),

@@ -4,7 +4,7 @@ import type { Quantity } from '../../../core/lib';
 import type { OrderKind } from '../../../core/orders';
 import type { Product } from '../../../core/products';
 import { getOpenQuantities } from '../../../core/reordering';
-import { Row, StatTile } from '../../components';
+import { StatTile, StatTileRow } from '../../components';
 import { useAppNavigation, useDatabaseQuery, useFormatters } from '../../hooks';
 
 export function OpenQuantityTiles({ product }: { product: Product }): ReactNode {
@@ -28,9 +28,9 @@ export function OpenQuantityTiles({ product }: { product: Product }): ReactNode 
   }
 
   return (
-    <Row>
+    <StatTileRow>
       {renderTile('sale', t('reordering.committed'), committedQty)}
       {renderTile('purchase', t('reordering.incoming'), incomingQty)}
-    </Row>
+    </StatTileRow>
   );
 }

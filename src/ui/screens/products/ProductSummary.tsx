@@ -37,6 +37,7 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
       <ProductPriceRows product={product} />
       <ProductCostRows product={product} />
       <ValueRow label={t('products.tax')} value={formatPercent(product.taxPct)} />
+      <Divider />
       <ValueRow label={t('products.sku')} value={product.sku} />
       <ValueRow label={t('products.barcode')} value={product.barcode} />
       <ValueRow label={t('categories.category')} value={product.categoryName} />

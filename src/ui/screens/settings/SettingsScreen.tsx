@@ -78,6 +78,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             label={t('pricing.taxInclusive.setting')}
             hint={t('pricing.taxInclusive.settingHint')}
           />
+
+          <SectionTitle>{t('settings.tracking')}</SectionTitle>
           <SwitchField
             name="hasStockAlerts"
             label={t('settings.stockAlerts')}
@@ -91,6 +93,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
           <SectionTitle>{t('settings.company')}</SectionTitle>
           <ContactFields />
+
+          <SectionTitle>{t('settings.printing')}</SectionTitle>
           <ImageField name="logo" />
           <ImageField name="stamp" />
           <PaperSizeField />

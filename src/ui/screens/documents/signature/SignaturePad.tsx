@@ -35,9 +35,11 @@ export function SignaturePad({ strokes, updateStrokes }: SignaturePadProps): Rea
         style={styles.pad}
       >
         <View style={styles.baseline}>
-          <Text variant="caption" color="neutral">
-            {t('documents.signature.hint')}
-          </Text>
+          {strokes.length === 0 && (
+            <Text variant="caption" color="neutral">
+              {t('documents.signature.hint')}
+            </Text>
+          )}
         </View>
         <Svg width="100%" height="100%" style={[StyleSheet.absoluteFill, styles.ink]}>
           {strokes.map((stroke, strokeIndex) => (

@@ -14,7 +14,7 @@ import { formatPack } from '../../../../core/products';
 import { NumberChoices, QuantityStepper, Text, Touchable, joinDetails } from '../../../components';
 import { useFormatters, useNumberText } from '../../../hooks';
 import { translateError } from '../../../i18n';
-import { SIZES, SPACING } from '../../../theme';
+import { SIZES, SPACING, useLayoutMode } from '../../../theme';
 import { LastPriceChip } from './LastPriceChip';
 import type { DraftUpdater } from './useDraftForm';
 
@@ -37,6 +37,8 @@ export const DraftLineRow = memo(
 
 function DraftLineView({ line, header, updateDraft, onEdit }: DraftLineRowProps): ReactNode {
   const { t } = useTranslation();
+  const layoutMode = useLayoutMode();
+  const isRegular = layoutMode === 'regular';
   const formatters = useFormatters();
   const { formatAmount, formatPercent, formatPrice, formatQuantity } = formatters;
   const numberText = useNumberText(line.qty, (qty) =>
@@ -52,30 +54,43 @@ function DraftLineView({ line, header, updateDraft, onEdit }: DraftLineRowProps)
   return (
     <View style={styles.line}>
       <View style={styles.row}>
-        <Touchable onPress={() => onEdit(line)} style={styles.description}>
+        <Touchable
+          onPress={() => onEdit(line)}
+          style={[styles.description, layoutMode === 'stacked' && styles.wideDescription]}
+        >
           <Text variant="strong" numberOfLines={2}>
             {product.name}
           </Text>
+          {pack && (
+            <Text variant="caption" color="neutral">
+              {formatPack(pack, product.unit, formatters)}
+            </Text>
+          )}
           <Text variant="caption" color="neutral">
             {joinDetails(
               product.isArchived && t('common.archived'),
-              pack && formatPack(pack, product.unit, formatters),
+
               formatPrice(unitPrice, currency),
-              discountPct > 0 && formatPercent(-discountPct),
+
               t('movements.inStock', { quantity: formatQuantity(product.stockQty) }),
             )}
           </Text>
         </Touchable>
-        <View style={styles.figures}>
+        <View style={isRegular ? styles.figures : styles.compactFigures}>
           <QuantityStepper
             name={product.name}
             numberText={numberText}
             onStep={(unitCount) => updateDraft((draft) => stepDraftLine(draft, line, unitCount))}
           />
-          <View style={styles.amount}>
+          <View style={isRegular ? styles.amount : styles.compactAmount}>
             <Text variant="strong">
               {totals ? formatAmount(isTaxInclusive ? totals.total : totals.subtotal, currency) : '—'}
             </Text>
+            {discountPct > 0 && (
+              <Text variant="caption" color="neutral">
+                {formatPercent(-discountPct)}
+              </Text>
+            )}
           </View>
         </View>
       </View>
@@ -108,10 +123,18 @@ const styles = StyleSheet.create({
   description: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110,
+    flexBasis: 100,
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
   },
+  wideDescription: { flexBasis: '100%' },
   figures: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  compactFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   amount: { minWidth: 60, alignItems: 'flex-end' },
+  compactAmount: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
 });

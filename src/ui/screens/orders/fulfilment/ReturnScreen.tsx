@@ -10,15 +10,7 @@ import {
   returnSchema,
 } from '../../../../core/fulfilment';
 import { recordReturnAndSettle } from '../../../../core/workflows';
-import {
-  DateField,
-  FieldRow,
-  QueryScreen,
-  SwitchField,
-  TextField,
-  ValueRow,
-  useFormField,
-} from '../../../components';
+import { DateField, QueryScreen, SwitchField, TextField, ValueRow, useFormField } from '../../../components';
 import {
   useFormatters,
   useInitialDatabaseQuery,
@@ -68,10 +60,8 @@ export function ReturnScreen({ navigation, route }: ScreenProps<'Return'>): Reac
             label={t(`fulfilment.return.restock.${order.kind}`)}
             hint={t(`fulfilment.return.restockHint.${order.kind}`)}
           />
-          <FieldRow>
-            <DateField name="date" label={t('common.date')} />
-            <TextField name="notes" label={t('common.notes')} />
-          </FieldRow>
+          <DateField name="date" label={t('common.date')} />
+          <TextField name="notes" label={t('common.notes')} />
         </QuantityFormScreen>
       )}
     </QueryScreen>

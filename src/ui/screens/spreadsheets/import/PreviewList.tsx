@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ImportPreview, createRejectedRowTable } from '../../../../core/spreadsheets';
-import { CardList, EmptyState, Icon, ListRow, Row, StatTile, Text } from '../../../components';
+import { CardList, EmptyState, Icon, ListRow, StatTile, StatTileRow, Text } from '../../../components';
 import { compactList, useFormatters, useSpreadsheetExport } from '../../../hooks';
 import { translateError } from '../../../i18n';
 import { type PreviewItem, type PreviewSection, listPreviewItems } from './preview-items';
@@ -113,7 +113,7 @@ function CountTiles({ preview: { plan, errors } }: { preview: ImportPreview }): 
   const updatedCount = plan.rows.filter(({ record }) => record).length;
   const errorCount = new Set(errors.map(({ rowNumber }) => rowNumber)).size;
   return (
-    <Row>
+    <StatTileRow>
       <StatTile label={t('importing.counts.added')} value={formatCount(plan.rows.length - updatedCount)} />
       <StatTile label={t('importing.counts.updated')} value={formatCount(updatedCount)} />
       <StatTile
@@ -121,6 +121,6 @@ function CountTiles({ preview: { plan, errors } }: { preview: ImportPreview }): 
         value={formatCount(errorCount)}
         tone={errorCount > 0 ? 'danger' : undefined}
       />
-    </Row>
+    </StatTileRow>
   );
 }
