@@ -23,9 +23,9 @@ export async function upsertRows<Name extends TableName>(
   const columns = Object.keys(rows[0]);
   const assignments = columns
     .filter((column) => column !== 'id')
-    .map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+    .map((column) => `${column} = excluded.${column}`);
   // Without a WHERE clause, SQLite parses ON as a join constraint.
-  await sql`${buildInsert(table, columns, rows)} where true on conflict (id) do update set ${sql.join(assignments)}`.execute(
+  await sql`${buildInsert(table, columns, rows)} where true on conflict (id) do update set ${sql.raw(assignments.join(', '))}`.execute(
     transaction,
   );
 }
@@ -43,6 +43,6 @@ function buildInsert(
       .map((column) => (jsonColumns.includes(column) ? `value ->> ${jsonColumns.indexOf(column)}` : 'null'))
       .join(', '),
   );
-  const columnNames = sql.join(columns.map((column) => sql.id(column)));
+  const columnNames = sql.raw(columns.join(', '));
   return sql`insert into ${sql.table(table)} (${columnNames}) select ${selections} from jsonb_each(${rowsJson})`;
 }

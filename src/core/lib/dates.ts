@@ -38,11 +38,13 @@ export function addToDate(date: CalendarDate, count: number, unit: CalendarUnit)
 
 /** Returns the day, month or year that contains `date`. */
 export function getPeriodRange(date: CalendarDate, unit: CalendarUnit): DateRange {
-  const day = dayjs.utc(date);
-  return {
-    from: formatDay(day.startOf(unit)),
-    to: formatDay(day.endOf(unit)),
-  };
+  if (unit === 'day') return { from: date, to: date };
+  const year = date.slice(0, 4);
+  if (unit === 'year') return { from: `${year}-01-01`, to: `${year}-12-31` };
+  const month = date.slice(5, 7);
+  // Day 0 of the next month is the last day of this one.
+  const dayCount = new Date(Date.UTC(Number(year), Number(month), 0)).getUTCDate();
+  return { from: `${year}-${month}-01`, to: `${year}-${month}-${dayCount}` };
 }
 
 /** Reports call this for each period, and it is several times as fast as `Dayjs.format`. */

@@ -8,12 +8,6 @@ export type Percent = number;
 /** Ten-thousandths of the currency's major unit. */
 export type Price = number;
 
-/** An exact value whose decimals may not terminate. */
-export interface Quotient {
-  dividend: Big;
-  divisor: number;
-}
-
 export const QUANTITY_SCALE = 3;
 export const PERCENT_SCALE = 3;
 export const PRICE_SCALE = 4;
@@ -22,7 +16,7 @@ export const FULL_PERCENT: Percent = 100 * 10 ** PERCENT_SCALE;
 /** Fifteen digits: below 2^53, and the most that a double reproduces exactly once divided for display. */
 export const MAX_STORED_INTEGER = 999_999_999_999_999;
 
-const DECIMAL_PATTERN = /^([+-]?)(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
+const DECIMAL_PATTERN = /^([+-]?(?=[.,]?\d)\d*)(?:[.,](\d*))?$/;
 
 export function assertStorable(value: number): number {
   if (Math.abs(value) > MAX_STORED_INTEGER) throw new AppError('numberTooLarge', {});
@@ -34,14 +28,13 @@ export function assertStorable(value: number): number {
 export function parseDecimal(text: string, scale: number): number {
   const match = DECIMAL_PATTERN.exec(text);
   if (!match) throw new AppError('numberInvalid', { text });
-  const [, sign = '', integerDigits = '', fractionDigits = ''] = match;
-  if (/[1-9]/.test(fractionDigits.slice(scale))) {
+  const { 1: integerText = '', 2: fractionDigits = '' } = match;
+  if (fractionDigits.length > scale && /[1-9]/.test(fractionDigits.slice(scale))) {
     if (scale === 0) throw new AppError('integerRequired', {});
     throw new AppError('tooManyDecimals', { maxDecimalCount: scale });
   }
-  return assertStorable(
-    Number(`${sign}0${integerDigits}${fractionDigits.slice(0, scale).padEnd(scale, '0')}`),
-  );
+  // The exponent makes the text an integer, which a double holds exactly up to the stored limit.
+  return assertStorable(Number(`${integerText}.${fractionDigits}e${scale}`));
 }
 
 export function toDecimal(scaledInteger: number, scale: number): Big {
@@ -58,38 +51,6 @@ export function toScaledInteger(value: BigSource, scale: number): number {
   return assertStorable(new Big(value).times(`1e${scale}`).round(0, Big.roundHalfUp).toNumber());
 }
 
-export function sumDecimals(values: readonly Big[]): Big {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0));
-}
-
-/** Rounds the sum of non-negative `quotients` half-up. It divides last, so that 1/3 + 1/6 is a tie. */
-export function roundQuotientSum(quotients: readonly Quotient[]): number {
-  let numerator = new Big(0);
-  let denominator = new Big(1);
-  for (const { dividend, divisor } of quotients) {
-    numerator = numerator.times(divisor).plus(dividend.times(denominator));
-    denominator = denominator.times(divisor);
-  }
-  const remainder = numerator.mod(denominator);
-  const floor = numerator.minus(remainder).div(denominator).toNumber();
-  return assertStorable(remainder.times(2).gte(denominator) ? floor + 1 : floor);
-}
-
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
-/**
- * Rounds non-negative `exactShares` to integers that sum to `total`, by largest remainder.
- * `total` must lie between the sum of their floors and the sum of their ceilings.
- */
-export function apportionTotal(total: number, exactShares: readonly Big[]): number[] {
-  const shares = exactShares.map((exactShare, index) => {
-    const floor = exactShare.round(0, Big.roundDown);
-    return { index, value: floor.toNumber(), remainder: exactShare.minus(floor) };
-  });
-  const leftover = total - sumBy(shares, (share) => share.value);
-  const ranking = [...shares].sort((a, b) => b.remainder.cmp(a.remainder) || a.index - b.index);
-  for (const share of ranking.slice(0, leftover)) share.value += 1;
-  return shares.map((share) => share.value);
 }

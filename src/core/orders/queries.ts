@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import {
   type Database,
   type Page,
@@ -45,7 +45,7 @@ export interface CurrencyTotal {
   total: Amount;
 }
 
-type OrderQuery<Row = object> = SelectQueryBuilder<Tables, 'orders', Row>;
+type OrderQuery = SelectQueryBuilder<Tables, 'orders', object>;
 
 /** Lists orders by date, newest first. */
 export async function listOrders(
@@ -60,21 +60,16 @@ export async function listOrders(
     { table: 'orders', columns: ['date', 'id'], direction: 'desc' },
     page,
   );
-  const summaries = await selectSummaryColumns(database.selectFrom('orders'))
-    .where('id', 'in', selectValues(rows.map(({ id }) => id)))
-    .orderBy('date', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
-  return { rows: summaries, nextCursor };
+  const ids = selectValues(rows.map(({ id }) => id));
+  return {
+    rows: await listSummaries(database, sql`where id in ${ids} order by date desc, id desc`),
+    nextCursor,
+  };
 }
 
 /** Lists the orders that changed last. */
 export function listRecentOrders(database: Database, rowCount: number): Promise<OrderSummary[]> {
-  return selectSummaryColumns(database.selectFrom('orders'))
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(sql.lit(rowCount))
-    .execute();
+  return listSummaries(database, sql`order by updatedAt desc, id desc limit ${sql.lit(rowCount)}`);
 }
 
 export function countOrders(database: Database, filter: OrderFilter): Promise<number> {
@@ -94,9 +89,7 @@ export function sumOrders(database: Database, filter: OrderFilter): Promise<Curr
 }
 
 export async function getOrderSummary(database: Database, id: string): Promise<OrderSummary> {
-  return requireRow(
-    await selectSummaryColumns(database.selectFrom('orders')).where('id', '=', id).executeTakeFirst(),
-  );
+  return requireRow((await listSummaries(database, sql`where id = ${id}`))[0]);
 }
 
 export async function getOrder(database: Database, id: string): Promise<Order> {
@@ -130,7 +123,9 @@ export function filterOrders(database: Database, filter: OrderFilter): OrderQuer
   if (kind) query = query.where('orders.kind', '=', kind);
   // The status index reaches its date column only through its kind column.
   else if (statuses) query = query.where('orders.kind', 'in', ['sale', 'purchase']);
-  if (statuses) query = query.where('orders.status', 'in', statuses);
+  // A party or a product selects fewer orders than a status, whose index the unary plus rules out.
+  if (statuses)
+    query = query.where(partyId || productId ? sql`+orders.status` : 'orders.status', 'in', statuses);
   if (dateRange)
     query = query.where('orders.date', '>=', dateRange.from).where('orders.date', '<=', dateRange.to);
   if (creditDateRange) {
@@ -182,21 +177,13 @@ function narrowDateRange(filter: OrderFilter, { cursor }: PageRequest): OrderFil
   return { ...filter, dateRange: { ...filter.dateRange, to: cursor[0] as CalendarDate } };
 }
 
-function selectSummaryColumns(query: OrderQuery): OrderQuery<OrderSummary> {
-  return query
-    .leftJoin('openItems', 'openItems.orderId', 'orders.id')
-    .selectAll('orders')
-    .select(['unpaidAmount', 'dueDate', sql<boolean>`isPartPaid`.as('isPartPaid')])
-    .select((builder) =>
-      builder
-        .selectFrom('parties')
-        .select('name')
-        .whereRef('parties.id', '=', 'orders.partyId')
-        .as('partyName'),
-    )
-    .select(
-      sql<boolean>`orders.status = 'confirmed' and exists (select 1 from deliveries where orderId = orders.id)`.as(
-        'isPartlyDelivered',
-      ),
-    );
+/** Plain SQL, because each order command reads a summary, and building this query costs more than running it. */
+async function listSummaries(database: Database, clauses: RawBuilder<unknown>): Promise<OrderSummary[]> {
+  const { rows } = await sql<OrderSummary>`
+    select orders.*, unpaidAmount, dueDate, isPartPaid,
+      (select name from parties where parties.id = orders.partyId) as partyName,
+      status = 'confirmed' and exists (select 1 from deliveries where orderId = orders.id) as isPartlyDelivered
+    from orders left join openItems on openItems.orderId = orders.id
+    ${clauses}`.execute(database);
+  return rows;
 }

@@ -6,9 +6,9 @@ import {
   type Percent,
   type Price,
   QUANTITY_SCALE,
+  assertStorable,
   getCurrencyScale,
-  toDecimal,
-  toScaledInteger,
+  prorateInteger,
 } from '../lib';
 import { type Settings, type SettingsInput, getSettings, updateSettings } from '../settings';
 import type { Pack } from './packs';
@@ -29,7 +29,7 @@ export function getListPrice(
 }
 
 export function calculateContentsPrice({ size }: Pack, unitPrice: Price): Price {
-  return toScaledInteger(toDecimal(size, QUANTITY_SCALE).times(unitPrice), 0);
+  return prorateInteger(unitPrice, size, 10 ** QUANTITY_SCALE);
 }
 
 /** Restates `price`, which includes tax where `wasTaxInclusive`, so that it does where `isTaxInclusive`. */
@@ -41,8 +41,9 @@ export function convertPrice(
 ): Price {
   if (wasTaxInclusive === isTaxInclusive) return price;
   const grossPct = FULL_PERCENT + taxPct;
-  const [multiplier, divisor] = isTaxInclusive ? [grossPct, FULL_PERCENT] : [FULL_PERCENT, grossPct];
-  return toScaledInteger(toDecimal(price, 0).times(multiplier).div(divisor), 0);
+  return isTaxInclusive
+    ? prorateInteger(price, grossPct, FULL_PERCENT)
+    : prorateInteger(price, FULL_PERCENT, grossPct);
 }
 
 /** Which changes of the settings apply to the stored products too. */
@@ -73,7 +74,10 @@ export async function updateSettingsAndPrices(
   }
 }
 
-async function convertSalePrices({ transaction, clock }: CommandContext, settings: Settings): Promise<void> {
+async function convertSalePrices(
+  { transaction, clock }: CommandContext,
+  { hasTaxInclusivePrices, currency }: Settings,
+): Promise<void> {
   const products = await transaction
     .selectFrom('products')
     .select(['id', 'taxPct', 'salePrice', 'packSalePrice'])
@@ -81,9 +85,8 @@ async function convertSalePrices({ transaction, clock }: CommandContext, setting
     .execute();
   const rows = products.map(({ id, taxPct, salePrice, packSalePrice }) => [
     id,
-    ...[salePrice, packSalePrice].map(
-      (price) => price && convertListPrice(price, taxPct, settings.hasTaxInclusivePrices, settings.currency),
-    ),
+    convertListPrice(salePrice, taxPct, hasTaxInclusivePrices, currency),
+    packSalePrice && convertListPrice(packSalePrice, taxPct, hasTaxInclusivePrices, currency),
   ]);
   await sql`
     update products set salePrice = value ->> 1, packSalePrice = value ->> 2, updatedAt = ${clock.getTime()}
@@ -102,10 +105,8 @@ export function convertListPrice(
 ): Price {
   const convertedPrice = convertPrice(price, taxPct, !isTaxInclusive, isTaxInclusive);
   if (!isTaxInclusive) return convertedPrice;
-  const roundedPrice = toScaledInteger(
-    toDecimal(convertedPrice, PRICE_SCALE).round(getCurrencyScale(currency)),
-    PRICE_SCALE,
-  );
+  const minorUnit = 10 ** (PRICE_SCALE - getCurrencyScale(currency));
+  const roundedPrice = assertStorable(prorateInteger(convertedPrice, 1, minorUnit) * minorUnit);
   return Math.abs(roundedPrice - convertedPrice) <= convertedPrice * MAX_ROUNDING_RATIO
     ? roundedPrice
     : convertedPrice;

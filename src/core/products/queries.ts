@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import {
   type Database,
   type Page,
@@ -92,11 +92,7 @@ export function filterProducts(
 function selectProductColumns(query: ProductQuery): ProductQuery<Product> {
   return query
     .selectAll()
-    .select((builder) =>
-      builder
-        .selectFrom('categories')
-        .select('categories.name')
-        .whereRef('categories.id', '=', 'products.categoryId')
-        .as('categoryName'),
+    .select(
+      sql<string | null>`(select name from categories where id = products.categoryId)`.as('categoryName'),
     );
 }

@@ -1,4 +1,4 @@
-import { type SqlBool, sql } from 'kysely';
+import { sql } from 'kysely';
 import { type Database, type NewTableRow, selectValues } from '../database';
 import { type Amount, type Quantity, indexBy } from '../lib';
 import type { CostSource } from './costing';
@@ -54,31 +54,21 @@ function getLineOrigin(line: LineHistory, type: MovementType): CostOrigin {
 
 async function listLineHistories(database: Database, ids: string[]): Promise<LineHistory[]> {
   if (ids.length === 0) return [];
-  const deliveryType = sql<MovementType>`iif(orders.kind = 'sale', 'output', 'input')`;
-  const isDelivery = sql<SqlBool>`movements.type = ${deliveryType}`;
-  const deliveryCurrency = sql`iif(${isDelivery}, movements.currency, null)`;
-  return database
-    .selectFrom('orderLines')
-    .innerJoin('orders', 'orders.id', 'orderLines.orderId')
-    .leftJoin('movements', 'movements.orderLineId', 'orderLines.id')
-    .select([
-      'orderLines.id',
-      'orders.currency',
-      'netShare',
-      'baseQty',
-      deliveryType.as('deliveryType'),
-      sql<
-        string | null
-      >`iif(min(${deliveryCurrency}) = max(${deliveryCurrency}), min(${deliveryCurrency}), null)`.as(
-        'costCurrency',
-      ),
-      sql<Quantity>`sum(iif(${isDelivery}, movements.qty, 0))`.as('deliveredQty'),
-      sql<Amount>`sum(iif(${isDelivery}, movements.cost, 0))`.as('deliveredCost'),
-      sql<Quantity>`sum(iif(not ${isDelivery}, movements.qty, 0))`.as('returnedQty'),
-    ])
-    .where('orderLines.id', 'in', selectValues(ids))
-    .groupBy('orderLines.id')
-    .execute();
+  const { rows } = await sql<LineHistory>`
+    select line.*,
+      iif(count(distinct movements.currency) filter (where type = deliveryType) = 1,
+        min(movements.currency) filter (where type = deliveryType), null) as costCurrency,
+      sum(iif(type = deliveryType, qty, 0)) as deliveredQty,
+      sum(iif(type = deliveryType, cost, 0)) as deliveredCost,
+      sum(iif(type <> deliveryType, qty, 0)) as returnedQty
+    from (
+      select orderLines.id, currency, netShare, baseQty, iif(kind = 'sale', 'output', 'input') as deliveryType
+      from orderLines join orders on orders.id = orderId
+      where orderLines.id in ${selectValues(ids)}
+    ) as line
+    left join movements on orderLineId = line.id
+    group by line.id`.execute(database);
+  return rows;
 }
 
 async function getReversalOrigins(database: Database, ids: string[]): Promise<Map<string, CostOrigin>> {

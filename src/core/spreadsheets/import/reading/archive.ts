@@ -6,12 +6,12 @@ const DIRECTORY_HEADER = { signature: 0x02014b50, checksumOffset: 16, byteCount:
 const WORKBOOK_ENTRY_PATTERN = /workbook\d*\.(?:xml|bin)$|^content\.xml$|^Index\/Document\.iwa$/i;
 
 /**
- * Checks that the ZIP archive in `bytes` is an intact workbook within the limit, and returns its
- * uncompressed size. SheetJS inflates without a limit, and does not terminate on some damaged streams.
+ * Checks that the ZIP archive in `bytes` is an intact workbook within the limit, and returns it
+ * uncompressed. SheetJS inflates without a limit, and does not terminate on some damaged streams.
  * Neither it nor fflate verifies checksums, so a damaged digit would be imported.
  */
-export async function assertWorkbookArchive(bytes: Uint8Array): Promise<number> {
-  const { ZipPassThrough, unzipSync } = await import('fflate');
+export async function inflateWorkbookArchive(bytes: Uint8Array): Promise<Uint8Array> {
+  const { unzipSync, zipSync } = await import('fflate');
   const entryNames: string[] = [];
   let byteCount = 0;
   try {
@@ -29,16 +29,13 @@ export async function assertWorkbookArchive(bytes: Uint8Array): Promise<number> 
       throw new AppError('importContentTooLarge', { maxMegabytes: MAX_CONTENT_MEGABYTES });
     }
     const checksums = readChecksums(bytes, entryNames.length);
-    for (const [name, content] of Object.entries(unzipSync(bytes))) {
-      const entry = new ZipPassThrough(name);
-      entry.ondata = () => undefined;
-      entry.push(content, true);
-      if (!checksums.has(entry.crc)) throw new AppError('importFileDamaged', {});
-    }
+    const archive = zipSync(unzipSync(bytes), { level: 0 });
+    for (const checksum of readChecksums(archive, new Set(entryNames).size))
+      if (!checksums.has(checksum)) throw new AppError('importFileDamaged', {});
+    return archive;
   } catch (error) {
     throw isAppError(error) ? error : new AppError('importFileDamaged', {});
   }
-  return byteCount;
 }
 
 /** Returns the signed CRC-32 of each entry from the central directory, which ends the archive. */

@@ -2,7 +2,7 @@ import { ensureString } from 'ensure-string';
 import { AppError } from '../../../lib';
 import type { SpreadsheetEntity } from '../../entities';
 import { createColumnMatcher } from '../columns/match-columns';
-import { assertWorkbookArchive } from './archive';
+import { inflateWorkbookArchive } from './archive';
 import { readCsv } from './csv';
 import type { Spreadsheet } from './sheet';
 import { readWorkbook } from './workbook';
@@ -47,13 +47,12 @@ export async function readSpreadsheet(
   encoding?: TextEncoding,
 ): Promise<Spreadsheet> {
   assertImportFileSize(bytes.length);
-  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(bytes, await assertWorkbookArchive(bytes));
-  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return readWorkbook(bytes, bytes.length);
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(await inflateWorkbookArchive(bytes));
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return readWorkbook(bytes);
 
   const text = ensureString(bytes, { encoding });
   const sample = text.slice(0, SAMPLE_LENGTH).trim();
-  if (sample.startsWith('<') && MARKUP_TABLE_PATTERN.test(text))
-    return readWorkbook(text.trim(), text.length);
+  if (sample.startsWith('<') && MARKUP_TABLE_PATTERN.test(text)) return readWorkbook(text.trim());
   const controlCharacterCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
   if (
     OTHER_FORMAT_PATTERN.test(sample) ||

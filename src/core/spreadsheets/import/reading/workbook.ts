@@ -20,13 +20,10 @@ const FORMAT_LITERAL_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|General/gi;
 const DATE_FORMAT_PATTERN = /^(?:[dmyhs\W]|AM\/PM)*[dmyhs](?:[dmyhs\W]|AM\/PM)*$/i;
 const ZERO_PADDED_FORMAT_PATTERN = /^0[0#\s-]*[0#]$/;
 
-/** Reads a binary workbook, or markup as text. `contentByteCount` is its uncompressed size. */
-export async function readWorkbook(
-  content: Uint8Array | string,
-  contentByteCount: number,
-): Promise<Spreadsheet> {
+/** Reads an uncompressed binary workbook, or markup as text. */
+export async function readWorkbook(content: Uint8Array | string): Promise<Spreadsheet> {
   const sheetJs = await loadSheetJs();
-  const sheetRows = contentByteCount > MAX_SINGLE_PASS_BYTE_COUNT ? 2 * MAX_SHEET_ROW_COUNT : 0;
+  const sheetRows = content.length > MAX_SINGLE_PASS_BYTE_COUNT ? 2 * MAX_SHEET_ROW_COUNT : 0;
   const workbook = parseWorkbook(sheetJs, content, { sheetRows });
   const sheets = workbook.SheetNames.map((name, sheetIndex) => ({
     name,
