@@ -67,3 +67,13 @@ test('Back removes an emptied draft, and says that any other is kept', async ({ 
   await returnToHome(page);
   await expect(getRow(page, 'Open orders')).toHaveText('1Open orders');
 });
+
+test('confirming a purchase without a supplier opens the supplier picker', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug' });
+  await createParty(page, 'Suppliers', { Name: 'Clay Works' });
+  await createDraft(page, { kind: 'purchase', lines: { 'Blue Mug': {} } });
+  await pressButton(page, 'Confirm');
+  await getRow(page, 'Clay Works').click();
+  await pressButton(page, 'Confirm');
+  await expect(getText(page, 'PO-00001 confirmed')).toBeVisible();
+});

@@ -128,3 +128,10 @@ test('after a change of currency, stock restarts at its purchase price and no am
   expect(await getMargins(store)).toMatchObject({ total: { netSales: 400, cost: 200 }, uncostedSales: 700 });
   expect((await getMargins(store, { currency: 'JPY' })).total).toEqual({ netSales: 500, cost: 300 });
 });
+
+test('a margin report sums the sales that have no cost, after credit notes', async () => {
+  await createSale(1, 4);
+  await returnLines(store, await createLineOrder(store, 'sale', await createProduct(store), 3, 5), [1]);
+  for (const grouping of ['month', 'party', 'product'])
+    expect((await getMargins(store, { grouping, rowLimit: 1 })).zeroCostSales).toBe(1000);
+});

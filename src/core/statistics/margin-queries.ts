@@ -12,6 +12,7 @@ export interface MarginSum {
 
 export interface DayMargin extends MarginSum {
   id: CalendarDate;
+  zeroCostSales: Amount;
 }
 
 export type ProductMargin = ProductGroup & MarginSum;
@@ -25,6 +26,8 @@ export interface MarginRanking<Row> {
   rows: MarginRow<Row>[];
   /** Also covers the rows past the limit. */
   total: MarginSum;
+  /** The part of `total.netSales` whose lines cost nothing. */
+  zeroCostSales: Amount;
 }
 
 /** What a credit note line put back into stock. Where that was costed in another currency, its share of the delivery. */
@@ -69,14 +72,20 @@ async function rankMargins<Row>(
   columns: readonly (keyof Row & string)[],
   rowLimit = -1,
 ): Promise<MarginRanking<Row>> {
-  const { rows } = await sql<MarginRow<Row> & { totalNetSales: Amount; totalCost: Amount }>`
+  const { rows } = await sql<
+    MarginRow<Row> & Record<'totalNetSales' | 'totalCost' | 'totalZeroCostSales', Amount>
+  >`
     with margins as materialized (${margins})
     select ranking.*, total.*, ${sql.join(columns.map((column) => sql.ref(column)))}
-    from (select sum(netSales) as totalNetSales, sum(cost) as totalCost from margins) as total
+    from (
+      select sum(netSales) as totalNetSales, sum(cost) as totalCost, sum(zeroCostSales) as totalZeroCostSales
+      from margins
+    ) as total
     cross join (select * from margins order by netSales - cost desc, id limit ${sql.lit(rowLimit)}) as ranking
     join ${sql.table(table)} using (id)
     order by netSales - cost desc, id`.execute(database);
-  return { rows, total: { netSales: rows[0]?.totalNetSales ?? 0, cost: rows[0]?.totalCost ?? 0 } };
+  const { totalNetSales = 0, totalCost = 0, totalZeroCostSales = 0 } = rows[0] ?? {};
+  return { rows, total: { netSales: totalNetSales, cost: totalCost }, zeroCostSales: totalZeroCostSales };
 }
 
 /** An order counts on its date and a credit note on its own. Lines that were costed in another currency are left out. */
@@ -93,6 +102,7 @@ function selectMargins(
       sql`sum(baseQty)`.as('qty'),
       sql`sum(netShare)`.as('netSales'),
       sql`sum(deliveredCost)`.as('cost'),
+      sql`sum(iif(deliveredCost = 0, netShare, 0))`.as('zeroCostSales'),
     ])
     .groupBy(groupColumn);
   const credits = filterOrderLines(database, { ...scope, isCredit: true })
@@ -106,9 +116,11 @@ function selectMargins(
       sql`-sum(orderLines.baseQty)`.as('qty'),
       sql`-sum(orderLines.netShare)`.as('netSales'),
       sql`-sum(${RESTOCKED_COST})`.as('cost'),
+      sql`-sum(iif(soldLines.deliveredCost = 0, orderLines.netShare, 0))`.as('zeroCostSales'),
     ])
     .groupBy(groupColumn);
   return sql`
-    select id, max(hasOrders) as hasOrders, sum(qty) as qty, sum(netSales) as netSales, sum(cost) as cost
+    select id, max(hasOrders) as hasOrders, sum(qty) as qty, sum(netSales) as netSales, sum(cost) as cost,
+      sum(zeroCostSales) as zeroCostSales
     from ${sales.unionAll(credits)} group by id`;
 }

@@ -92,7 +92,7 @@ async function getMarginByPeriod(
     const periodDays = daysByPeriod.get(period.id) ?? [];
     return { ...period, ...addMargins(periodDays), hasOrders: periodDays.some((day) => day.hasOrders) };
   });
-  return { rows, total: addMargins(days) };
+  return { rows, total: addMargins(days), zeroCostSales: sumBy(days, (day) => day.zeroCostSales) };
 }
 
 function addMargins(sums: readonly MarginSum[]): MarginSum {

@@ -9,7 +9,7 @@ import {
 import { assertInvariants } from '../../../test/consistency/state';
 import { returnLines } from '../../../test/fulfilment';
 import { importFile } from '../../../test/imports';
-import { countProducts, toProductInput } from '../products';
+import { countProducts, getProduct, toProductInput } from '../products';
 import { saveProductEntry } from '.';
 
 const DAY_MS = 86_400_000;
@@ -26,9 +26,9 @@ const saveEntry = (input) =>
     'Opening stock',
   );
 
-async function expectCosts(productId, value, averageCost) {
-  expect(await getCosts(store, productId)).toEqual({ value, averageCost });
+async function getVerifiedCosts(productId) {
   await store.runQuery(assertInvariants);
+  return getCosts(store, productId);
 }
 
 test('opening stock is one input at the purchase price', async () => {
@@ -62,21 +62,21 @@ describe('stock that was entered without a purchase price', () => {
     store.clock.time += DAY_MS;
     await saveEntry({ id, purchasePrice: '2' });
     await saveEntry({ id, purchasePrice: '9' });
-    await expectCosts(id, 20_000, 20_000);
+    expect(await getVerifiedCosts(id)).toEqual({ value: 20_000, averageCost: 20_000 });
     expect((await getValuation(store, { date: '2026-03-10' })).totalValue).toBe(0);
     expect((await getValuation(store, { date: '2026-03-11' })).totalValue).toBe(20_000);
   });
 
   test('takes an imported purchase price', async () => {
     await importFile(store, 'SKU,Cost\nMUG,2');
-    await expectCosts(id, 20_000, 20_000);
+    expect(await getVerifiedCosts(id)).toEqual({ value: 20_000, averageCost: 20_000 });
   });
 
   test('takes the cost of the first purchase rather than lowering it', async () => {
     await createLineOrder(store, 'purchase', id, 10, 2);
-    await expectCosts(id, 22_000, 20_000);
+    expect(await getVerifiedCosts(id)).toEqual({ value: 22_000, averageCost: 20_000 });
     await moveStock(store, id, 5);
-    await expectCosts(id, 23_000, 20_000);
+    expect(await getVerifiedCosts(id)).toEqual({ value: 23_000, averageCost: 20_000 });
   });
 
   test('keeps its average where a movement without a cost is taken back', async () => {
@@ -85,7 +85,7 @@ describe('stock that was entered without a purchase price', () => {
     await saveEntry({ id, purchasePrice: '2' });
     await reverseMovementAt(store, 1);
     await returnLines(store, saleId, [10]);
-    await expectCosts(id, 20_000, 20_000);
+    expect(await getVerifiedCosts(id)).toEqual({ value: 20_000, averageCost: 20_000 });
   });
 });
 
@@ -94,5 +94,21 @@ test('free goods on a purchase order lower the average', async () => {
   await createLineOrder(store, 'purchase', id, 10, 0);
   await createLineOrder(store, 'purchase', id, 10, 2);
   await saveEntry({ id, purchasePrice: '2' });
-  await expectCosts(id, 2000, 10_000);
+  expect(await getVerifiedCosts(id)).toEqual({ value: 2000, averageCost: 10_000 });
+});
+
+test("a unit without a price takes its share of the pack's", async () => {
+  const id = await saveEntry({
+    packName: 'Case',
+    packSize: '24',
+    packPurchasePrice: '10',
+    packSalePrice: '30',
+    salePrice: '1.5',
+    openingStock: '48',
+  });
+  expect(await store.runQuery(getProduct, id)).toMatchObject({
+    purchasePrice: 4167,
+    salePrice: 15_000,
+    stockValue: 2000,
+  });
 });

@@ -1,6 +1,16 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { CommandContext } from '../database';
-import { createOptionalField, parseInput, parseQuantity } from '../lib';
+import {
+  PRICE_SCALE,
+  type Price,
+  QUANTITY_SCALE,
+  type Quantity,
+  createOptionalField,
+  parseInput,
+  parseQuantity,
+  prorateInteger,
+  toDecimalText,
+} from '../lib';
 import { productSchema, saveProduct } from '../products';
 import { postMovements, valueUncostedStock } from '../stock';
 
@@ -19,10 +29,23 @@ export async function saveProductEntry(
   input: ProductEntryInput,
   openingNote: string,
 ): Promise<string> {
-  const { openingStock: qty } = parseInput(productEntrySchema, input);
-  const productId = await saveProduct(context, input);
+  const { openingStock: qty, packSize, ...prices } = parseInput(productEntrySchema, input);
+  const productId = await saveProduct(context, {
+    ...input,
+    salePrice: resolveUnitPrice(prices.salePrice, prices.packSalePrice, packSize),
+    purchasePrice: resolveUnitPrice(prices.purchasePrice, prices.packPurchasePrice, packSize),
+  });
   await valueUncostedStock(context, [productId]);
   if (qty)
     await postMovements(context, [{ productId, type: 'input', qty, note: openingNote, source: 'manual' }]);
   return productId;
+}
+
+/** A unit without a price takes its share of `packPrice`, so that it is neither sold nor costed at 0. */
+function resolveUnitPrice(unitPrice: Price, packPrice: Price | null, packSize: Quantity | null): string {
+  const price =
+    !unitPrice && packPrice && packSize
+      ? prorateInteger(packPrice, 10 ** QUANTITY_SCALE, packSize)
+      : unitPrice;
+  return toDecimalText(price, PRICE_SCALE);
 }

@@ -24,6 +24,8 @@ export const costing = {
     title: 'Margins',
     headline: '{{period}}, margin',
     shareOfSales: '{{percent}} of {{amount}} in net sales',
+    zeroCostSales:
+      'Sales of {{amount}} had no cost, so all of that counts as margin. Give products a purchase price before you sell them.',
     uncostedSales: 'Sales of {{amount}} are left out, because their cost is in another currency.',
     explanation:
       'Margin is net sales less the average cost of what you delivered, after credit notes. A return that is not restocked keeps its cost.',

@@ -9,7 +9,7 @@ export const pricing = {
     salePrice: 'Pack sale price',
     salePriceWithTax: 'Pack sale price with tax',
     purchasePrice: 'Pack purchase price',
-    priceHint: 'An empty price is the pack size times the unit price.',
+    priceHint: 'Leave the pack’s or the unit’s price empty, and it is worked out from the other.',
     barcode: 'Pack barcode',
     single: 'Single',
   },

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH } from '../../../../core/lib';
-import { type Draft, type DraftLine, PARTY_ROLES } from '../../../../core/orders';
+import type { Draft, DraftLine } from '../../../../core/orders';
 import { Button, ButtonRow, DateCalendar, Notice, TextField } from '../../../components';
 import { useScanAction } from '../../../components/scanner';
-import { useOpenForResult, useSettings } from '../../../hooks';
+import { useSettings } from '../../../hooks';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { DraftLineDialog } from './DraftLineDialog';
@@ -14,25 +14,23 @@ import type { DraftUpdater } from './useDraftForm';
 interface DraftContentProps {
   draft: Draft;
   updateDraft: DraftUpdater;
+  onChooseParty: () => void;
   onAddLine: () => void;
   onOpenScanner: () => void;
 }
 
-export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: DraftContentProps): ReactNode {
+export function DraftContent({
+  draft,
+  updateDraft,
+  onChooseParty,
+  onAddLine,
+  onOpenScanner,
+}: DraftContentProps): ReactNode {
   const { t } = useTranslation();
-  const openForResult = useOpenForResult();
   const priceCurrency = useSettings().currency;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const scanAction = useScanAction(onOpenScanner);
-
-  function chooseParty(): void {
-    openForResult(
-      'PartyPicker',
-      { role: PARTY_ROLES[draft.kind], canCreateWalkIn: draft.partyId !== null },
-      (partyId) => updateDraft((current) => ({ ...current, partyId })),
-    );
-  }
 
   return (
     <>
@@ -49,7 +47,7 @@ export function DraftContent({ draft, updateDraft, onAddLine, onOpenScanner }: D
             )}
             <OrderHeaderCard
               order={draft}
-              onPressParty={chooseParty}
+              onPressParty={onChooseParty}
               onPressDate={() => setIsCalendarOpen(true)}
             />
           </>

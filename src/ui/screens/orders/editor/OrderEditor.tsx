@@ -1,9 +1,10 @@
 import { FormikProvider } from 'formik';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Draft, createDraftCalculator } from '../../../../core/orders';
+import { type Draft, PARTY_ROLES, createDraftCalculator } from '../../../../core/orders';
 import { Button, ButtonRow, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { useOpenForResult } from '../../../hooks';
 import { translateError } from '../../../i18n';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { DraftContent } from './DraftContent';
@@ -16,6 +17,7 @@ import { useDraftForm } from './useDraftForm';
 /** The product picker and the scanner replace only the body, so the total and the actions stay in reach. */
 export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNode {
   const { t } = useTranslation();
+  const openForResult = useOpenForResult();
   const { draft, formik, updateDraft } = useDraftForm(initialDraft);
   const { kind, lines, currency, isTaxInclusive } = draft;
   const calculateTotals = useMemo(
@@ -26,9 +28,18 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
   const { saveAction, confirmOrderAction, primaryAction, menuActions, isClosing } = useDraftActions(
     draft,
     !error,
+    chooseParty,
   );
   const [body, setBody] = useState<'order' | 'picker' | 'scanner'>('order');
   const isBlocked = isClosing || Boolean(error);
+
+  function chooseParty(): void {
+    openForResult(
+      'PartyPicker',
+      { role: PARTY_ROLES[kind], canCreateWalkIn: draft.partyId !== null },
+      (partyId) => updateDraft((current) => ({ ...current, partyId })),
+    );
+  }
 
   function showOrder(): void {
     setBody('order');
@@ -78,6 +89,7 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
         <DraftContent
           draft={draft}
           updateDraft={updateDraft}
+          onChooseParty={chooseParty}
           onAddLine={() => setBody('picker')}
           onOpenScanner={showScanner}
         />

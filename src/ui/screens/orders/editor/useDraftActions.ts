@@ -31,7 +31,7 @@ interface DraftActions {
 }
 
 /** Keeps `draft` stored, and returns the actions that end its editing. */
-export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
+export function useDraftActions(draft: Draft, isValid: boolean, chooseParty: () => void): DraftActions {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
@@ -63,6 +63,11 @@ export function useDraftActions(draft: Draft, isValid: boolean): DraftActions {
   /** Stores the draft first, so that it remains where the command that issues it rolls back. */
   async function prepareInput(): Promise<OrderInput> {
     if (draft.lines.length === 0) throw new AppError('orderHasNoLines', {});
+    if (!isSale && draft.partyId === null) {
+      chooseParty();
+      showMessage(t('errors.supplierRequired'));
+      throw new AppError('cancelled', {});
+    }
     return { ...draft, id: await flushDraft() };
   }
 

@@ -17,6 +17,7 @@ export function MarginCard({ report, isLoading }: { report: MarginReport; isLoad
   const {
     total,
     uncostedSales,
+    zeroCostSales,
     scope: { currency, dateRange },
   } = report;
   const marginPercent = calculateMarginPercent(total);
@@ -38,6 +39,12 @@ export function MarginCard({ report, isLoading }: { report: MarginReport; isLoad
         <Notice
           tone="warning"
           text={t('costing.margins.uncostedSales', { amount: formatAmount(uncostedSales, currency) })}
+        />
+      )}
+      {zeroCostSales > 0 && (
+        <Notice
+          tone="warning"
+          text={t('costing.margins.zeroCostSales', { amount: formatAmount(zeroCostSales, currency) })}
         />
       )}
       {report.rows.length > 0 && <MarginChart report={report} />}
