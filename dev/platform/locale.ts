@@ -10,7 +10,7 @@ export function getBrowserLocale(): DeviceLocale {
   const currencyCodes: Record<string, string> = currencyByRegion;
   return {
     languageTags,
-    isMondayFirst: locale.getWeekInfo().firstDay === 1,
+    firstWeekdayIndex: locale.getWeekInfo().firstDay % 7,
     regionCode,
     currencyCode: currencyCodes[regionCode ?? ''] ?? null,
   };

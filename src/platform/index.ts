@@ -18,7 +18,8 @@ export * from './images';
 export interface DeviceLocale extends RegionDefaults {
   /** The preferred locales in order, as BCP 47 tags such as `fr-CA`. */
   languageTags: readonly string[];
-  isMondayFirst: boolean;
+  /** 0 is Sunday and 6 is Saturday. */
+  firstWeekdayIndex: number;
 }
 
 /** Everything that the app needs from the device. An entry point chooses the adapters. */

@@ -6,7 +6,7 @@ export function getExpoLocale(): DeviceLocale {
   const [{ currencyCode, regionCode }] = locales;
   return {
     languageTags: locales.map((locale) => locale.languageTag),
-    isMondayFirst: getCalendars()[0].firstWeekday === Weekday.MONDAY,
+    firstWeekdayIndex: (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     currencyCode,
     regionCode,
   };

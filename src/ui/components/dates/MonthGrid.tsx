@@ -22,7 +22,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
   const today = useToday();
   const [visibleDate, setVisibleDate] = useState(props.selection?.from ?? today);
   const month = getPeriodRange(visibleDate, 'month');
-  const weeks = listMonthWeeks(visibleDate, usePlatform().locale.isMondayFirst);
+  const weeks = listMonthWeeks(visibleDate, usePlatform().locale.firstWeekdayIndex);
 
   function renderStepButton(icon: IconName, count: 1 | -1, unit: 'month' | 'year'): ReactNode {
     return (
