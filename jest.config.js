@@ -38,7 +38,11 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/{src/platform,src/ui,test}/**/*.test.{ts,tsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup-native.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/test/setup-native.ts',
+      ],
       ...createTransformOptions({ caller: { name: 'metro', bundler: 'metro', platform } }),
     })),
   ],

@@ -1,43 +1,24 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
-import * as SplashScreen from 'expo-splash-screen';
-import '..';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { SetUpCard } from '../src/ui/screens/home/SetUpCard';
-import { fakeSqlite, rootDirectory } from './fake-expo-storage';
+import { fakeSqlite } from './fake-expo-storage';
+import { PhoneApp, fillField, pressButton } from './phone-app';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-file-system', () => jest.requireActual('./fake-expo-storage').fakeFileSystem);
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock('expo-sqlite', () => jest.requireActual('./fake-expo-storage').fakeSqlite);
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }],
-  getCalendars: () => [{ firstWeekday: 2 }],
-}));
 jest.mock('../src/ui/screens/home/SetUpCard', () => ({
   SetUpCard: jest.fn(jest.requireActual('../src/ui/screens/home/SetUpCard').SetUpCard),
 }));
 
-configure({ asyncUtilTimeout: 30_000 });
-
-const [[PhoneApp]] = registerRootComponent.mock.calls;
+const SplashScreen = jest.requireMock('expo-splash-screen');
 const databaseDirectory = fakeSqlite.defaultDatabaseDirectory;
 
 beforeEach(() => SplashScreen.hide.mockClear());
-afterEach(() => fs.rmSync(rootDirectory, { recursive: true, force: true }));
-
-async function pressButton(label) {
-  await fireEvent.press(await screen.findByText(label));
-}
 
 test("starts in the region's currency, and finds the company again after a restart", async () => {
   await render(<PhoneApp />);
   expect(await screen.findByRole('button', { name: /Sales this month/ })).toHaveTextContent(/£0\.00/);
   await pressButton('Set up your company');
-  await fireEvent.changeText(await screen.findByLabelText('Company name'), 'Harbour Goods');
+  await fillField('Company name', 'Harbour Goods');
   await pressButton('Save');
   await screen.findByText('Harbour Goods');
   await screen.unmount();
