@@ -3,7 +3,7 @@ import type { BackupDirectories, ExternalEntry } from '../../src/core/ports';
 import { PanelSection, SettingSwitch } from '../shell/PanelSection';
 import { createDeviceSetting, createSharedState, useSharedState } from '../shell/state';
 import { SystemDialog, presentSystemDialog } from '../shell/SystemDialog';
-import { cacheBlob, createBrowserSharing } from './files';
+import { cacheBlob, createBrowserSharing, fetchBlob } from './files';
 
 const DIRECTORY: ExternalEntry = { uri: 'card:/', name: 'Memory card' };
 
@@ -72,7 +72,7 @@ async function listFiles(): Promise<ExternalEntry[]> {
 }
 
 async function readBlob(uri: string): Promise<Blob> {
-  if (!uri.startsWith(DIRECTORY.uri)) return (await fetch(uri)).blob();
+  if (!uri.startsWith(DIRECTORY.uri)) return fetchBlob(uri);
   return (await (await openDirectory()).getFileHandle(uri.slice(DIRECTORY.uri.length))).getFile();
 }
 

@@ -17,6 +17,10 @@ export function cacheBlob(name: string, blob: Blob): CachedFile {
   };
 }
 
+export async function fetchBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
 /** Resolves to null when the dialog is cancelled. */
 export function openFileDialog(attributes: { accept: string; capture?: string }): Promise<File | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes });

@@ -11,13 +11,21 @@ export function createPng(width, height) {
   return encodePng({ width, height, data });
 }
 
+/** Returns the result of `readPage` for each page of the PDF. */
+export async function mapPdfPages(bytes, readPage) {
+  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+  const results = [];
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++)
+    results.push(await readPage(await pdf.getPage(pageNumber)));
+  await pdf.destroy();
+  return results;
+}
+
 /** Returns each page's size, text, text boxes, image sizes and the bounds of its filled paths by colour. */
 export async function readPdfPages(bytes) {
-  const { OPS, getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
-  const pages = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-    const page = await pdf.getPage(pageNumber);
+  const { OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  return mapPdfPages(bytes, async (page) => {
     const textBoxes = (await page.getTextContent()).items
       .filter((item) => item.str.trim() !== '')
       .map(({ str, transform, width }) => ({ text: str, x: transform[4], y: transform[5], width }));
@@ -35,10 +43,8 @@ export async function readPdfPages(bytes) {
       }
     });
     const [, , width, height] = page.view;
-    pages.push({ width, height, text: textBoxes.map((box) => box.text).join(' '), textBoxes, images, paths });
-  }
-  await pdf.destroy();
-  return pages;
+    return { width, height, text: textBoxes.map((box) => box.text).join(' '), textBoxes, images, paths };
+  });
 }
 
 /** Draws a wave of `width` × `height` pixels on the signature pad with pointer events. */

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { mapPdfPages } from './documents';
 
 const PRINT_DPI = 300;
 const MILLIMETRES_PER_PIXEL = 25.4 / PRINT_DPI;
@@ -11,11 +12,7 @@ const MILLIMETRES_PER_PIXEL = 25.4 / PRINT_DPI;
 export async function decodePdfBarcodes(bytes) {
   const wasmBinary = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   await prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true });
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
-  const pages = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-    const page = await pdf.getPage(pageNumber);
+  return mapPdfPages(bytes, async (page) => {
     const viewport = page.getViewport({ scale: PRINT_DPI / 72 });
     const { canvas, context } = pdf.canvasFactory.create(
       Math.ceil(viewport.width),
@@ -28,10 +25,8 @@ export async function decodePdfBarcodes(bytes) {
       tryInvert: false,
       tryDownscale: false,
     });
-    pages.push(results.map(toBarcode).sort((a, b) => (Math.abs(a.y - b.y) > 10 ? a.y - b.y : a.x - b.x)));
-  }
-  await pdf.destroy();
-  return pages;
+    return results.map(toBarcode).sort((a, b) => (Math.abs(a.y - b.y) > 10 ? a.y - b.y : a.x - b.x));
+  });
 }
 
 function toBarcode({ text, format, position: { topLeft, bottomRight } }) {

@@ -1,5 +1,6 @@
 import { wrap } from 'comlink';
 import type { DatabaseFiles } from '../../../src/core/ports';
+import { fetchBlob } from '../files';
 import type { SqliteWorker } from './worker';
 
 /** SQLite compiled to WebAssembly, in a worker, on files that persist in the browser profile. */
@@ -43,8 +44,4 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
 
 function getPath(fileName: string): string {
   return `/${fileName}`;
-}
-
-async function fetchBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
 }

@@ -7,6 +7,7 @@ export const SIZES = {
   touchTarget: 48,
   floatingButton: 56,
   avatar: 40,
+  largeAvatar: 64,
   smallIcon: 18,
   icon: 22,
   maxContentWidth: 720,

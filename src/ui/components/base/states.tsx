@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Action } from '../../hooks';
 import { translateError } from '../../i18n';
-import { type IconName, SPACING, type Tone, useColors } from '../../theme';
+import { type IconName, SIZES, SPACING, type Tone, useColors } from '../../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
 import { Column } from './layout';
@@ -20,7 +20,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
   return (
     <Column style={styles.state}>
-      <Avatar icon={icon} tone={tone} size={64} />
+      <Avatar icon={icon} tone={tone} size={SIZES.largeAvatar} />
       <Text variant="title" style={styles.text}>
         {title}
       </Text>

@@ -13,8 +13,10 @@ interface PickerFieldProps {
   text: string | undefined;
   hint?: string;
   icon?: IconName;
-  /** A second button, such as Clear or Scan, in place of the icon. */
-  action?: IconAction | false;
+  /** A second button, such as Scan, that replaces the icon. */
+  action?: IconAction;
+  /** Makes that button Clear. */
+  onClear?: () => void;
   onPress: () => void;
 }
 
@@ -26,10 +28,14 @@ export function PickerField({
   hint,
   icon = 'chevron-right',
   action,
+  onClear,
   onPress,
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const { error, registerView } = useFormField(name);
+  const button: IconAction | undefined = onClear
+    ? { label: t('common.clear', { label }), icon: 'close', onPress: onClear }
+    : action;
   return (
     <FieldFrame ref={registerView} error={error} hint={hint}>
       <Touchable onPress={onPress} style={styles.button}>
@@ -41,9 +47,9 @@ export function PickerField({
             {text ?? t('common.choose')}
           </Text>
         </View>
-        {!action && <Icon name={icon} color="neutral" />}
+        {!button && <Icon name={icon} color="neutral" />}
       </Touchable>
-      {action && <IconButton color="primary" {...action} />}
+      {button && <IconButton color="primary" {...button} />}
     </FieldFrame>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addToDate } from '../../../core/lib';
-import { type OrderSummary, canApplyAction } from '../../../core/orders';
+import type { OrderSummary } from '../../../core/orders';
 import { useAppNavigation, useFormatters, useToday } from '../../hooks';
 import { ListRow, Row, Text, joinDetails } from '../base';
 import { PaymentStatusBadge } from '../payments/PaymentStatusBadge';
+import { getOrderRouteName } from './order-route';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
-/** Opens a draft in the editor, and any other order in its detail screen. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
@@ -34,11 +34,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
           </Row>
         </>
       }
-      onPress={() =>
-        navigation.navigate(canApplyAction(order, 'edit') ? 'OrderEdit' : 'OrderDetail', {
-          orderId: order.id,
-        })
-      }
+      onPress={() => navigation.navigate(getOrderRouteName(order), { orderId: order.id })}
     />
   );
 }

@@ -13,7 +13,7 @@ import { useDatabaseQuery, useFeedback, useRestorePoint, useStore } from '../../
 export function SampleDataControls(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
-  const createRestorePoint = useRestorePoint();
+  const saveRestorePoint = useRestorePoint();
   const { confirmAction, runWithProgress, showMessage } = useFeedback();
   const { data: status } = useDatabaseQuery(getSampleDataStatus);
 
@@ -32,7 +32,7 @@ export function SampleDataControls(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await createRestorePoint('sampleData');
+    await saveRestorePoint('sampleData');
     await store.runCommand(removeSampleData);
     showMessage(t('sampleData.removed'));
   }

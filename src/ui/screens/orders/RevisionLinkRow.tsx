@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type RevisionLink, canApplyAction } from '../../../core/orders';
+import type { RevisionLink } from '../../../core/orders';
 import { Avatar, Icon, ListRow } from '../../components';
+import { getOrderRouteName } from '../../components/orders/order-route';
 import { useAppNavigation } from '../../hooks';
 
 /** Replaces the current screen with the linked order, so that following links never opens a draft in two editors. */
@@ -18,9 +19,7 @@ export function RevisionLinkRow({ link }: { link: RevisionLink }): ReactNode {
       }
       leading={<Avatar icon="file-replace-outline" />}
       trailing={<Icon name="chevron-right" />}
-      onPress={() =>
-        navigation.replace(canApplyAction(link, 'edit') ? 'OrderEdit' : 'OrderDetail', { orderId: id })
-      }
+      onPress={() => navigation.replace(getOrderRouteName(link), { orderId: id })}
     />
   );
 }

@@ -14,13 +14,7 @@ export function CategoryField(): ReactNode {
       name="categoryId"
       label={label}
       text={useRecord(getCategory, value)?.name}
-      action={
-        value !== null && {
-          label: t('common.clear', { label }),
-          icon: 'close',
-          onPress: () => setValue(null),
-        }
-      }
+      onClear={value === null ? undefined : () => setValue(null)}
       onPress={() => openForResult('CategoryPicker', {}, setValue)}
     />
   );

@@ -28,13 +28,7 @@ export function PreferredSupplierField({ productId }: { productId: string | unde
       label={label}
       text={value === null ? t('reordering.lastSupplier') : supplier?.name}
       hint={getHint()}
-      action={
-        value !== null && {
-          label: t('common.clear', { label }),
-          icon: 'close',
-          onPress: () => setValue(null),
-        }
-      }
+      onClear={value === null ? undefined : () => setValue(null)}
       onPress={() => openForResult('PartyPicker', { role: 'supplier' }, setValue)}
     />
   );

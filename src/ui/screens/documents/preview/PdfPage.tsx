@@ -14,7 +14,7 @@ const DRAW_DELAY_MS = 80;
 /** iOS limits the size of each canvas and their total memory. */
 const MAX_CANVAS_PIXEL_COUNT = 8_000_000;
 
-/** Keeps a page's place, and holds its canvas only while it is near the viewport. */
+/** Reserves a page's area, and holds its canvas only while it is near the viewport. */
 export function PdfPage({ page, scrollerRef, zoom, onError }: PdfPageProps): ReactNode {
   const frameRef = useRef<HTMLDivElement>(null);
   const [isNearViewport, setIsNearViewport] = useState(false);
