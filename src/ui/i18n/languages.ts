@@ -28,8 +28,8 @@ export interface AppLocale {
 }
 
 /**
- * For each region whose default calendar is not Gregorian, one that writes dates alike. The date picker takes no
- * `calendar` option, and some versions of Hermes on iOS ignore it.
+ * For each region whose default calendar is not Gregorian, one that writes dates alike. Some versions of Hermes on
+ * iOS ignore the `calendar` option.
  */
 const GREGORIAN_REGIONS: Record<string, string> = { SA: 'EG', AF: '001', IR: '001', TH: '001' };
 const LANGUAGE_TAG_PATTERN = /^([a-z]+)(?:-[A-Z][a-z]{3})?(?:-([A-Z]{2}|\d{3}))?(?:.*-nu-([a-z]+))?/;
