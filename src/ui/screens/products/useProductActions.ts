@@ -1,6 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type Product, deleteProduct, getProductUsage, setProductArchived } from '../../../core/products';
-import { type Action, useAppNavigation, useRecordActions, useStore } from '../../hooks';
+import { type Action, skipDiscardGuard, useAppNavigation, useRecordActions, useStore } from '../../hooks';
 
 export function useProductActions(product: Product): Action[] {
   const { t } = useTranslation();
@@ -20,7 +21,8 @@ export function useProductActions(product: Product): Action[] {
     onDeleted() {
       // The form sits on top of the product's detail screen, and both must close.
       const { routes } = navigation.getState();
-      navigation.pop(routes.length - routes.findLastIndex((route) => route.name === 'ProductDetail'));
+      const screenCount = routes.length - routes.findLastIndex((route) => route.name === 'ProductDetail');
+      navigation.dispatch(skipDiscardGuard(StackActions.pop(screenCount)));
     },
   });
 }
