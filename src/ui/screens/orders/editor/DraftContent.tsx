@@ -53,7 +53,13 @@ export function DraftContent({
           </>
         }
         renderRow={(line) => (
-          <DraftLineRow line={line} header={draft} updateDraft={updateDraft} onEdit={setEditedLine} />
+          <DraftLineRow
+            key={line.id}
+            line={line}
+            header={draft}
+            updateDraft={updateDraft}
+            onEdit={setEditedLine}
+          />
         )}
         footer={
           <>

@@ -58,7 +58,13 @@ export function DraftScanner({ draft, updateDraft, isPaused }: DraftScannerProps
         ref={listRef}
         rows={lastLine ? [lastLine, ...otherLines] : otherLines}
         renderRow={(line) => (
-          <DraftLineRow header={draft} updateDraft={updateDraft} line={line} onEdit={setEditedLine} />
+          <DraftLineRow
+            key={line.id}
+            header={draft}
+            updateDraft={updateDraft}
+            line={line}
+            onEdit={setEditedLine}
+          />
         )}
         placeholder={
           <Text color="neutral" style={styles.hint}>
