@@ -13,7 +13,7 @@ export function createDestinationFile(name: string): File {
   return new File(directory, sanitizeFileName(name));
 }
 
-export function toCachedFile(file: File, mimeType: string): CachedFile {
+function toCachedFile(file: File, mimeType: string): CachedFile {
   return { uri: file.uri, name: file.name, mimeType, byteCount: file.size };
 }
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { AppError } from '../../../core/lib';
 import { type NumberText, useNumberText } from '../../hooks';
-import { Chip, Row } from '../base';
+import { translateError } from '../../i18n';
+import { Chip, Row, Text } from '../base';
 import { TextField, type TextFieldProps } from './TextField';
 import { useFormField } from './useFormField';
 
@@ -26,7 +28,27 @@ export function NumberField(props: TextFieldProps): ReactNode {
   );
 }
 
-export function NumberChoices({ choices, changeText }: NumberText): ReactNode {
+interface NumberFeedbackProps {
+  numberText: NumberText;
+  error: AppError | null | undefined;
+}
+
+/** The error and the choices of a number that is typed in a list row, outside a field's frame. */
+export function NumberFeedback({ numberText, error }: NumberFeedbackProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {error && (
+        <Text role="alert" variant="caption" color="danger">
+          {translateError(t, error)}
+        </Text>
+      )}
+      <NumberChoices {...numberText} />
+    </>
+  );
+}
+
+function NumberChoices({ choices, changeText }: NumberText): ReactNode {
   if (choices.length === 0) return null;
   return (
     <Row>

@@ -1,34 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type Product,
-  type ProductFilter,
-  countProducts,
-  getCategory,
-  listProducts,
-} from '../../../core/products';
+import { type Product, type ProductFilter, countProducts, listProducts } from '../../../core/products';
 import { ArchivedChip, Chip, ListToolbar, PagedList, Screen } from '../../components';
+import { CategoryChip } from '../../components/products/CategoryChip';
 import { ProductRow } from '../../components/products/ProductRow';
 import { useStockCountAction } from '../../components/products/useStockCountAction';
 import { ProductSearchField } from '../../components/scanner';
-import {
-  useDatabaseQuery,
-  useFilter,
-  useInfiniteDatabaseQuery,
-  useOpenForResult,
-  useRecord,
-  useSettings,
-} from '../../hooks';
+import { useDatabaseQuery, useFilter, useInfiniteDatabaseQuery, useSettings } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 
 export function ProductListScreen({ navigation, route }: ScreenProps<'ProductList'>): ReactNode {
   const { t } = useTranslation();
   const { hasStockAlerts } = useSettings();
-  const openForResult = useOpenForResult();
   const { filter, updateFilter, clearFilter } = useFilter<ProductFilter>(route.params.filter);
   const products = useInfiniteDatabaseQuery(listProducts, filter);
   const { data: productCount = 0 } = useDatabaseQuery(countProducts, filter);
-  const category = useRecord(getCategory, filter.categoryId);
   const stockCountAction = useStockCountAction();
 
   function addProduct(): void {
@@ -91,14 +77,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
         }
         summary={productCount > 0 && t('products.count', { count: productCount })}
       >
-        <Chip
-          label={category?.name ?? t('categories.all')}
-          isSelected={Boolean(category)}
-          onPress={() =>
-            openForResult('CategoryPicker', { isFilter: true }, (categoryId) => updateFilter({ categoryId }))
-          }
-          onClear={() => updateFilter({ categoryId: undefined })}
-        />
+        <CategoryChip categoryId={filter.categoryId} onChange={updateFilter} />
         {hasStockAlerts && !filter.isArchived && (
           <Chip
             label={t('products.alertsOnly')}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type CountItem, countEntrySchema, setCountedQuantity } from '../../../core/counting';
 import { type AppError, QUANTITY_SCALE, listFieldErrors, toDecimalText } from '../../../core/lib';
-import { Badge, Column, NumberChoices, Row, Text, TextInput, joinDetails } from '../../components';
+import { Badge, Column, NumberFeedback, Row, Text, TextInput, joinDetails } from '../../components';
 import { useFeedback, useFormatters, useNumberText, useStore } from '../../hooks';
-import { translateError } from '../../i18n';
 import { RADIUS, SPACING, createStyleHook } from '../../theme';
 
 /** The key drops the typed text and the focus when the row is recycled, or its product is scanned. */
@@ -74,12 +73,7 @@ function CountRow({ item }: { item: CountItem }): ReactNode {
           style={[styles.input, isCounted && styles.countedInput, typed?.error && styles.invalidInput]}
         />
       </Row>
-      {typed?.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {translateError(t, typed.error)}
-        </Text>
-      )}
-      <NumberChoices {...numberText} />
+      <NumberFeedback numberText={numberText} error={typed?.error} />
       {movedQty !== 0 && (
         <Text variant="caption" color="warning">
           {t('stockCount.stockMoved', { quantity: formatSignedQuantity(movedQty, unit) })}

@@ -11,9 +11,8 @@ import {
   updateDraftLine,
 } from '../../../../core/orders';
 import { formatPack } from '../../../../core/products';
-import { NumberChoices, QuantityStepper, Text, Touchable, joinDetails } from '../../../components';
+import { NumberFeedback, QuantityStepper, Text, Touchable, joinDetails } from '../../../components';
 import { useFormatters, useNumberText } from '../../../hooks';
-import { translateError } from '../../../i18n';
 import { SIZES, SPACING, useLayoutMode } from '../../../theme';
 import { LastPriceChip } from './LastPriceChip';
 import type { DraftUpdater } from './useDraftForm';
@@ -94,12 +93,7 @@ function DraftLineView({ line, header, updateDraft, onEdit }: DraftLineRowProps)
           </View>
         </View>
       </View>
-      {error && (
-        <Text role="alert" variant="caption" color="danger">
-          {translateError(t, error)}
-        </Text>
-      )}
-      <NumberChoices {...numberText} />
+      <NumberFeedback numberText={numberText} error={error} />
       {partyId !== null && (
         <LastPriceChip
           request={{ kind, partyId, currency, isTaxInclusive, productId, packSize: pack?.size ?? null }}

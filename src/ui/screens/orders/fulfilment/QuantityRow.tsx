@@ -10,9 +10,8 @@ import {
 } from '../../../../core/fulfilment';
 import type { OrderKind } from '../../../../core/orders';
 import { formatPack, getPack } from '../../../../core/products';
-import { NumberChoices, QuantityStepper, Row, Text, joinDetails, useFormField } from '../../../components';
+import { NumberFeedback, QuantityStepper, Row, Text, joinDetails, useFormField } from '../../../components';
 import { useFormatters, useNumberText } from '../../../hooks';
-import { translateError } from '../../../i18n';
 import { SPACING } from '../../../theme';
 
 interface QuantityRowProps {
@@ -57,12 +56,7 @@ export function QuantityRow({ line, kind, action }: QuantityRowProps): ReactNode
           )}
         </Row>
       </Row>
-      {error && (
-        <Text role="alert" variant="caption" color="danger">
-          {translateError(t, error)}
-        </Text>
-      )}
-      <NumberChoices {...numberText} />
+      <NumberFeedback numberText={numberText} error={error} />
     </View>
   );
 }

@@ -8,7 +8,8 @@ import {
   buildValuationTable,
   getStockValuation,
 } from '../../../../core/statistics';
-import { Chip, Column, Notice, Screen } from '../../../components';
+import { Column, Notice, Screen } from '../../../components';
+import { CategoryChip } from '../../../components/products/CategoryChip';
 import {
   CurrencyChip,
   ReportHeadline,
@@ -18,7 +19,6 @@ import {
 import {
   useDatabaseQuery,
   useFormatters,
-  useOpenForResult,
   useRecord,
   useSettings,
   useSpreadsheetExport,
@@ -37,7 +37,6 @@ export function StockValueScreen({ route }: ScreenProps<'StockValue'>): ReactNod
   const store = useStore();
   const today = useToday();
   const locale = useCostingLocale();
-  const openForResult = useOpenForResult();
   const [request, setRequest] = useState<ValuationRequest>({
     currency,
     categoryId: route.params.categoryId,
@@ -76,16 +75,7 @@ export function StockValueScreen({ route }: ScreenProps<'StockValue'>): ReactNod
           <Column gap="xs">
             <FilterChips>
               <ValuationDateChip value={request.date} onChange={(date) => updateRequest({ date })} />
-              <Chip
-                label={category?.name ?? t('categories.all')}
-                isSelected={Boolean(category)}
-                onPress={() =>
-                  openForResult('CategoryPicker', { isFilter: true }, (categoryId) =>
-                    updateRequest({ categoryId }),
-                  )
-                }
-                onClear={() => updateRequest({ categoryId: undefined })}
-              />
+              <CategoryChip categoryId={request.categoryId} onChange={updateRequest} />
               {valuation && (
                 <CurrencyChip
                   currencies={valuation.currencies}
