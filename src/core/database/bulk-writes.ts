@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Database, NewTableRow, TableName } from './schema';
+import type { Database, NewTableRow, TableName, TableRow } from './schema';
 
 /**
  * Inserts `rows` with one statement and one JSON parameter, because each statement and each bound
@@ -30,6 +30,23 @@ export async function upsertRows<Name extends TableName>(
   );
 }
 
+/** Like `upsertRows` for rows that exist, so that `rows` need only the columns to change. */
+export async function updateRows<Name extends TableName>(
+  transaction: Database,
+  table: Name,
+  rows: readonly (Partial<TableRow<Name>> & { id: string })[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]).filter((column) => column !== 'id');
+  const assignments = columns.map(
+    (column, columnIndex) => `${column} = changes.value ->> ${columnIndex + 1}`,
+  );
+  await sql`
+    update ${sql.table(table)} set ${sql.raw(assignments.join(', '))}
+    from jsonb_each(${toRowsJson(['id', ...columns], rows)}) as changes
+    where ${sql.table(table)}.id = changes.value ->> 0`.execute(transaction);
+}
+
 function buildInsert(
   table: TableName,
   columns: string[],
@@ -37,7 +54,7 @@ function buildInsert(
 ): RawBuilder<unknown> {
   // Columns that are null in every row, often a third of them, stay out of the JSON.
   const jsonColumns = columns.filter((column) => rows.some((row) => row[column] !== null));
-  const rowsJson = JSON.stringify(rows.map((row) => jsonColumns.map((column) => row[column])));
+  const rowsJson = toRowsJson(jsonColumns, rows);
   const selections = sql.raw(
     columns
       .map((column) => (jsonColumns.includes(column) ? `value ->> ${jsonColumns.indexOf(column)}` : 'null'))
@@ -45,4 +62,8 @@ function buildInsert(
   );
   const columnNames = sql.raw(columns.join(', '));
   return sql`insert into ${sql.table(table)} (${columnNames}) select ${selections} from jsonb_each(${rowsJson})`;
+}
+
+function toRowsJson(columns: string[], rows: readonly Record<string, unknown>[]): string {
+  return JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
 }

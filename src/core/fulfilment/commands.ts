@@ -42,7 +42,7 @@ export async function recordDelivery(
   const order = await getOrderWithFulfilment(context.transaction, orderId);
   assertActionAllowed(order, 'complete');
   const quantities = parseLineQuantities(order.lines, 'delivery', texts);
-  await postDeliveredQuantities(context, order.kind, quantities, options);
+  await postDeliveredQuantities(context, order, quantities, options);
   const deliveryId = await storeDelivery(context, orderId, quantities, notes);
   const closedLineCount = quantities.filter(({ line, qty }) => qty === getOpenQuantity(line)).length;
   const isOrderCompleted = closedLineCount === listLineQuantities(order.lines, getOpenQuantity).length;

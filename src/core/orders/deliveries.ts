@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-import { type CommandContext, countRows, insertRows } from '../database';
-import { type Quantity, toCalendarDate } from '../lib';
+import { type CommandContext, countRows, insertRows, updateRows } from '../database';
+import { type Quantity, requireRow, toCalendarDate } from '../lib';
 import { type NewMovement, type StockOptions, postMovements, splitSignedQuantity } from '../stock';
 import type { Order, OrderKind, OrderLine } from './model';
 
@@ -35,19 +34,28 @@ export function createOrderMovement(kind: OrderKind, { line, qty }: LineQuantity
   };
 }
 
-/** Moves the stock of `quantities` and adds them to their lines' `deliveredQty`. A negative quantity reverses both. */
+/**
+ * Moves the stock of `quantities`, and adds each one and its cost to its line, so that a margin report needs no
+ * movement of a delivery. A negative quantity reverses both. The lines must have been read in this transaction.
+ */
 export async function postDeliveredQuantities(
   context: CommandContext,
-  kind: OrderKind,
+  order: Pick<Order, 'kind' | 'currency'>,
   quantities: readonly LineQuantity[],
   options?: StockOptions,
 ): Promise<void> {
-  const movements = quantities.map((quantity) => createOrderMovement(kind, quantity));
-  await postMovements(context, movements, options);
-  await sql`
-    update orderLines set deliveredQty = deliveredQty + (difference.value ->> 1)
-    from jsonb_each(${JSON.stringify(quantities.map(({ line, qty }) => [line.id, qty]))}) as difference
-    where orderLines.id = difference.value ->> 0`.execute(context.transaction);
+  const newMovements = quantities.map((quantity) => createOrderMovement(order.kind, quantity));
+  const movements = await postMovements(context, newMovements, options);
+  const lines = quantities.map(({ line: { id, deliveredQty, deliveredCost }, qty }, index) => {
+    const { currency, cost } = requireRow(movements[index]);
+    const isCostedInOrderCurrency = deliveredCost !== null && currency === order.currency;
+    return {
+      id,
+      deliveredQty: deliveredQty + qty,
+      deliveredCost: isCostedInOrderCurrency ? deliveredCost + Math.sign(qty) * cost : null,
+    };
+  });
+  await updateRows(context.transaction, 'orderLines', lines);
 }
 
 /** Stores what a delivery note prints, dated today. Returns the delivery's ID. */

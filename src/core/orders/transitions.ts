@@ -39,7 +39,7 @@ export async function completeOrder(
   const order = await getOrder(context.transaction, id);
   assertActionAllowed(order, 'complete');
   const quantities = listLineQuantities(order.lines, getOpenQuantity);
-  await postDeliveredQuantities(context, order.kind, quantities, options);
+  await postDeliveredQuantities(context, order, quantities, options);
   if (order.isPartlyDelivered) await storeDelivery(context, id, quantities);
   await setOrderStatus(context, id, 'completed');
 }
@@ -55,7 +55,7 @@ export async function cancelOrder(
   if (order.isPartlyDelivered) {
     if (!options.allowDeliveryReversal) throw new AppError('orderPartlyDelivered', {});
     const quantities = listLineQuantities(order.lines, (line) => -line.deliveredQty);
-    await postDeliveredQuantities(context, order.kind, quantities, options);
+    await postDeliveredQuantities(context, order, quantities, options);
   }
   await setOrderStatus(context, id, 'cancelled');
 }

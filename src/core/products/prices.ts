@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import type { CommandContext, TableRow } from '../database';
+import { type CommandContext, type TableRow, updateRows } from '../database';
 import {
   FULL_PERCENT,
   PRICE_SCALE,
@@ -83,14 +82,14 @@ async function convertSalePrices(
     .select(['id', 'taxPct', 'salePrice', 'packSalePrice'])
     .where('taxPct', '>', 0)
     .execute();
-  const rows = products.map(({ id, taxPct, salePrice, packSalePrice }) => [
+  const updatedAt = clock.getTime();
+  const rows = products.map(({ id, taxPct, salePrice, packSalePrice }) => ({
     id,
-    convertListPrice(salePrice, taxPct, hasTaxInclusivePrices, currency),
-    packSalePrice && convertListPrice(packSalePrice, taxPct, hasTaxInclusivePrices, currency),
-  ]);
-  await sql`
-    update products set salePrice = value ->> 1, packSalePrice = value ->> 2, updatedAt = ${clock.getTime()}
-    from jsonb_each(${JSON.stringify(rows)}) where products.id = value ->> 0`.execute(transaction);
+    salePrice: convertListPrice(salePrice, taxPct, hasTaxInclusivePrices, currency),
+    packSalePrice: packSalePrice && convertListPrice(packSalePrice, taxPct, hasTaxInclusivePrices, currency),
+    updatedAt,
+  }));
+  await updateRows(transaction, 'products', rows);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type Database, type TableRow, selectValues } from '../database';
+import { type Database, type TableRow, insertRows, selectValues, updateRows } from '../database';
 import { type Amount, type Instant, type Price, type Quantity, assertStorable } from '../lib';
 import type { CostOrigin } from './cost-origins';
 import {
@@ -129,22 +129,17 @@ export function applyMovement(
   return { currency, unitCost: toUnitCost(rate, currency), cost };
 }
 
-export async function writeBalances(transaction: Database, accounts: readonly StockAccount[]): Promise<void> {
-  const rows = accounts.map(({ product, currency, balance: { qty, value, averageRate } }) => [
-    product.id,
-    qty,
-    value,
-    currency,
-    averageRate?.amount,
-    averageRate?.qty,
-  ]);
-  await sql`
-    update products set
-      stockQty = balance.value ->> 1,
-      stockValue = balance.value ->> 2,
-      costCurrency = balance.value ->> 3,
-      averageCostAmount = balance.value ->> 4,
-      averageCostQty = balance.value ->> 5
-    from jsonb_each(${JSON.stringify(rows)}) as balance
-    where products.id = balance.value ->> 0`.execute(transaction);
+/** Stores the balances and the new revaluations of `accounts`. */
+export async function writeAccounts(transaction: Database, accounts: readonly StockAccount[]): Promise<void> {
+  const products = accounts.map(({ product, currency, balance: { qty, value, averageRate } }) => ({
+    id: product.id,
+    stockQty: qty,
+    stockValue: value,
+    costCurrency: currency,
+    averageCostAmount: averageRate?.amount ?? null,
+    averageCostQty: averageRate?.qty ?? null,
+  }));
+  const revaluations = accounts.flatMap((account) => account.newRevaluations);
+  await updateRows(transaction, 'products', products);
+  await insertRows(transaction, 'revaluations', revaluations);
 }

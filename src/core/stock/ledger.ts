@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { type CommandContext, type Database, type NewTableRow, type TableRow, insertRows } from '../database';
+import { type CommandContext, type NewTableRow, type TableRow, insertRows } from '../database';
 import { AppError, type Instant, indexBy, requireRow } from '../lib';
 import {
   type StockAccount,
@@ -7,7 +6,7 @@ import {
   canValueStock,
   readAccounts,
   restartAccount,
-  writeBalances,
+  writeAccounts,
 } from './accounts';
 import { listCostOrigins } from './cost-origins';
 import { type StockOptions, type StockShortage, getSignedQuantity } from './model';
@@ -19,14 +18,14 @@ export type NewMovement = Omit<NewTableRow<'movements'>, 'id' | 'date' | 'curren
 
 /**
  * Costs and records `movements`, of which at most one may belong to each order line, and updates their
- * products' stock and value. Every stock change goes through here.
+ * products' stock and value. Every stock change goes through here. Returns the rows in the order of `movements`.
  * Throws `stockShortage` where the sum for a product lowers its stock below zero, unless allowed.
  */
 export async function postMovements(
   { transaction, clock, generateId }: CommandContext,
   movements: readonly NewMovement[],
   { allowNegativeStock = false }: StockOptions = {},
-): Promise<void> {
+): Promise<TableRow<'movements'>[]> {
   const accounts = await readAccounts(transaction, new Set(movements.map(({ productId }) => productId)));
   const accountsById = indexBy(accounts, ({ product }) => product.id);
   const origins = await listCostOrigins(transaction, movements);
@@ -54,11 +53,9 @@ export async function postMovements(
   const shortages = allowNegativeStock ? [] : listShortages(accounts);
   if (shortages.length > 0) throw new AppError('stockShortage', { shortages });
 
-  const revaluations = accounts.flatMap((account) => account.newRevaluations);
-  await writeBalances(transaction, accounts);
+  await writeAccounts(transaction, accounts);
   await insertRows(transaction, 'movements', rows);
-  await insertRows(transaction, 'revaluations', revaluations);
-  await addDeliveredCosts(transaction, rows);
+  return rows;
 }
 
 /** Gives stock that has no cost its product's purchase price, from now on. Earlier movements keep their cost. */
@@ -69,12 +66,7 @@ export async function valueUncostedStock(
   const accounts = (await readAccounts(transaction, productIds)).filter(canValueStock);
   if (accounts.length === 0) return;
   for (const account of accounts) restartAccount(account, clock.getTime());
-  await writeBalances(transaction, accounts);
-  await insertRows(
-    transaction,
-    'revaluations',
-    accounts.flatMap((account) => account.newRevaluations),
-  );
+  await writeAccounts(transaction, accounts);
 }
 
 function listShortages(accounts: readonly StockAccount[]): StockShortage[] {
@@ -86,22 +78,4 @@ function listShortages(accounts: readonly StockAccount[]): StockShortage[] {
       availableQty: stockQty,
       requestedQty: stockQty - balance.qty,
     }));
-}
-
-/** Keeps the cost of each line beside its net amount, so that a margin report needs no movement of a delivery. */
-async function addDeliveredCosts(
-  transaction: Database,
-  movements: readonly TableRow<'movements'>[],
-): Promise<void> {
-  const rows = movements
-    .filter(({ orderLineId, creditNoteId }) => orderLineId && !creditNoteId)
-    .map(({ orderLineId, currency, type, cost }) => [orderLineId, currency, type === 'input' ? cost : -cost]);
-  if (rows.length === 0) return;
-  await sql`
-    update orderLines set deliveredCost = deliveredCost + (
-      select (movement.value ->> 2) * iif(kind = 'sale', -1, 1) from orders
-      where orders.id = orderLines.orderId and currency = movement.value ->> 1
-    )
-    from jsonb_each(${JSON.stringify(rows)}) as movement
-    where orderLines.id = movement.value ->> 0`.execute(transaction);
 }
