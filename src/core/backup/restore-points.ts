@@ -1,5 +1,5 @@
 import { type Store, deleteDatabaseFile, listGenerations } from '../database';
-import { type Instant, groupBy, toCalendarDate } from '../lib';
+import { type Instant, groupBy, sumBy, toCalendarDate } from '../lib';
 import type { CorePorts, DatabaseFiles } from '../ports';
 import {
   RESERVED_BYTE_COUNT,
@@ -152,5 +152,5 @@ function isReason(text: string): text is RestorePointReason {
 }
 
 function sumByteCounts(files: MeasuredFile[]): number {
-  return files.reduce((total, { byteCount }) => total + byteCount, 0);
+  return sumBy(files, (file) => file.byteCount);
 }

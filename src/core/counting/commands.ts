@@ -1,5 +1,5 @@
 import type { CommandContext, Database, NewTableRow } from '../database';
-import { AppError, QUANTITY_SCALE, type Quantity, assertStorable, parseInput, requireRow } from '../lib';
+import { AppError, ONE_UNIT, type Quantity, assertStorable, parseInput, requireRow } from '../lib';
 import { type Product, type ProductChoice, getCategory, getProduct } from '../products';
 import { type NewMovement, type StockOptions, postMovements, splitSignedQuantity } from '../stock';
 import { type CountEntryInput, countEntrySchema } from './model';
@@ -43,7 +43,7 @@ export async function recordCountScan(
     .orderBy('scanNumber', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const countedQty = assertStorable((line?.countedQty ?? 0) + (pack?.size ?? 10 ** QUANTITY_SCALE));
+  const countedQty = assertStorable((line?.countedQty ?? 0) + (pack?.size ?? ONE_UNIT));
   await saveLine(context, {
     productId,
     countedQty,

@@ -1,4 +1,4 @@
-import { type Amount, type Formatters, QUANTITY_SCALE, markParagraph } from '../lib';
+import { type Amount, type Formatters, ONE_UNIT, markParagraph } from '../lib';
 import type { LineQuantity, OrderSums } from '../orders';
 import { formatPack, getPack } from '../products';
 import type { StyledText } from './blocks';
@@ -73,7 +73,7 @@ export function listQuantityTexts(
   const baseText = formatQuantity(qty, line.unit);
   const isWholeLine = qty === line.baseQty;
   if (!pack || !(isWholeLine || qty % pack.size === 0)) return [[style, baseText]];
-  const packQty = isWholeLine ? line.qty : (qty / pack.size) * 10 ** QUANTITY_SCALE;
+  const packQty = isWholeLine ? line.qty : (qty / pack.size) * ONE_UNIT;
   return [
     [style, formatQuantity(packQty, pack.name)],
     ['caption', baseText],

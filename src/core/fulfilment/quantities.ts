@@ -1,5 +1,6 @@
 import {
   AppError,
+  ONE_UNIT,
   QUANTITY_SCALE,
   type Quantity,
   isAppError,
@@ -62,7 +63,7 @@ export function stepLineQuantity(
   const { qty, error } = readLineQuantity(line, action, text);
   const nextQty = isAppError(error, `${action}TooLarge`)
     ? availableQty
-    : qty + stepCount * (line.packSize ?? 10 ** QUANTITY_SCALE);
+    : qty + stepCount * (line.packSize ?? ONE_UNIT);
   return toDecimalText(Math.max(0, Math.min(nextQty, availableQty)), QUANTITY_SCALE);
 }
 

@@ -13,3 +13,7 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
 export function indexBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item> {
   return new Map(items.map((item) => [getKey(item), item]));
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

@@ -11,6 +11,7 @@ export type Price = number;
 export const QUANTITY_SCALE = 3;
 export const PERCENT_SCALE = 3;
 export const PRICE_SCALE = 4;
+export const ONE_UNIT: Quantity = 10 ** QUANTITY_SCALE;
 export const FULL_PERCENT: Percent = 100 * 10 ** PERCENT_SCALE;
 
 /** Fifteen digits: below 2^53, and the most that a double reproduces exactly once divided for display. */
@@ -49,8 +50,4 @@ export function toDecimalText(scaledInteger: number | null, scale: number): stri
 /** Rounds `value × 10^scale` half-up. */
 export function toScaledInteger(value: BigSource, scale: number): number {
   return assertStorable(new Big(value).times(`1e${scale}`).round(0, Big.roundHalfUp).toNumber());
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -1,15 +1,15 @@
 import type { Database } from '../database';
 import {
   AppError,
+  ONE_UNIT,
   PERCENT_SCALE,
   PRICE_SCALE,
   QUANTITY_SCALE,
   type Quantity,
-  indexBy,
   requireRow,
   toDecimalText,
 } from '../lib';
-import { type Pack, type Product, convertPrice, getListPrice, getPack, getProducts } from '../products';
+import { type Pack, type Product, convertPrice, getListPrice, getPack, getProductsById } from '../products';
 import { type Settings, getSettings } from '../settings';
 import type { LastPrice } from './last-price';
 import {
@@ -50,13 +50,8 @@ export function createEmptyDraft(
 export async function getDraft(database: Database, id: string): Promise<Draft> {
   const order = await getOrder(database, id);
   assertActionAllowed(order, 'edit');
-  const products = indexBy(
-    await getProducts(
-      database,
-      order.lines.map((line) => line.productId),
-    ),
-    (product) => product.id,
-  );
+  const productIds = order.lines.map((line) => line.productId);
+  const products = await getProductsById(database, productIds);
   const lines = order.lines.map((line) => ({
     ...toOrderLineInput(line, getPack(line)),
     id: line.id,
@@ -123,7 +118,7 @@ export function getDraftPrice(draft: Draft, product: Product, pack: Pack | null)
 
 /** Changes the quantity by `unitCount` whole units, and removes a line that has none left. */
 export function stepDraftLine(draft: Draft, line: DraftLine, unitCount: number): Draft {
-  const quantity = getLineQuantity(line) + unitCount * 10 ** QUANTITY_SCALE;
+  const quantity = getLineQuantity(line) + unitCount * ONE_UNIT;
   if (quantity <= 0) return removeDraftLine(draft, line.id);
   return updateDraftLine(draft, line.id, { qty: toDecimalText(quantity, QUANTITY_SCALE) });
 }

@@ -1,7 +1,7 @@
 import { type CommandContext, type Database, insertRows, upsertRows } from '../database';
-import { AppError, createSearchKey, indexBy, parseInput, requireRow } from '../lib';
+import { AppError, createSearchKey, parseInput, requireRow } from '../lib';
 import { getParty, hasRole } from '../parties';
-import { getProducts } from '../products';
+import { getProductsById } from '../products';
 import { getSettings } from '../settings';
 import {
   MAX_ORDER_LINE_COUNT,
@@ -41,13 +41,8 @@ export async function saveDraft(
     total,
     lines: lineTotals,
   } = calculateStoredTotals({ lines, currency, isTaxInclusive });
-  const products = indexBy(
-    await getProducts(
-      transaction,
-      lines.map((line) => line.productId),
-    ),
-    (product) => product.id,
-  );
+  const productIds = lines.map((line) => line.productId);
+  const products = await getProductsById(transaction, productIds);
   const lineRows = lines.map(({ productId, pack, qty, unitPrice, discountPct, taxPct }, lineIndex) => {
     const { name, sku, unit } = requireRow(products.get(productId));
     const { netShare, taxShare } = requireRow(lineTotals[lineIndex]);

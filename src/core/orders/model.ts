@@ -5,6 +5,7 @@ import {
   AppError,
   type CalendarDate,
   type NoParameters,
+  ONE_UNIT,
   PERCENT_SCALE,
   PRICE_SCALE,
   QUANTITY_SCALE,
@@ -158,7 +159,7 @@ export function toOrderLineInput(
 export function createOrderLineInput(product: Product, kind: OrderKind): OrderLineInput {
   return toOrderLineInput({
     productId: product.id,
-    qty: 10 ** QUANTITY_SCALE,
+    qty: ONE_UNIT,
     unitPrice: kind === 'sale' ? product.salePrice : product.purchasePrice,
     discountPct: 0,
     taxPct: product.taxPct,

@@ -9,7 +9,7 @@ import {
   selectPage,
   selectValues,
 } from '../database';
-import { type Percent, requireRow } from '../lib';
+import { type Percent, indexBy, requireRow } from '../lib';
 import { createBarcodeKey } from './barcodes';
 import type { Product } from './model';
 
@@ -58,6 +58,13 @@ export async function getProduct(database: Database, id: string): Promise<Produc
 
 export function getProducts(database: Database, ids: Iterable<string>): Promise<Product[]> {
   return selectProductColumns(database.selectFrom('products')).where('id', 'in', selectValues(ids)).execute();
+}
+
+export async function getProductsById(
+  database: Database,
+  ids: Iterable<string>,
+): Promise<Map<string, Product>> {
+  return indexBy(await getProducts(database, ids), (product) => product.id);
 }
 
 /** Matches a product's own barcode or its pack's. Also finds an archived product, which keeps both. */

@@ -1,7 +1,7 @@
 import { type CommandContext, type Database, insertRows } from '../database';
-import { type Quantity, indexBy, requireRow, toCalendarDate } from '../lib';
+import { type Quantity, requireRow, toCalendarDate } from '../lib';
 import { createEmptyDraft, getDraft, saveDraft } from '../orders';
-import { getProducts } from '../products';
+import { getProductsById } from '../products';
 import { getSettings } from '../settings';
 import { createSuggestedLine, mergeSuggestedLines } from './draft-lines';
 import type { ReorderSuggestion } from './model';
@@ -27,13 +27,8 @@ export async function saveReorderDraft(
         partyId: supplierId,
         date: today,
       });
-  const products = indexBy(
-    await getProducts(
-      transaction,
-      lines.map(({ id }) => id),
-    ),
-    ({ id }) => id,
-  );
+  const productIds = lines.map(({ id }) => id);
+  const products = await getProductsById(transaction, productIds);
   const { draftLines, trackedLines } = mergeSuggestedLines(
     draft.lines,
     await getSuggestedQuantities(transaction, draft.lines.length > 0 ? draftId : null),

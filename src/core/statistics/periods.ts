@@ -82,7 +82,7 @@ export function getPeriodId(date: CalendarDate, unit: CalendarUnit): string {
 }
 
 /** Splits `dateRange` at the start of each day, month or year. */
-export function listPeriods(dateRange: DateRange, unit: CalendarUnit): Period[] {
+function listPeriods(dateRange: DateRange, unit: CalendarUnit): Period[] {
   if (unit === 'day') return listPeriods(dateRange, 'month').flatMap(listDaysOfMonth);
   const periods: Period[] = [];
   for (let from = dateRange.from; ;) {
