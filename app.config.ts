@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   },
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   locales: permissionTexts,
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-camera', { ...CAMERA_OPTIONS, recordAudioAndroid: false }],
     [
