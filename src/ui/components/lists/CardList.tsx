@@ -4,6 +4,11 @@ import { View } from 'react-native';
 import { RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
 import { Column, SectionTitle } from '../base';
 
+/** The phones' default, which the browser would double. */
+const DRAW_DISTANCE = 250;
+/** About a screen of rows. The default of 2 fills a screen in six layout passes. */
+const INITIAL_BATCH_SIZE = 12;
+
 export interface CardListProps<Row> {
   rows: readonly Row[];
   renderRow: (row: Row) => ReactNode;
@@ -61,6 +66,8 @@ export function CardList<Row extends { id: string }>({
       ListEmptyComponent={placeholder}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
       // By default, a row added at the top would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
