@@ -4,6 +4,8 @@ import { type Draft, saveDraft } from '../../../../core/orders';
 import { useFeedback, useStore } from '../../../hooks';
 
 const AUTOSAVE_DELAY_MS = 300;
+/** A save validates every line, so a long order waits for a longer pause, and no save falls between keystrokes. */
+const AUTOSAVE_DELAY_PER_LINE_MS = 2;
 
 export interface DraftAutosave {
   /** Stores the draft now unless it is stored as it is. Resolves to its ID. */
@@ -54,7 +56,8 @@ export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave 
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => saveChanges(), AUTOSAVE_DELAY_MS);
+    const delayMs = AUTOSAVE_DELAY_MS + draft.lines.length * AUTOSAVE_DELAY_PER_LINE_MS;
+    const timer = setTimeout(() => saveChanges(), delayMs);
     return () => clearTimeout(timer);
   }, [draft]);
 
