@@ -17,7 +17,7 @@ export async function mapPdfPages(bytes, readPage) {
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   const results = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++)
-    results.push(await readPage(await pdf.getPage(pageNumber)));
+    results.push(await readPage(await pdf.getPage(pageNumber), pdf));
   await pdf.destroy();
   return results;
 }

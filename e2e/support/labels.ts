@@ -12,7 +12,7 @@ const MILLIMETRES_PER_PIXEL = 25.4 / PRINT_DPI;
 export async function decodePdfBarcodes(bytes) {
   const wasmBinary = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   await prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true });
-  return mapPdfPages(bytes, async (page) => {
+  return mapPdfPages(bytes, async (page, pdf) => {
     const viewport = page.getViewport({ scale: PRINT_DPI / 72 });
     const { canvas, context } = pdf.canvasFactory.create(
       Math.ceil(viewport.width),
