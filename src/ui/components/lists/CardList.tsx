@@ -21,7 +21,10 @@ export interface CardListProps<Row> {
   ref?: Ref<FlashListRef<Row>>;
 }
 
-/** A virtualized list whose rows look like one card. Row components are recycled between rows. */
+/**
+ * A virtualized list whose rows look like one card. Row components are recycled, so one with an input needs the
+ * row's ID as its `key`, or the focus and the typed text would pass to another row.
+ */
 export function CardList<Row extends { id: string }>({
   rows,
   renderRow,
