@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { TableRow } from '../database';
+import { concatBytes } from '../lib';
 import type { CorePorts } from '../ports';
 
 declare module '../lib/errors' {
@@ -34,9 +35,6 @@ export async function calculateChecksum(
   { calculateSha256 }: Pick<CorePorts, 'calculateSha256'>,
   { thumbnail, content }: Pick<AttachmentFile, 'thumbnail' | 'content'>,
 ): Promise<Uint8Array> {
-  if (!thumbnail) return new Uint8Array(await calculateSha256(content));
-  const bytes = new Uint8Array(thumbnail.length + content.length);
-  bytes.set(thumbnail);
-  bytes.set(content, thumbnail.length);
+  const bytes = thumbnail ? concatBytes(thumbnail, content) : content;
   return new Uint8Array(await calculateSha256(bytes));
 }

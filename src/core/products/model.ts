@@ -46,7 +46,7 @@ export const productSchema = z
     taxPct: createOptionalField(parsePercent),
     minStock: createOptionalField(parseQuantity),
     maxStock: createOptionalField(parseQuantity),
-    /** Keeps its stored value where omitted, as in an import. */
+    /** Keeps its stored value where omitted. */
     preferredSupplierId: z.string().nullable().exactOptional(),
     ...packSchema.shape,
     photo: attachmentField,

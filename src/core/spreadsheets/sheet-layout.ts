@@ -1,3 +1,4 @@
+import { concatBytes } from '../lib';
 import type { SheetJs } from './sheetjs';
 import type { Table, TableColumn } from './table';
 
@@ -37,11 +38,7 @@ function patchSheet(content: Uint8Array, columns: readonly TableColumn[]): Uint8
   const head = new TextEncoder().encode(
     patchHeadXml(new TextDecoder().decode(content.subarray(0, splitIndex)), columns),
   );
-  const tail = content.subarray(splitIndex);
-  const patchedContent = new Uint8Array(head.length + tail.length);
-  patchedContent.set(head);
-  patchedContent.set(tail, head.length);
-  return patchedContent;
+  return concatBytes(head, content.subarray(splitIndex));
 }
 
 function patchHeadXml(xml: string, columns: readonly TableColumn[]): string {

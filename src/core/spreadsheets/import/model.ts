@@ -5,8 +5,8 @@ declare module '../../lib/errors' {
   interface ErrorParameters {
     // Refusals of a whole file or sheet.
     importFileEmpty: NoParameters;
-    importFileTooLarge: { maxMegabytes: number };
-    importContentTooLarge: { maxMegabytes: number };
+    importFileTooLarge: { maxMegabyteCount: number };
+    importContentTooLarge: { maxMegabyteCount: number };
     importFileDamaged: NoParameters;
     importFileEncrypted: NoParameters;
     importFileUnsupported: NoParameters;

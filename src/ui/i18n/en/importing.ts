@@ -93,9 +93,9 @@ export const importing = {
 
 export const importErrors = {
   importFileEmpty: 'The file is empty.',
-  importFileTooLarge: 'The file is larger than {{maxMegabytes}} MB. Remove its pictures or other sheets.',
+  importFileTooLarge: 'The file is larger than {{maxMegabyteCount}} MB. Remove its pictures or other sheets.',
   importContentTooLarge:
-    'The file holds more than {{maxMegabytes}} MB once unpacked. Copy your list into a new file.',
+    'The file holds more than {{maxMegabyteCount}} MB once unpacked. Copy your list into a new file.',
   importFileDamaged: 'The file is cut off or damaged. Save or download it again.',
   importFileEncrypted: 'The file is protected by a password. Save a copy without one.',
   importFileUnsupported: 'The file is not a spreadsheet. Choose an .xlsx, .xls or CSV file.',

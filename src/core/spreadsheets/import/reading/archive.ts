@@ -1,6 +1,6 @@
 import { AppError, isAppError } from '../../../lib';
 
-const MAX_CONTENT_MEGABYTES = 100;
+const MAX_CONTENT_MEGABYTE_COUNT = 100;
 const DIRECTORY_HEADER = { signature: 0x02014b50, checksumOffset: 16, byteCount: 46 };
 /** The main part of an Excel, OpenDocument or Numbers file. */
 const WORKBOOK_ENTRY_PATTERN = /workbook\d*\.(?:xml|bin)$|^content\.xml$|^Index\/Document\.iwa$/i;
@@ -25,8 +25,8 @@ export async function inflateWorkbookArchive(bytes: Uint8Array): Promise<Uint8Ar
     if (!entryNames.some((name) => WORKBOOK_ENTRY_PATTERN.test(name))) {
       throw new AppError('importFileUnsupported', {});
     }
-    if (byteCount > MAX_CONTENT_MEGABYTES * 2 ** 20) {
-      throw new AppError('importContentTooLarge', { maxMegabytes: MAX_CONTENT_MEGABYTES });
+    if (byteCount > MAX_CONTENT_MEGABYTE_COUNT * 2 ** 20) {
+      throw new AppError('importContentTooLarge', { maxMegabyteCount: MAX_CONTENT_MEGABYTE_COUNT });
     }
     const checksums = readChecksums(bytes, entryNames.length);
     const archive = zipSync(unzipSync(bytes), { level: 0 });

@@ -22,7 +22,7 @@ export const TEXT_ENCODINGS = [
 ] as const;
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
 
-const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_MEGABYTE_COUNT = 20;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Many systems save an HTML table or Excel 2003 XML under the name .xls. */
@@ -35,8 +35,8 @@ const MAX_CONTROL_CHARACTER_SHARE = 0.03;
 
 /** Lets a caller refuse a file before loading it. */
 export function assertImportFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_MEGABYTES * 2 ** 20) {
-    throw new AppError('importFileTooLarge', { maxMegabytes: MAX_FILE_MEGABYTES });
+  if (byteCount > MAX_FILE_MEGABYTE_COUNT * 2 ** 20) {
+    throw new AppError('importFileTooLarge', { maxMegabyteCount: MAX_FILE_MEGABYTE_COUNT });
   }
 }
 
