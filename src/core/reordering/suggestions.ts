@@ -10,7 +10,7 @@ import {
   calculateReorderQuantity,
 } from './model';
 import { selectOpenQuantities } from './open-quantities';
-import { isActiveSupplier, selectLastPurchaseLineId } from './suppliers';
+import { ISSUED_PURCHASES, isActiveSupplier, selectLastPurchaseId } from './suppliers';
 
 type SuggestionHeader = Omit<ReorderSuggestion, 'lines'>;
 
@@ -67,13 +67,23 @@ function sortBySupplier(suggestions: ReorderSuggestion[]): ReorderSuggestion[] {
 }
 
 function listLowProducts(database: Database): Promise<LowProduct[]> {
+  const largestLineIndex = sql<number>`(
+    select lineIndex from orderLines where orderId = lastOrder.id and productId = products.id
+    order by baseQty desc limit 1)`;
+  // Materializing the purchases avoids reading the order of every line that a product was ever sold on.
   return database
+    .with(
+      (cte) => cte('purchases').materialized(),
+      () => ISSUED_PURCHASES,
+    )
     .selectFrom('products')
     .leftJoin(selectOpenQuantities(database).as('openQuantities'), 'openQuantities.productId', 'products.id')
-    .leftJoin('orderLines as lastLine', (join) =>
-      join.on('lastLine.id', '=', selectLastPurchaseLineId(sql.ref('products.id'))),
+    .leftJoin('purchases as lastOrder', (join) =>
+      join.on('lastOrder.id', '=', selectLastPurchaseId(sql.ref('products.id'))),
     )
-    .leftJoin('orders as lastOrder', 'lastOrder.id', 'lastLine.orderId')
+    .leftJoin('orderLines as lastLine', (join) =>
+      join.onRef('lastLine.orderId', '=', 'lastOrder.id').on('lastLine.lineIndex', '=', largestLineIndex),
+    )
     .leftJoin('parties as preferred', (join) =>
       join.onRef('preferred.id', '=', 'products.preferredSupplierId').on(isActiveSupplier('preferred')),
     )

@@ -1,5 +1,6 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database';
+import type { CalendarDate } from '../lib';
 import type { Party } from '../parties';
 
 /** True where the party `alias` can be ordered from. */
@@ -7,16 +8,16 @@ export function isActiveSupplier(alias: string): RawBuilder<boolean> {
   return sql`(${sql.id(alias)}.isArchived = 0 and ${sql.id(alias)}.kind <> 'customer')`;
 }
 
-/** Selects the ID of the product's line on its latest confirmed or completed purchase from an active supplier. */
-export function selectLastPurchaseLineId(productId: string | Expression<string>): RawBuilder<string> {
+/** The confirmed and completed purchases from active suppliers. Its columns all come from one index. */
+export const ISSUED_PURCHASES = sql<{ id: string; date: CalendarDate; partyId: string }>`(
+  select orders.id, date, partyId from orders cross join parties as seller on seller.id = partyId
+  where orders.kind = 'purchase' and status in ('confirmed', 'completed') and ${isActiveSupplier('seller')})`;
+
+/** Selects the ID of the product's latest purchase. The query must define `purchases` as `ISSUED_PURCHASES`. */
+export function selectLastPurchaseId(productId: string | Expression<string>): RawBuilder<string> {
   return sql`(
-    select line.id from orderLines as line
-    cross join orders as purchase on purchase.id = line.orderId
-    cross join parties as seller on seller.id = purchase.partyId
-    where line.productId = ${productId} and purchase.kind = 'purchase'
-      and purchase.status in ('confirmed', 'completed') and ${isActiveSupplier('seller')}
-    order by purchase.date desc, purchase.id desc, line.baseQty desc
-    limit 1)`;
+    select purchase.id from orderLines cross join purchases as purchase on purchase.id = orderId
+    where productId = ${productId} order by purchase.date desc, purchase.id desc limit 1)`;
 }
 
 /** Returns the supplier that a product without a preferred one is reordered from. */
@@ -26,11 +27,14 @@ export async function findLastSupplier(
 ): Promise<Party | null> {
   if (!productId) return null;
   const supplier = await database
-    .selectFrom('orderLines')
-    .innerJoin('orders', 'orders.id', 'orderLines.orderId')
-    .innerJoin('parties', 'parties.id', 'orders.partyId')
+    .with(
+      (cte) => cte('purchases').notMaterialized(),
+      () => ISSUED_PURCHASES,
+    )
+    .selectFrom('purchases')
+    .innerJoin('parties', 'parties.id', 'purchases.partyId')
     .selectAll('parties')
-    .where('orderLines.id', '=', selectLastPurchaseLineId(productId))
+    .where('purchases.id', '=', selectLastPurchaseId(productId))
     .executeTakeFirst();
   return supplier ?? null;
 }

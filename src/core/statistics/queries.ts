@@ -16,11 +16,12 @@ export function selectOrderSum({ isNet }: Partial<StatisticsScope>): SumColumns 
 }
 
 /** Returns the columns of an `OrderSum` over a group of lines. An order counts once in each of its groups. */
-export function selectLineSum({ isNet }: StatisticsScope): SumColumns {
-  return [
-    sql<number>`count(distinct orders.rowid)`.as('orderCount'),
-    sql<Amount>`sum(${isNet ? sql`netShare` : sql`netShare + taxShare`})`.as('amount'),
-  ];
+export function selectLineSum(scope: StatisticsScope): SumColumns {
+  return [sql<number>`count(distinct orders.rowid)`.as('orderCount'), selectLineAmount(scope)];
+}
+
+export function selectLineAmount({ isNet }: StatisticsScope): AliasedRawBuilder<Amount, 'amount'> {
+  return sql<Amount>`sum(${isNet ? sql`netShare` : sql`netShare + taxShare`})`.as('amount');
 }
 
 /** Sums each currency separately, the most used first. */

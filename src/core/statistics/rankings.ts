@@ -1,8 +1,8 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database';
-import type { Quantity } from '../lib';
+import type { Amount, Quantity } from '../lib';
 import type { OrderSum, PartyGroup, ProductGroup, StatisticsScope } from './model';
-import { selectLineSum, selectOrderSum } from './queries';
+import { selectLineAmount, selectLineSum, selectOrderSum } from './queries';
 import { type SourceScope, filterDocuments, filterOrderLines, sumWithCredits } from './sources';
 
 export type PartySum = PartyGroup & OrderSum;
@@ -64,14 +64,29 @@ export function sumByCategory(
   rowLimit?: number,
 ): Promise<CategorySum[]> {
   function sumGroups(source: SourceScope): Promise<CategorySum[]> {
-    const sums = filterOrderLines(database, source)
-      .innerJoin('products', 'products.id', 'orderLines.productId')
-      .select(['categoryId', ...selectLineSum(scope)])
+    // Grouping by product first looks up a category once for each product instead of once for each line.
+    const productSums = filterOrderLines(database, source)
+      .select(['productId', sql`group_concat(orders.rowid)`.as('orderRowIds'), selectLineAmount(scope)])
+      .groupBy('productId');
+    const sums = database
+      .selectFrom(productSums.as('productSums'))
+      .crossJoin('products')
+      .whereRef('products.id', '=', 'productId')
+      .select([
+        'categoryId',
+        sql`'[' || group_concat(orderRowIds) || ']'`.as('orderRowIdsJson'),
+        sql<Amount>`sum(amount)`.as('amount'),
+      ])
       .$call((query) => rankGroups(query, 'categoryId', source.rowLimit));
     return database
       .selectFrom(sums.as('sums'))
       .leftJoin('categories', 'categories.id', 'sums.categoryId')
-      .select(['id', 'name', 'orderCount', 'amount'])
+      .select([
+        'id',
+        'name',
+        sql<number>`(select count(distinct value) from json_each(orderRowIdsJson))`.as('orderCount'),
+        'amount',
+      ])
       .orderBy('amount', 'desc')
       .orderBy('id')
       .execute();

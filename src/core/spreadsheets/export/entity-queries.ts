@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Page, PageRequest } from '../../database';
 import { type PartyRole, countParties, filterParties, listParties } from '../../parties';
-import { countProducts, filterProducts, listProducts } from '../../products';
+import { countProducts, listProducts } from '../../products';
 import { MAX_IMPORT_ROW_COUNT, PARTY_COLUMNS, PRODUCT_COLUMNS, type SpreadsheetEntity } from '../entities';
 import type { ExportedRecord } from '../remembered-exports';
 
@@ -48,17 +48,22 @@ export function listPartRecords(
       .orderBy('searchKey')
       .execute();
   }
-  const productIds = filterProducts(database, {}).select('id');
-  return database
+  const fields = PRODUCT_COLUMNS.map(({ field }) => field);
+  const part = database
     .selectFrom('products')
     .leftJoin('categories', 'categories.id', 'products.categoryId')
-    .select('products.id')
+    .select(['products.id as id', 'products.searchKey'])
     .select(
-      PRODUCT_COLUMNS.map(({ field }) =>
+      fields.map((field) =>
         field === 'category' ? ('categories.name as category' as const) : (`products.${field}` as const),
       ),
     )
-    .where('products.id', 'in', productIds.modifyEnd(partClause))
-    .orderBy('products.searchKey')
+    // The unary plus makes SQLite read in the order of the IDs, instead of sorting every product.
+    .where(sql`+isArchived`, '=', 0)
+    .modifyEnd(partClause);
+  return database
+    .selectFrom(part.as('part'))
+    .select(['id', ...fields])
+    .orderBy('searchKey')
     .execute();
 }

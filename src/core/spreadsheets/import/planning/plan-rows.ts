@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { AppError, type ProgressReporter, listFieldErrors } from '../../../lib';
 import type { EntityField } from '../../entities';
 import { BATCH_ROW_COUNT, type ImportRow } from '../model';
@@ -22,6 +23,7 @@ export async function planRows<Item extends StoredRecord, Parsed>(
     exportEdits: [],
   };
   const comparisonOptions = { ...rules, useFileValues };
+  const schema = z.compile(rules.schema);
   const claimKeys = createKeyClaimer();
 
   function addIssue(type: 'errors' | 'warnings', { rowNumber }: ImportRow, reason: AppError): void {
@@ -67,7 +69,7 @@ export async function planRows<Item extends StoredRecord, Parsed>(
     if (record && Object.keys(changes).length === 0) plan.unchangedRowCount++;
     else {
       const values = { ...stored, ...changes };
-      const result = rules.schema.safeParse(values);
+      const result = schema.safeParse(values);
       if (!result.success)
         return listFieldErrors(result.error).forEach((reason) => addIssue('errors', row, reason));
       plan.rows.push({ rowNumber, record, changes, values, parsed: result.data });

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { type DecimalSeparator, type ProgressReporter, isAppError, parseInput } from '../../../lib';
 import { partySchema } from '../../../parties';
 import { productSchema } from '../../../products';
@@ -52,6 +52,9 @@ export async function convertRows(
 ): Promise<ConvertedRows> {
   const composers = isPartyEntity(entity) ? PARTY_COMPOSERS : PRODUCT_COMPOSERS;
   const columns = ENTITY_COLUMNS[entity].filter(({ field }) => mapping[field] ?? composers[field]);
+  const textSchemas = new Map(
+    Object.entries(TEXT_SCHEMAS).map(([field, schema]) => [field, z.compile(schema)]),
+  );
   const numberIndexes = columns.flatMap(({ field, scale }) =>
     scale === undefined ? [] : (mapping[field] ?? []),
   );
@@ -99,7 +102,7 @@ export async function convertRows(
       readCells(row, column, field, values.unit)[0];
     if (!text)
       return mapping[field]?.every((columnIndex) => !isFilled(row.cells[columnIndex])) ? '' : undefined;
-    const schema = TEXT_SCHEMAS[field];
+    const schema = textSchemas.get(field);
     return schema ? (parseInput(schema, isLiteral ? text : text.normalize('NFC')) ?? '') : text;
   }
 
