@@ -119,7 +119,7 @@ export const orderSchema = z.object({
   partyId: z.string().nullable(),
   date: createRequiredField(parseCalendarDate),
   notes: createOptionalField(parseLongText),
-  lines: z.array(orderLineSchema),
+  lines: z.array(z.compile(orderLineSchema)),
 });
 
 export type OrderLineInput = z.input<typeof orderLineSchema>;
