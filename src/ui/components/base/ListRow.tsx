@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  compactRow: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  compactRow: { gap: SPACING.sm, paddingEnd: SPACING.md },
   // An icon stays beside the texts, and anything wider moves below them.
   wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   texts: { flex: 1 },

@@ -1,6 +1,7 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '../../theme';
 import { Button } from '../base';
 import { DialogPortal, DialogView } from '../dialogs';
 import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
@@ -43,7 +44,11 @@ function FormDialogView<Values extends FormikValues>({
   const buttons = (
     <>
       <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-      <Button label={submitLabel ?? t('common.save')} onPress={submitForm} />
+      <Button
+        label={submitLabel ?? t('common.save')}
+        onPress={submitForm}
+        style={{ marginEnd: SPACING.md, marginVertical: SPACING.xs }}
+      />
     </>
   );
   return (

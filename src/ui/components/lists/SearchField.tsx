@@ -63,5 +63,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, paddingStart: SPACING.sm },
+  input: { flex: 1, marginEnd: SPACING.xs, paddingStart: SPACING.sm },
 }));

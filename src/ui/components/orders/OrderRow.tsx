@@ -9,7 +9,13 @@ import { PaymentStatusBadge } from '../payments/PaymentStatusBadge';
 import { getOrderRouteName } from './order-route';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
-export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
+interface OrderRowProps {
+  order: OrderSummary;
+  /** Set in a list of the orders of one party. */
+  isPartyHidden?: boolean;
+}
+
+export function OrderRow({ order, isPartyHidden }: OrderRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const navigation = useAppNavigation();
@@ -18,13 +24,13 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
     [today]: t('common.period.today'),
     [addToDate(today, -1, 'day')]: t('common.period.yesterday'),
   };
+  const numberText = order.number ?? t(`orders.kind.${order.kind}`);
+  const dateText = relativeDates[order.date] ?? formatDate(order.date);
+
   return (
     <ListRow
-      title={order.partyName ?? t(`orders.noParty.${order.kind}`)}
-      subtitle={joinDetails(
-        order.number ?? t(`orders.kind.${order.kind}`),
-        relativeDates[order.date] ?? formatDate(order.date),
-      )}
+      title={isPartyHidden ? numberText : (order.partyName ?? t(`orders.noParty.${order.kind}`))}
+      subtitle={joinDetails(!isPartyHidden && numberText, dateText)}
       trailing={
         <>
           <Text variant="strong">{formatAmount(order.total, order.currency)}</Text>

@@ -91,5 +91,6 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.md,
   },
 }));

@@ -91,7 +91,7 @@ function PartyDetail({ party }: { party: Party }): ReactNode {
             <SectionTitle>{t('orders.title.all')}</SectionTitle>
           </>
         }
-        renderRow={(order) => <OrderRow order={order} />}
+        renderRow={(order) => <OrderRow isPartyHidden order={order} />}
         emptyState={{
           icon: 'receipt-text-outline',
           title: t('orders.empty'),
