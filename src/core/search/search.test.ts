@@ -10,7 +10,7 @@ import {
 import { openDatabase } from '../database';
 import { setPartyArchived } from '../parties';
 import { setProductArchived } from '../products';
-import { SEARCH_GROUP_SIZE, searchEntities } from '.';
+import { SEARCH_GROUP_SIZE, searchOrders, searchRecords } from '.';
 
 let store;
 beforeEach(async () => {
@@ -18,8 +18,9 @@ beforeEach(async () => {
 });
 
 async function searchIds(searchText) {
-  const results = await store.runQuery(searchEntities, searchText);
-  return Object.values(results).flatMap(({ rows }) => rows.map(({ id }) => id));
+  const { products, parties } = await store.runQuery(searchRecords, searchText);
+  const orders = await store.runQuery(searchOrders, searchText);
+  return [products, parties, orders].flatMap(({ rows }) => rows.map(({ id }) => id));
 }
 
 test('finds products, parties of any role, and orders by party, number and notes', async () => {
@@ -38,7 +39,7 @@ test('finds products, parties of any role, and orders by party, number and notes
   expect(await searchIds('00001 maple')).toEqual([saleId]);
   expect(await searchIds('%')).toEqual([saleId]);
   expect(await searchIds('_')).toEqual([]);
-  expect(await store.runQuery(searchEntities, '  ')).toBeNull();
+  for (const query of [searchRecords, searchOrders]) expect(await store.runQuery(query, '  ')).toBeNull();
 });
 
 test.each(['036000291452', '0036000291452', ' 00036000291452 ', '0002914'])(
@@ -59,9 +60,9 @@ test('limits a group, and sets hasMore only where rows are omitted', async () =>
   for (let index = 0; index < SEARCH_GROUP_SIZE; index++)
     await createProduct(store, { name: `Blue Mug ${index}` });
   await createProduct(store, { name: 'Red Mug' });
-  const { products } = await store.runQuery(searchEntities, 'mug');
+  const { products } = await store.runQuery(searchRecords, 'mug');
   expect([products.rows.length, products.hasMore]).toEqual([SEARCH_GROUP_SIZE, true]);
-  expect((await store.runQuery(searchEntities, 'mug blue')).products.hasMore).toBe(false);
+  expect((await store.runQuery(searchRecords, 'mug blue')).products.hasMore).toBe(false);
 });
 
 test('scans only indexes that hold the search key, and sorts nothing', async () => {
@@ -71,7 +72,7 @@ test('scans only indexes that hold the search key, and sorts nothing', async () 
     return call.execute();
   });
   const recordedStore = await openDatabase(ports);
-  await recordedStore.runQuery(searchEntities, 'no match');
+  for (const query of [searchRecords, searchOrders]) await recordedStore.runQuery(query, 'no match');
   const filterColumns = [
     ['isArchived', 'searchKey'],
     ['isArchived', 'isWalkIn', 'searchKey'],

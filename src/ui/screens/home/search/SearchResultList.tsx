@@ -1,24 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SearchGroup, SearchResults } from '../../../../core/search';
-import { Button, EmptyState, RowGroup, SectionTitle } from '../../../components';
+import type { OrderSummary } from '../../../../core/orders';
+import type { RecordMatches, SearchGroup } from '../../../../core/search';
+import { Button, EmptyState, QueryView, RowGroup, SectionTitle } from '../../../components';
 import { OrderRow } from '../../../components/orders/OrderRow';
 import { PartyRow } from '../../../components/parties/PartyRow';
 import { ProductRow } from '../../../components/products/ProductRow';
 import { useAppNavigation } from '../../../hooks';
 
 interface SearchResultListProps {
-  results: SearchResults;
+  records: RecordMatches;
+  ordersQuery: UseQueryResult<SearchGroup<OrderSummary> | null>;
   searchText: string;
 }
 
 export function SearchResultList({
-  results: { products, parties, orders },
+  records: { products, parties },
+  ordersQuery,
   searchText,
 }: SearchResultListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if ([products, parties, orders].every(({ rows }) => rows.length === 0))
+  if ([products, parties, ordersQuery.data].every((group) => group?.rows.length === 0))
     return (
       <EmptyState
         icon="magnify"
@@ -53,18 +57,24 @@ export function SearchResultList({
         )}
         onShowAll={() => navigation.navigate('PartyList', { searchText })}
       />
-      <ResultSection
-        name="orders"
-        group={orders}
-        renderRow={(order) => <OrderRow key={order.id} order={order} />}
-        onShowAll={() => navigation.navigate('OrderList', { filter: { searchText } })}
-      />
+      <QueryView query={ordersQuery}>
+        {(orders) =>
+          orders && (
+            <ResultSection
+              name="orders"
+              group={orders}
+              renderRow={(order) => <OrderRow key={order.id} order={order} />}
+              onShowAll={() => navigation.navigate('OrderList', { filter: { searchText } })}
+            />
+          )
+        }
+      </QueryView>
     </>
   );
 }
 
 interface ResultSectionProps<Row> {
-  name: keyof SearchResults;
+  name: keyof RecordMatches | 'orders';
   group: SearchGroup<Row>;
   renderRow: (row: Row) => ReactElement;
   onShowAll: () => void;

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchEntities } from '../../../../core/search';
+import { searchOrders, searchRecords } from '../../../../core/search';
 import { EmptyState, ListToolbar, QueryView, Screen, ScrollContent, SearchField } from '../../../components';
 import { useScanAction } from '../../../components/scanner';
 import { useDatabaseQuery } from '../../../hooks';
@@ -10,7 +10,8 @@ import { SearchResultList } from './SearchResultList';
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const resultsQuery = useDatabaseQuery(searchEntities, searchText);
+  const recordsQuery = useDatabaseQuery(searchRecords, searchText);
+  const ordersQuery = useDatabaseQuery(searchOrders, searchText);
   const scanAction = useScanAction(() => navigation.navigate('Scanner'));
   return (
     <Screen title={t('common.search')}>
@@ -26,10 +27,10 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         }
       />
       <ScrollContent>
-        <QueryView query={resultsQuery}>
-          {(results) =>
-            results ? (
-              <SearchResultList results={results} searchText={searchText} />
+        <QueryView query={recordsQuery}>
+          {(records) =>
+            records ? (
+              <SearchResultList records={records} ordersQuery={ordersQuery} searchText={searchText} />
             ) : (
               <EmptyState icon="magnify" title={t('home.search.title')} message={t('home.search.hint')} />
             )
