@@ -51,7 +51,10 @@ test('counts by scan and by list across a restart and a sale, and applies the di
 
   await page.getByRole('checkbox', { name: 'Uncounted' }).click();
   await expect(getField(page, /^Count of/)).toHaveCount(2);
-  await getField(page, 'Count of Oak Board').pressSequentially('1,5');
+  await getField(page, 'Count of Oak Board').focus();
+  // react-native-web selects the text in a timer after the focus, which would overwrite a digit typed before it.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.keyboard.type('1,5');
   await expect(getText(page, '3 of 4 counted')).toBeVisible();
   await page.keyboard.type('00');
   await expect(getText(page, 'Which number do you mean?')).toBeVisible();
