@@ -77,3 +77,28 @@ test('confirming a purchase without a supplier opens the supplier picker', async
   await pressButton(page, 'Confirm');
   await expect(getText(page, 'PO-00001 confirmed')).toBeVisible();
 });
+
+test('an empty quantity does not stop the rest of a draft from being stored', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug', 'Sale price': '10' });
+  await createProduct(page, { Name: 'Teapot', 'Sale price': '7' });
+  await createDraft(page, { lines: { 'Blue Mug': { Quantity: '5' } } });
+  await pressButton(page, 'Save');
+  await getRow(page, '€50.00').click();
+  await fillFields(page, { 'Quantity of Blue Mug': '' });
+  await pressButton(page, 'Add line');
+  await getRow(page, 'Teapot').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  await pressDialogButton(page, 'Discard');
+  await expect(getRow(page, 'Draft')).toContainText('€57.00');
+});
+
+test('deleting a product from its edited form asks nothing more', async ({ page }) => {
+  await createProduct(page, { Name: 'Blue Mug' });
+  await getRow(page, 'Blue Mug').click();
+  await pressButton(page, 'Edit');
+  await fillFields(page, { Name: 'Red Mug' });
+  await chooseMenuAction(page, 'Delete');
+  await pressDialogButton(page, 'Delete');
+  await expect(getText(page, 'No products yet')).toBeVisible();
+});

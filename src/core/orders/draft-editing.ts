@@ -140,3 +140,13 @@ export function updateDraftLine(draft: Draft, lineId: string, changes: Partial<O
 export function removeDraftLine(draft: Draft, lineId: string): Draft {
   return { ...draft, lines: draft.lines.filter((line) => line.id !== lineId) };
 }
+
+/** Gives each invalid line its quantity in `previous`, or else 1, so that the other changes can be stored. */
+export function restoreInvalidQuantities(draft: Draft, previous: Draft): Draft {
+  const lines = draft.lines.map((line) =>
+    orderLineSchema.safeParse(line).success
+      ? line
+      : { ...line, qty: previous.lines.find(({ id }) => id === line.id)?.qty ?? '1' },
+  );
+  return { ...draft, lines };
+}

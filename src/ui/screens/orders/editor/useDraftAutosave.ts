@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { type Draft, saveDraft } from '../../../../core/orders';
+import { type Draft, restoreInvalidQuantities, saveDraft } from '../../../../core/orders';
 import { useFeedback, useStore } from '../../../hooks';
 
 const AUTOSAVE_DELAY_MS = 300;
@@ -15,24 +15,29 @@ export interface DraftAutosave {
   hasSaveFailed: boolean;
 }
 
-/** Stores a valid `draft` shortly after each change, when the app leaves the foreground, and on unmount. */
+/**
+ * Stores `draft` shortly after each change, when the app leaves the foreground, and on unmount. A line whose
+ * quantity is invalid keeps its stored one.
+ */
 export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave {
   const store = useStore();
   const { showError } = useFeedback();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const savedDraftRef = useRef<Draft | null>(draft);
+  const lastValidDraftRef = useRef(draft);
   // Saves are chained, so that the second one updates the order that the first one created.
   const orderIdRef = useRef(Promise.resolve(draft.id));
 
-  function flushDraft(): Promise<string> {
+  function storeDraft(values: Draft): Promise<string> {
     const previousId = orderIdRef.current;
-    const isSaved = savedDraftRef.current === draft;
-    savedDraftRef.current = draft;
+    const isSaved = savedDraftRef.current === values;
+    savedDraftRef.current = values;
     const saving = previousId.then((id) =>
-      id && isSaved && savedDraftRef.current ? id : store.runCommand(saveDraft, { ...draft, id }),
+      id && isSaved && savedDraftRef.current ? id : store.runCommand(saveDraft, { ...values, id }),
     );
     orderIdRef.current = saving.then(
       (id) => {
+        lastValidDraftRef.current = values;
         setHasSaveFailed(false);
         return id;
       },
@@ -51,8 +56,10 @@ export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave 
   }
 
   const saveChanges = useEffectEvent(() => {
-    if (!isValid || savedDraftRef.current === draft) return;
-    flushDraft().catch((error: unknown) => hasSaveFailed || showError(error));
+    if (savedDraftRef.current === draft) return;
+    const values = isValid ? draft : restoreInvalidQuantities(draft, lastValidDraftRef.current);
+    // The editor already shows why an invalid draft has no total.
+    storeDraft(values).catch((error: unknown) => isValid && !hasSaveFailed && showError(error));
   });
 
   useEffect(() => {
@@ -69,5 +76,5 @@ export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave 
     };
   }, []);
 
-  return { flushDraft, discardChanges, hasSaveFailed };
+  return { flushDraft: () => storeDraft(draft), discardChanges, hasSaveFailed };
 }
