@@ -6,6 +6,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Also matches text that already looks escaped, so that `unescapeFormula` is an exact inverse. */
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@])/;
 const QUOTED_CHARACTER_PATTERN = /[",;\t\r\n]/;
+const SPECIAL_TEXT_PATTERN = new RegExp(`${FORMULA_PATTERN.source}|${QUOTED_CHARACTER_PATTERN.source}`);
 
 /** Puts an apostrophe before `text` where a spreadsheet would evaluate it. */
 export function escapeFormula(text: string): string {
@@ -44,6 +45,7 @@ function formatCell(value: CellValue, column: TableColumn): string {
 }
 
 function formatText(text: string): string {
+  if (!SPECIAL_TEXT_PATTERN.test(text)) return text;
   const escapedText = escapeFormula(text);
   return QUOTED_CHARACTER_PATTERN.test(escapedText) ? `"${escapedText.replaceAll('"', '""')}"` : escapedText;
 }

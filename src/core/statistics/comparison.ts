@@ -44,15 +44,10 @@ export async function compareYears(
     return { year, amount: sum?.amount ?? 0, credit: sum?.credit };
   }
 
-  const yearSums: YearSums[] = [];
-  for (const year of years) {
-    yearSums.push({
-      year,
-      months: await sumByPeriod(database, { ...scope, dateRange: getYearRange(year) }, 'month'),
-    });
-  }
+  const dateRange = getYearRange(Math.min(...years), latestYear);
+  const months = await sumByPeriod(database, { ...scope, dateRange }, 'month');
   return {
-    years: yearSums,
+    years: years.map((year) => ({ year, months: months.filter(({ id }) => id.startsWith(`${year}-`)) })),
     isUnfinished,
     current: await sumComparableDays(latestYear),
     previous: previousYear ? await sumComparableDays(previousYear) : null,
