@@ -22,7 +22,7 @@ export const backup = {
     onHint: 'Daily, to “{{name}}”',
     offHint: 'Choose a folder, such as one on a memory card',
     backUpNow: 'Back up now',
-    changeFolder: 'Choose another folder',
+    changeDirectory: 'Choose another folder',
     turnOff: 'Turn off',
     saved: 'Backup saved and checked',
   },

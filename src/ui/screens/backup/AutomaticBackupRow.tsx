@@ -42,7 +42,7 @@ export function AutomaticBackupRow({
           icon: 'content-save-outline',
           onPress: () => runBackup(() => backUpToDirectory(store, directories, uri)),
         },
-        { label: t('backup.automatic.changeFolder'), icon: 'folder-outline', onPress: chooseDirectory },
+        { label: t('backup.automatic.changeDirectory'), icon: 'folder-outline', onPress: chooseDirectory },
         {
           label: t('backup.automatic.turnOff'),
           icon: 'folder-off-outline',
