@@ -43,7 +43,8 @@ function listCaptures(stopName, language) {
 
 async function captureStop(page, captures) {
   await expect(page.getByTestId('snackbar')).toBeHidden();
-  for (const { fileName, width, colorScheme } of captures) {
+  // The narrowest comes last, so that what the next stop draws fits every width.
+  for (const { fileName, width, colorScheme } of captures.sort((a, b) => b.width - a.width)) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await waitUntilStable(page);
