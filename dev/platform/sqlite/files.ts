@@ -10,7 +10,7 @@ export async function listFileNames(): Promise<string[]> {
 }
 
 export async function getByteCount(path: string): Promise<number> {
-  const byteCount = byteCountsByPath.get(path) ?? (await (await poolPromise).exportFile(path)).length;
+  const byteCount = byteCountsByPath.get(path) ?? (await poolPromise).exportFile(path).length;
   byteCountsByPath.set(path, byteCount);
   return byteCount;
 }
@@ -19,7 +19,7 @@ export async function getByteCount(path: string): Promise<number> {
 export async function renameFile(path: string, newPath: string): Promise<void> {
   await reserveSpareFiles();
   const pool = await poolPromise;
-  await pool.importDb(newPath, await pool.exportFile(path));
+  await pool.importDb(newPath, pool.exportFile(path));
   await deleteFile(path);
 }
 
@@ -29,7 +29,7 @@ export async function deleteFile(path: string): Promise<void> {
 }
 
 export async function readFile(path: string): Promise<Blob> {
-  return new Blob([(await (await poolPromise).exportFile(path)) as Uint8Array<ArrayBuffer>]);
+  return new Blob([(await poolPromise).exportFile(path) as Uint8Array<ArrayBuffer>]);
 }
 
 export async function writeFile(path: string, blob: Blob): Promise<void> {

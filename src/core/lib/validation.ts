@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AppError, isAppError } from './errors';
+import { type AppError, isAppError } from './errors';
 
 /** Reports `error` as a zod issue, on `error.field` when it has one. */
 export function addErrorIssue(context: z.RefinementCtx, error: AppError): void {

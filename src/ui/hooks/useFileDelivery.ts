@@ -39,7 +39,9 @@ export function useFileDelivery(): FileDelivery {
   async function offerShareFallback(file: CachedFile, recipient?: string | null): Promise<DeliveryOutcome> {
     const isConfirmed = await confirmAction({
       title: t('devices.noMailTitle'),
-      message: recipient ? t('devices.noMailMessageWithRecipient', { recipient }) : t('devices.noMailMessage'),
+      message: recipient
+        ? t('devices.noMailMessageWithRecipient', { recipient })
+        : t('devices.noMailMessage'),
       confirmLabel: t('devices.share'),
     });
     if (!isConfirmed) return 'cancelled';

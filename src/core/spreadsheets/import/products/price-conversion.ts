@@ -1,4 +1,4 @@
-import { AppError, PRICE_SCALE, isAppError, toDecimalText } from '../../../lib';
+import { type AppError, PRICE_SCALE, isAppError, toDecimalText } from '../../../lib';
 import { convertListPrice, productSchema } from '../../../products';
 import { type PriceField, isStoredWithTax } from '../columns/tax-modes';
 import type { FieldTexts } from '../model';

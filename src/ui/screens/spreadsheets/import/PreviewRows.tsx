@@ -48,7 +48,7 @@ export function IssueRow({ issue, table, isError }: IssueRowProps): ReactNode {
 
 export function ChangeRow({ row, field }: { row: PlannedRow; field: EntityField }): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity, formatSignedQuantity } = useFormatters();
+  const { formatSignedQuantity } = useFormatters();
   const formatValue = useValueFormatter();
   const title = row.record?.values.name ?? '';
   const label = t(TARGET_LABEL_KEYS[field]);
