@@ -1,3 +1,4 @@
+export * from './bulk-reads';
 export * from './bulk-writes';
 export * from './expressions';
 export * from './files';

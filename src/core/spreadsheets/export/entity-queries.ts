@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database, Page, PageRequest } from '../../database';
+import { type Database, type Page, type PageRequest, selectManyRows } from '../../database';
 import { type PartyRole, countParties, filterParties, listParties } from '../../parties';
 import { countProducts, listProducts } from '../../products';
 import { MAX_IMPORT_ROW_COUNT, PARTY_COLUMNS, PRODUCT_COLUMNS, type SpreadsheetEntity } from '../entities';
@@ -41,12 +41,11 @@ export function listPartRecords(
   const partClause = sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(offset)}`;
   if (role) {
     const partyIds = filterParties(database, { role }).select('id');
-    return database
+    const parties = database
       .selectFrom('parties')
       .select(['id', ...PARTY_COLUMNS.map(({ field }) => field)])
-      .where('id', 'in', partyIds.modifyEnd(partClause))
-      .orderBy('searchKey')
-      .execute();
+      .where('id', 'in', partyIds.modifyEnd(partClause));
+    return selectManyRows(database, parties.orderBy('searchKey'));
   }
   const fields = PRODUCT_COLUMNS.map(({ field }) => field);
   const part = database
@@ -61,9 +60,6 @@ export function listPartRecords(
     // The unary plus makes SQLite read in the order of the IDs, instead of sorting every product.
     .where(sql`+isArchived`, '=', 0)
     .modifyEnd(partClause);
-  return database
-    .selectFrom(part.as('part'))
-    .select(['id', ...fields])
-    .orderBy('searchKey')
-    .execute();
+  const products = database.selectFrom(part.as('part')).select(['id', ...fields]);
+  return selectManyRows(database, products.orderBy('searchKey'));
 }

@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Database, type Store, type Tables, selectValues } from '../../database';
+import { type Database, type Store, type Tables, selectManyRows, selectValues } from '../../database';
 import { type OrderFilter, type OrderLine, type OrderSummary, filterOrders } from '../../orders';
 import type { Party } from '../../parties';
 import { BATCH_ROW_COUNT } from './table-source';
@@ -60,21 +60,21 @@ export async function* iterateOrderBatches<Row>(
 }
 
 export function listExportedOrders(database: Database, orderIds: string[]): Promise<ExportedOrder[]> {
-  return selectNewestFirst(database, orderIds)
+  const query = selectNewestFirst(database, orderIds)
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .select(HEADER_COLUMNS)
-    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId'])
-    .execute();
+    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId']);
+  return selectManyRows(database, query);
 }
 
 export function listExportedOrderLines(database: Database, orderIds: string[]): Promise<ExportedOrderLine[]> {
-  return selectNewestFirst(database, orderIds)
+  const query = selectNewestFirst(database, orderIds)
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
     .select(HEADER_COLUMNS)
     .select(LINE_COLUMNS.map((column) => `orderLines.${column}` as const))
-    .orderBy('lineIndex')
-    .execute();
+    .orderBy('lineIndex');
+  return selectManyRows(database, query);
 }
 
 export function summarizeExportedOrderLines(
