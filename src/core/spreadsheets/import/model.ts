@@ -31,6 +31,7 @@ declare module '../../lib/errors' {
     partyKindInvalid: { text: string };
 
     // Warnings.
+    rowIsHeading: { text: string };
     numberRounded: { text: string; roundedText: string };
     numberOmitted: { text: string };
     codeDamaged: { text: string };

@@ -118,6 +118,7 @@ export const importErrors = {
   matchAmbiguous: 'You have several records called “{{text}}”, and the row does not say which one it means.',
   productUnknown: 'You have no product “{{text}}”.',
   partyKindInvalid: '“{{text}}” must be customer, supplier or both.',
+  rowIsHeading: '“{{text}}” is alone in its row. If it is a heading or a note, remove it from the file.',
   numberRounded: '{{text}} is rounded to {{roundedText}}.',
   numberOmitted: '“{{text}}” counts as an empty cell.',
   codeDamaged: '{{text}} has lost digits in a spreadsheet and is left out.',

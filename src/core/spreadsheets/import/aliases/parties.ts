@@ -1,15 +1,19 @@
-import type { CommonAliases } from './types';
+import type { CommonAliases, PhraseList } from './types';
+
+/** Words for the record itself, which any header can add, as in `tel_client`. */
+export const PARTY_WORDS: PhraseList = `customer, client, cliente, kunde, kunden, cust, cli, kun, العميل, الزبون, supplier,
+  vendor, fournisseur, proveedor, lieferant, sup, fou, prov, المورد, company, société, entreprise, empresa, الشركة`;
 
 export const PARTY_ALIASES: CommonAliases = {
   name: {
     en: 'full name, display name, customer name, client name, supplier name, vendor name, party name',
-    fr: 'nom complet, nom et prénom, nom, nom du client, nom du fournisseur',
-    es: 'nombre completo, nombre y apellidos, nombre y apellido, nombre, nombres, nombre del cliente, nombre del proveedor',
-    de: 'vollständiger name, kundenname, lieferantenname, name 1',
+    fr: 'nom complet, nom affiché, nom et prénom, nom, nom du client, nom du fournisseur',
+    es: 'nombre completo, nombre mostrado, nombre y apellidos, nombre y apellido, nombre, nombres, nombre del cliente, nombre del proveedor',
+    de: 'vollständiger name, anzeigename, kundenname, lieferantenname, name 1',
     ar: 'الاسم, الاسم الكامل, اسم العميل, اسم الزبون, اسم المورد',
     generic: `customer, client, cliente, kunde, العميل, الزبون, supplier, vendor, fournisseur, proveedor, lieferant,
       المورد, contact name, contact person, nom du contact, persona de contacto, ansprechpartner, contact,
-      contacto, kontakt`,
+      contact info, contact details, contacto, kontakt, جهة الاتصال`,
   },
   firstName: {
     en: 'first name, given name, forename, middle name',
@@ -51,9 +55,9 @@ export const PARTY_ALIASES: CommonAliases = {
   address: {
     en: `full address, postal address, street, street address, street 1, street 2, address 1, address 2, address 3,
       address line 1, address line 2, address line 3`,
-    fr: "adresse, adresse postale, adresse 1, adresse 2, rue, complément d'adresse",
-    es: 'dirección, dirección 1, dirección 2, domicilio, calle, colonia',
-    de: 'anschrift, straße, str, straße und hausnummer, straße nr, adresszusatz',
+    fr: "adresse, adresse postale, adresse 1, adresse 2, rue, voie, complément d'adresse",
+    es: 'dirección, dirección 1, dirección 2, direc, domicilio, calle, colonia',
+    de: 'anschrift, straße, straße 2, str, straße und hausnummer, straße nr, adresszusatz',
     ar: 'العنوان, الشارع, الحي',
     generic: `billing address, billing address 1, billing address 2, billing street, billing street 2,
       adresse de facturation, dirección fiscal, rechnungsadresse`,
@@ -61,8 +65,8 @@ export const PARTY_ALIASES: CommonAliases = {
   houseNumber: { en: 'house number, house no', es: 'número exterior', de: 'hausnummer, haus nr' },
   locality: {
     en: 'city, town, town/city, state, province, state/province, region, county, zip, zip code, postcode, postal code, zip/postal code',
-    fr: 'ville, commune, localité, cp',
-    es: 'ciudad, población, localidad, municipio, provincia, código postal',
+    fr: 'ville, commune, localité, wilaya, cp',
+    es: 'ciudad, población, localidad, municipio, comuna, provincia, código postal',
     de: 'ort, stadt, wohnort, plz, plz ort, postleitzahl, bundesland',
     ar: 'المدينة, المنطقة, المحافظة, الولاية, الرمز البريدي',
     generic: 'billing city, billing state, billing zip, billing postcode, billing postal code',

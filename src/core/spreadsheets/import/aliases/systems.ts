@@ -7,7 +7,7 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
       handle: '*Handle',
       name: 'Title',
       sku: 'Variant SKU, SKU',
-      barcode: 'Variant Barcode, Barcode',
+      barcode: 'Variant Barcode*, Barcode*',
       category: 'Type, Custom Product Type, Product category',
       salePrice: 'Variant Price, Price',
       stockQty:
@@ -15,15 +15,15 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
     },
   },
   wooCommerce: {
-    signature: 'Regular price',
+    signature: 'Regular price | Tarif régulier | Precio normal | Regulärer Preis',
     aliases: {
       handle: 'ID',
-      parent: 'Parent',
-      optionValue: 'Attribute * value(s)',
+      parent: 'Parent | Superior | Übergeordnetes Produkt',
+      optionValue: `Attribute * value(s) | Valeur(s) de l'attribut * | Valor(es) del atributo * | Attribut * Wert(e)`,
       barcode: 'GTIN*',
-      salePrice: 'Regular price',
-      stockQty: 'Stock',
-      minStock: 'Low stock amount',
+      salePrice: 'Regular price | Tarif régulier | Precio normal | Regulärer Preis',
+      minStock:
+        'Low stock amount | Montant de stock faible | Cantidad de bajo inventario | Geringe Lagermenge',
     },
   },
   square: {
@@ -38,13 +38,14 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
     },
   },
   loyverse: {
-    signature: 'Handle, Sold by weight',
+    signature: 'Handle, Sold by weight | Vendido por peso',
     aliases: {
       handle: 'Handle',
+      optionValue: 'Option * value | Opción * valor',
       purchasePrice: 'Cost, Purchase cost',
       salePrice: 'Price*, Default price',
-      stockQty: 'In stock*',
-      minStock: 'Low stock*',
+      stockQty: 'In stock* | En inventario*',
+      minStock: 'Low stock* | Existencias bajas*',
       taxPct: '',
     },
   },
@@ -60,7 +61,11 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
   },
   odoo: {
     signature: 'Internal Reference, Sales Price',
-    aliases: { optionValue: 'Variant Values, Attribute Values' },
+    aliases: {
+      category: 'Product Category, Product Category/*Name',
+      taxPct: 'Customer Taxes, Sales Taxes',
+      optionValue: 'Variant Values, Attribute Values',
+    },
   },
   odooFieldNames: {
     signature: 'default_code',
@@ -92,7 +97,9 @@ export const PARTY_SYSTEMS: Record<string, SystemAliases> = {
       company: 'Organization 1 - Name, Organization Name',
       email: 'E-mail 1 - Value, E-mail 2 - Value',
       phone: 'Phone 1 - Value, Phone 2 - Value',
-      address: 'Address 1 - Formatted',
+      address: 'Address 1 - Formatted, Address 1 - Street, Address 1 - Extended Address, Address 1 - PO Box',
+      locality: 'Address 1 - City, Address 1 - Region, Address 1 - Postal Code',
+      country: 'Address 1 - Country',
     },
   },
   shopify: {

@@ -8,7 +8,7 @@ export type LocalizedPhrases = Partial<Record<'en' | 'fr' | 'es' | 'de' | 'ar', 
 /** `generic` names, in any language, apply only where no column has a more specific one. */
 export type CommonAliases = Partial<Record<ColumnTarget, LocalizedPhrases & { generic?: PhraseList }>>;
 
-/** In a system's phrases, `*` stands for any text. */
+/** In a system's phrases, `*` stands for any text, and `|` separates the translations of one header. */
 export interface SystemAliases {
   /** The headers that together identify the system's files. */
   signature: PhraseList;

@@ -8,11 +8,11 @@ import {
   type Sheet,
   type SheetRow,
   type Spreadsheet,
+  countFilledCells,
   getCellText,
   getRowWidth,
-  isFilled,
 } from '../reading/sheet';
-import { createHeaderAnalyzer, createHeaderKey, createPhraseKeys } from './header-keys';
+import { analyzeHeader, createHeaderKey, createPhraseKeys } from './header-keys';
 import type { ColumnMapping } from './mapping';
 import { createColumnMatcher } from './match-columns';
 import type { MappingFinder } from './remembered-mappings';
@@ -41,7 +41,6 @@ export interface ImportTable {
 
 export const NO_HEADER_ROW = 0;
 
-const SAMPLE_ROW_COUNT = 20;
 /** One known word can also be a title or a value. */
 const MIN_CERTAIN_SCORE = 2;
 const REMEMBERED_SCORE = 100;
@@ -84,12 +83,11 @@ export function locateTable(
     getCellText(headerRow?.cells[columnIndex]),
   );
 
-  const match = matchColumns(headers, bodyRows.slice(0, SAMPLE_ROW_COUNT));
+  const match = matchColumns(headers, bodyRows);
   const mapping = options.mapping ?? findRememberedMapping(headers) ?? match.mapping;
   const warnings = match.warnings.filter(
     ({ field, columnIndex }) => field && mapping[field]?.[0] === columnIndex,
   );
-  const analyzeHeader = createHeaderAnalyzer();
   const otherTaxModeFields = PRICE_FIELDS.filter((field) =>
     isOtherTaxMode(field, analyzeHeader(headers[mapping[field]?.[0] ?? -1] ?? ''), hasTaxInclusivePrices),
   );
@@ -115,7 +113,7 @@ function detectHeader(
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => ({
     rowNumber: row.rowNumber,
     score: scoreHeader(row),
-    cellCount: row.cells.filter(isFilled).length,
+    cellCount: countFilledCells(row),
   }));
   const bestMatch = findBest(candidates, ({ score }) => [score]);
   if (bestMatch && bestMatch.score >= MIN_CERTAIN_SCORE) return bestMatch;

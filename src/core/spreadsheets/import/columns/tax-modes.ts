@@ -16,7 +16,7 @@ export function isStoredWithTax(field: PriceField, hasTaxInclusivePrices: boolea
 /** True for a price whose header says that it includes tax where the app's do not, or the reverse. */
 export function isOtherTaxMode(
   target: ColumnTarget,
-  { taxQualifier }: HeaderAnalysis,
+  { taxQualifier }: Pick<HeaderAnalysis, 'taxQualifier'>,
   hasTaxInclusivePrices: boolean,
 ): boolean {
   return (

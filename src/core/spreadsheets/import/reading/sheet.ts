@@ -52,6 +52,10 @@ export function isFilled(cell: Cell = ''): boolean {
   return cell !== '';
 }
 
+export function countFilledCells({ cells }: SheetRow): number {
+  return cells.filter(isFilled).length;
+}
+
 /** Returns the number of columns up to the last filled cell of `row`. */
 export function getRowWidth({ cells }: SheetRow): number {
   return cells.findLastIndex(isFilled) + 1;

@@ -37,12 +37,14 @@ export const PARTY_COMPOSERS: FieldComposers = {
     return joinParts(parts, ' ') || (readTexts('company')[0] ?? '');
   },
   address(readTexts) {
-    const [street = '', ...otherLines] = readTexts('address');
+    const [street = '', ...otherLines] = new Set(readTexts('address'));
+    const localityParts = readTexts('locality');
+    const countries = readTexts('country');
+    // A full address can stand beside its parts. One part alone proves nothing, as with "York Road" in York.
+    const parts = [...otherLines, ...localityParts, ...countries];
+    if (parts.length > 1 && parts.every((part) => street.includes(part))) return street;
     const firstLine = joinParts([street, ...readTexts('houseNumber')], ' ');
-    return joinParts(
-      [firstLine, ...otherLines, readTexts('locality').join(' '), ...readTexts('country')],
-      '\n',
-    );
+    return joinParts([firstLine, ...otherLines, localityParts.join(' '), ...countries], '\n');
   },
   notes: (readTexts) => readTexts('notes').join('\n'),
   kind(readTexts) {

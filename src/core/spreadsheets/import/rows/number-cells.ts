@@ -2,7 +2,12 @@ import Big from 'big.js';
 import { AppError, CURRENCIES, type DecimalSeparator, toDecimalText, toScaledInteger } from '../../../lib';
 import type { EntityColumn } from '../../entities';
 import { splitPhrases } from '../aliases/types';
-import { CURRENCY_ABBREVIATIONS, EMPTY_NUMBER_MARKERS, PIECE_UNITS } from '../aliases/vocabulary';
+import {
+  CURRENCY_ABBREVIATIONS,
+  EMPTY_NUMBER_MARKERS,
+  PIECE_UNITS,
+  TAX_EXEMPT_NAMES,
+} from '../aliases/vocabulary';
 import { type Cell, getCellText } from '../reading/sheet';
 import { createAffixKey, parseNumberText } from './number-text';
 import { type CellReading, assertCellHasValue, isEmptyMarker } from './text-cells';
@@ -17,9 +22,12 @@ export interface NumberContext {
 
 const CURRENCY_KEYS = splitPhrases(CURRENCY_ABBREVIATIONS).map(createAffixKey);
 const PIECE_KEYS = splitPhrases(PIECE_UNITS).map(createAffixKey);
+const TAX_EXEMPT_KEYS = splitPhrases(TAX_EXEMPT_NAMES).map(createAffixKey);
 const EMPTY_MARKERS = splitPhrases(EMPTY_NUMBER_MARKERS);
 /** Text that needs no normalizing and fits every scale, as nearly all cells do. */
 const CANONICAL_NUMBER_PATTERN = /^(?:0|[1-9]\d{0,9})(?:\.\d{0,2}[1-9])?$/;
+/** The name of a tax, such as `VAT 20% (sales)`, which holds one number. */
+const TAX_NAME_PATTERN = /^(?:\p{L}[^\d<>]*[\s(@])?(\d+(?:[.,]\d+)?\s?%)\D*$/u;
 
 /** Reads `cell` as a value of the numeric `column`. Throws an `AppError` where it is none. */
 export function readNumberCell(cell: Cell, column: EntityColumn, context: NumberContext): CellReading {
@@ -32,7 +40,7 @@ export function readNumberCell(cell: Cell, column: EntityColumn, context: Number
     return readNumberCell(cell.type === 'percent' ? cell.value * 100 : cell.value, column, context);
   }
 
-  const number = parseNumberText(text);
+  const number = parseNumberText(column.field === 'taxPct' ? extractTaxRate(text) : text);
   if (!number && isEmptyMarker(text, EMPTY_MARKERS))
     return { warning: new AppError('numberOmitted', { text }) };
   if (!number || !isAffixAllowed(number.affix, column, context))
@@ -46,6 +54,10 @@ export function readNumberCell(cell: Cell, column: EntityColumn, context: Number
     reading.warning ??= new AppError('currencyDiffers', { currency });
   }
   return reading;
+}
+
+function extractTaxRate(text: string): string {
+  return TAX_EXEMPT_KEYS.includes(createAffixKey(text)) ? '0' : text.replace(TAX_NAME_PATTERN, '$1');
 }
 
 function roundToScale(decimalText: string, text: string, { scale = 0 }: EntityColumn): CellReading {

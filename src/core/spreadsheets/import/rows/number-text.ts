@@ -5,6 +5,7 @@ import {
   normalizeDigits,
   normalizeText,
 } from '../../../lib';
+import { type Cell, getCellText } from '../reading/sheet';
 
 export interface NumberText {
   /** The value under each decimal separator, as big.js reads it. They differ only for text like `1,234`. */
@@ -53,6 +54,11 @@ export function parseNumberText(text: string): NumberText | null {
     separator: lastSeparator && dotReading === commaReading ? provenSeparator : undefined,
     affix: createAffixKey(surroundingText.replace(SIGN_PATTERN, '')),
   };
+}
+
+/** For comparing cells, never for storing: it reads `1,234` as thousands. Returns 0 where `cell` has no number. */
+export function estimateNumber(cell: Cell | undefined): number {
+  return Number(parseNumberText(getCellText(cell))?.readings['.'] ?? 0);
 }
 
 /** Replaces full-width and Arabic characters and typographic dashes with ASCII, and drops direction marks. */

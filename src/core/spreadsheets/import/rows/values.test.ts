@@ -42,7 +42,7 @@ test.each([
       '４．５': '4.5',
     },
   ],
-  ['taxPct', { '20%': '20', '5,5 %': '5.5' }],
+  ['taxPct', { '20%': '20', '5,5 %': '5.5', 'VAT 7% (sales)': '7', 'IGST@18%': '18', Exonéré: '0' }],
   ['stockQty', { '−3': '-3', '(4)': '-4', '5-': '-5', '12 pcs': '12', '-0': '0', '+2': '2' }],
   ['sku', { '007': '007', '1-2': '1-2', '12E3': '12E3', '10351%': '10351%', '="008"': '008', "'=A1": '=A1' }],
   ['barcode', { '4006381333931.0': '4006381333931', 'N/A': '', '-': '' }],
@@ -76,7 +76,7 @@ test.each([
   ['salePrice', 'numberNegative', ['-4', '(4.50)']],
   ['salePrice', 'numberTooLarge', ['1e300', '999999999999']],
   ['salePrice', 'cellError', ['#N/A', '#DIV/0!', '#WERT!']],
-  ['taxPct', 'numberInvalid', ['€4']],
+  ['taxPct', 'numberInvalid', ['€4', 'CGST 9% + SGST 9%']],
   ['taxPct', 'percentOutOfRange', ['120']],
   ['stockQty', 'numberInvalid', ['3 dozen', '500 g', '10+', '<5', 'yes']],
   ['unit', 'textTooLong', ['x'.repeat(501)]],
@@ -126,6 +126,14 @@ test('tells a total from a product named Total', async () => {
   expect(listValues(preview).map(({ sku }) => sku)).toEqual(['A', 'B']);
   expect(formatIssues(preview.errors)).toEqual(['3 null rowIsSubtotal']);
   expect(preview.totalRowNumber).toBe(5);
+});
+
+test('warns of rows that can be a heading or a subtotal, and leaves out a closing row that adds up', async () => {
+  const text = 'Name;Stock\nOILS;\nOil 1 l;2\nTotal Oil 5 l;3\nTotal of all shelves;';
+  const preview = await previewFile(store, `${text}5`);
+  expect(formatIssues(preview.warnings)).toEqual(['2 null rowIsHeading', '4 null rowIsSubtotal']);
+  expect(listValues(preview).map(({ name }) => name)).toEqual(['OILS', 'Oil 1 l', 'Total Oil 5 l']);
+  expect((await previewFile(store, `${text}6`)).totalRowNumber).toBeNull();
 });
 
 test('parseNumberText inverts the number formats of the supported languages', () => {
