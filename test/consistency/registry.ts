@@ -17,6 +17,7 @@ export const fixtureCommandNames = features.flatMap((feature) => feature.fixture
 /**
  * By name, functions that take a store, may write to it, and return a function that does one atomic piece of work.
  * They are for work that is no single command or that replaces the data, so random sequences leave them out.
+ * The returned function can have a method `assertOutcome(error)`, which checks what lies outside the tables.
  */
 export const scenarios = mergeExports('scenarios');
 

@@ -1,6 +1,7 @@
-import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { createNodePorts } from '../../scripts/node-ports';
+import { createNodeBackupDirectories } from '../../scripts/node-ports/backup-directories';
 import { interceptSql } from '../../scripts/node-ports/intercept-sql';
 import { createTemporaryDirectory } from '../../scripts/run-script';
 import { createBackup } from '../../src/core/backup';
@@ -32,6 +33,7 @@ export async function openDeterministicStore(directory) {
   }
   return Object.assign(await openStore(ports, { currencyCode: 'EUR', regionCode: 'IE' }), {
     directory,
+    backupDirectories: interceptBackupDirectories(handleCall),
     startStep(index) {
       stepIndex = index;
       idCount = 0;
@@ -40,6 +42,23 @@ export async function openDeterministicStore(directory) {
       fault = handler;
     },
   });
+}
+
+/** Passes each operation to `handleCall`. A copy that fails leaves half of the file, as on a full memory card. */
+function interceptBackupDirectories(handleCall) {
+  const { listFiles, copyFile, calculateDigest, deleteFile } = createNodeBackupDirectories();
+  return {
+    listFiles: (uri) => handleCall({ execute: () => listFiles(uri) }),
+    async copyFile(file, directoryUri) {
+      const uri = await copyFile(file, directoryUri);
+      return handleCall({ execute: () => uri }).catch((error) => {
+        truncateSync(uri, statSync(uri).size / 2);
+        throw error;
+      });
+    },
+    calculateDigest: (uri) => handleCall({ execute: () => calculateDigest(uri) }),
+    deleteFile: (uri) => handleCall({ execute: () => deleteFile(uri) }),
+  };
 }
 
 /** Returns the directory of a closed database with records of every kind, and a backup of it. */

@@ -29,6 +29,7 @@ export function runTrial({ fixture, prepareWork, oldState, newState, canFailAfte
       await readCommittedState(store.directory),
       error ? statesAfterError : [newState],
     );
+    await runWork.assertOutcome?.(error);
     // The store must also be able to start its next transaction, and see no partial write in it.
     if (error && stateIndex === 0)
       matchState(await store.runCommand(({ transaction }) => readState(transaction)), [oldState]);

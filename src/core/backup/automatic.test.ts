@@ -1,24 +1,27 @@
-import { copyFileSync, readFileSync, readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { createNodeBackupDirectories } from '../../../scripts/node-ports/backup-directories';
 import { DAY_MS, restoreFrom } from '../../../test/backup';
 import { createParty, createTemporaryDirectory, createTestStore } from '../../../test/core';
 import { enableAutomaticBackups, getBackupState, hasUnsavedChanges, runAutomaticBackup } from '.';
 
-const directories = {
-  listFiles: async (directory) =>
-    readdirSync(directory).map((name) => ({ name, uri: join(directory, name) })),
-  async copyFile({ uri, name }, directory) {
-    copyFileSync(uri, join(directory, name));
-    return join(directory, name);
-  },
-  calculateDigest: async (path) => readFileSync(path, 'base64'),
-  deleteFile: async (path) => rmSync(path),
-};
+const directories = createNodeBackupDirectories();
 
 async function createEnabledStore(directory = createTemporaryDirectory()) {
   const store = await createTestStore();
   await enableAutomaticBackups(store, directories, { uri: directory, name: 'Card' });
   return { store, directory };
+}
+
+async function copyPartially(...args) {
+  const path = await directories.copyFile(...args);
+  truncateSync(path, 4096);
+  return path;
+}
+
+async function interruptCopy(...args) {
+  await copyPartially(...args);
+  throw new Error('ENOSPC');
 }
 
 test('backs up once a day, and only after a change', async () => {
@@ -51,21 +54,37 @@ test('keeps seven backups, and never deletes another file or the backup of anoth
   expect(days).toEqual([12, 13, 14, 15, 16, 17, 18]);
 });
 
-test('a copy that differs is deleted and does not count as a backup', async () => {
+test.each([
+  ['differs', copyPartially],
+  ['fails partway', interruptCopy],
+])('a copy that %s is deleted and does not count as a backup', async (_, copyFile) => {
   const { store, directory } = await createEnabledStore();
   const expectedNames = readdirSync(directory);
   await createParty(store);
   store.clock.time += DAY_MS;
-  async function copyFile(...args) {
-    const path = await directories.copyFile(...args);
-    truncateSync(path, 4096);
-    return path;
-  }
   await expect(runAutomaticBackup(store, { ...directories, copyFile })).rejects.toMatchObject({
     code: 'backupDirectoryFailed',
   });
   expect(readdirSync(directory)).toEqual(expectedNames);
   expect(hasUnsavedChanges(await store.runQuery(getBackupState))).toBe(true);
+});
+
+test('the partial copies that one day leaves behind evict no earlier backup', async () => {
+  const { store, directory } = await createEnabledStore();
+  const [expectedName] = readdirSync(directory);
+  await createParty(store);
+  store.clock.time += DAY_MS;
+  const failingDirectories = {
+    ...directories,
+    copyFile: interruptCopy,
+    listFiles: () => Promise.reject(new Error('unmounted')),
+  };
+  for (let attemptIndex = 0; attemptIndex < 7; attemptIndex++) {
+    await expect(runAutomaticBackup(store, failingDirectories)).rejects.toThrow('backupDirectoryFailed');
+    store.clock.time += 60_000;
+  }
+  await runAutomaticBackup(store, directories);
+  expect(readdirSync(directory)).toContain(expectedName);
 });
 
 test('the directory stays with the device across a restore', async () => {

@@ -1,5 +1,5 @@
 import type { Store } from '../database';
-import { AppError, type NoParameters, toCalendarDate } from '../lib';
+import { AppError, type NoParameters, groupBy, toCalendarDate } from '../lib';
 import type { BackupDirectories, ExternalEntry } from '../ports';
 import { getSettings } from '../settings';
 import { createBackup } from './create';
@@ -11,7 +11,8 @@ declare module '../lib/errors' {
   }
 }
 
-const MAX_AUTOMATIC_BACKUP_COUNT = 7;
+/** Counts days rather than files, because each attempt that the process does not survive leaves a partial copy. */
+const RETAINED_DAY_COUNT = 7;
 
 /** Writes a first backup to `directory`, and only then makes it the directory for automatic backups. */
 export async function enableAutomaticBackups(
@@ -51,16 +52,14 @@ export async function backUpToDirectory(
   try {
     await copyAndVerify(directories, backup, directoryUri);
   } catch (error) {
+    // The deletion fails too where the directory has become unavailable.
+    await Promise.allSettled([deleteCopy(directories, backup, directoryUri)]);
     throw Object.assign(new AppError('backupDirectoryFailed', {}), { cause: error });
   } finally {
     await directories.deleteFile(backup.uri);
   }
   await confirmBackup(store, backup);
-
-  const olderFiles = (await directories.listFiles(directoryUri))
-    .filter(({ name }) => name.startsWith(namePrefix) && name !== backup.name)
-    .sort((a, b) => b.name.localeCompare(a.name));
-  for (const { uri } of olderFiles.slice(MAX_AUTOMATIC_BACKUP_COUNT - 1)) await directories.deleteFile(uri);
+  await deleteExpiredBackups(directories, directoryUri, namePrefix, backup);
 }
 
 async function copyAndVerify(
@@ -69,7 +68,32 @@ async function copyAndVerify(
   directoryUri: string,
 ): Promise<void> {
   const copyUri = await directories.copyFile(file, directoryUri);
-  if ((await directories.calculateDigest(copyUri)) === (await directories.calculateDigest(file.uri))) return;
-  await directories.deleteFile(copyUri);
-  throw new Error(`the digest of ${copyUri} differs from that of ${file.uri}`);
+  if ((await directories.calculateDigest(copyUri)) !== (await directories.calculateDigest(file.uri)))
+    throw new Error(`the digest of ${copyUri} differs from that of ${file.uri}`);
+}
+
+async function deleteCopy(
+  directories: BackupDirectories,
+  file: ExternalEntry,
+  directoryUri: string,
+): Promise<void> {
+  const copy = (await directories.listFiles(directoryUri)).find(({ name }) => name === file.name);
+  if (copy) await directories.deleteFile(copy.uri);
+}
+
+/** Keeps `newestBackup` also where the clock was set back. */
+async function deleteExpiredBackups(
+  directories: BackupDirectories,
+  directoryUri: string,
+  namePrefix: string,
+  newestBackup: ExternalEntry,
+): Promise<void> {
+  const getDatePrefix = ({ name }: ExternalEntry): string => name.slice(0, `${namePrefix}YYYY-MM-DD`.length);
+  const earlierFiles = (await directories.listFiles(directoryUri))
+    .filter(({ name }) => name.startsWith(namePrefix) && !name.startsWith(getDatePrefix(newestBackup)))
+    .sort((a, b) => b.name.localeCompare(a.name));
+  const expiredFiles = [...groupBy(earlierFiles, getDatePrefix).values()]
+    .slice(RETAINED_DAY_COUNT - 1)
+    .flat();
+  for (const { uri } of expiredFiles) await directories.deleteFile(uri);
 }
