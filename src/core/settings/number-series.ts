@@ -84,7 +84,10 @@ export async function updateNumberSeries(
   }
 }
 
-/** Sets the counters back to those of `seriesList`, after the documents numbered since then were deleted. */
+/**
+ * Sets the counters back to those of `seriesList`, after the documents numbered since then were deleted.
+ * A `nextNumber` that was raised after the last of those documents stays.
+ */
 export async function revertCounters(
   { transaction }: CommandContext,
   seriesList: readonly NumberSeries[],
@@ -92,7 +95,10 @@ export async function revertCounters(
   for (const { name, nextNumber, lastIssuedNumber } of seriesList)
     await transaction
       .updateTable('numberSeries')
-      .set({ nextNumber, lastIssuedNumber })
+      .set({
+        nextNumber: sql`iif(nextNumber > lastIssuedNumber + 1, nextNumber, ${nextNumber})`,
+        lastIssuedNumber,
+      })
       .where('name', '=', name)
       .execute();
 }

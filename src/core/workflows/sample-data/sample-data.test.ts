@@ -2,7 +2,7 @@ import { createOrder, createProduct, createTestStore, moveStock } from '../../..
 import { assertInvariants, readState } from '../../../../test/consistency/state';
 import { countOrders, sumOrders } from '../../orders';
 import { findProductByBarcode, listProducts } from '../../products';
-import { getSettings, updateSettings } from '../../settings';
+import { getSettings, listNumberSeries, updateSettings } from '../../settings';
 import { getDashboard } from '../../statistics';
 import { listMovements } from '../../stock';
 import { countAddedRecords, eraseAllData, getSampleDataStatus, loadSampleData, removeSampleData } from '..';
@@ -95,6 +95,19 @@ test('removal keeps the settings that were changed after loading', async () => {
     address: null,
     email: null,
   });
+});
+
+test('removal keeps a next number that was raised after loading', async () => {
+  const store = await createTestStore();
+  await store.runCommand(loadSampleData, SHORT_HISTORY);
+  await store.runCommand(updateSettings, {
+    numberSeries: [{ name: 'sale', prefix: 'S', nextNumber: '1500' }],
+  });
+  await store.runCommand(removeSampleData);
+  expect((await store.runQuery(listNumberSeries)).slice(0, 2)).toMatchObject([
+    { prefix: 'S', nextNumber: 1500, lastIssuedNumber: 0 },
+    { prefix: 'PO-', nextNumber: 1, lastIssuedNumber: 0 },
+  ]);
 });
 
 test('erasing all data returns to the first launch', async () => {
