@@ -58,7 +58,7 @@ describe.each(FORMAT_VERSIONS)('the fixture of format version %i', (formatVersio
       'mug.pdf',
     ]);
     expect(orderSignatures).toHaveLength(1);
-    expect(await store.runCommand(confirmOrder, orders[4].id)).toBe('SO-00005');
+    expect(await store.runCommand(confirmOrder, orders[4].id)).toMatchObject({ number: 'SO-00005' });
     await store.runCommand(completeOrderAndSettle, orders[4].id);
     expect(await getStock(store, products[0].id)).toBe(5);
   });

@@ -1,6 +1,6 @@
 import { type CommandContext, type Database, insertRows, upsertRows } from '../database';
 import { AppError, createSearchKey, parseInput, requireRow } from '../lib';
-import { getParty, hasRole } from '../parties';
+import { type Party, getParty, hasRole } from '../parties';
 import { getProductsById } from '../products';
 import { getSettings } from '../settings';
 import {
@@ -31,7 +31,7 @@ export async function saveDraft(
   const { id = generateId(), lines, ...header } = parseInput(orderSchema, input);
   const previous = input.id ? await getOrderSummary(transaction, input.id) : undefined;
   if (previous) assertActionAllowed(previous, 'edit');
-  if (header.partyId) await assertPartyRole(transaction, header);
+  if (header.partyId) await requireOrderParty(transaction, header);
 
   const { currency, isTaxInclusive } =
     previous ?? newPricing ?? getCurrentPricing(await getSettings(transaction), header.kind);
@@ -94,12 +94,13 @@ export async function deleteDraft({ transaction }: CommandContext, id: string): 
   await transaction.deleteFrom('orders').where('id', '=', id).execute();
 }
 
-/** Throws unless the order has a party in the role that its kind needs. */
-export async function assertPartyRole(
+/** Returns the order's party, and throws unless there is one in the role that `kind` needs. */
+export async function requireOrderParty(
   database: Database,
   { kind, partyId }: Pick<Order, 'kind' | 'partyId'>,
-): Promise<void> {
+): Promise<Party> {
   const role = PARTY_ROLES[kind];
   const party = partyId ? await getParty(database, partyId) : undefined;
   if (!party || !hasRole(party.kind, role)) throw new AppError(`${role}Required`, {}, 'partyId');
+  return party;
 }

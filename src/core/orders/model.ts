@@ -60,10 +60,16 @@ export interface Order extends OrderSummary {
   lines: OrderLine[];
 }
 
+export interface NumberedOrder extends Order {
+  number: string;
+}
+
+export type ContactDetails = Pick<Party, 'email' | 'phone' | 'address' | 'taxId'>;
+
 /** The details that an order's documents print. */
 export interface OrderSnapshot extends Pick<Settings, 'logoId' | 'stampId'> {
-  party: Pick<Party, 'name' | 'company' | 'email' | 'phone' | 'address' | 'taxId'> | null;
-  company: Pick<Settings, 'companyName' | 'email' | 'phone' | 'address' | 'taxId'>;
+  party: (Pick<Party, 'name' | 'company'> & ContactDetails) | null;
+  company: Pick<Settings, 'companyName'> & ContactDetails;
 }
 
 export const OPEN_STATUSES: readonly OrderStatus[] = ['draft', 'confirmed'];

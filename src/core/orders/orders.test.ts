@@ -42,7 +42,7 @@ test('numbers each kind on confirmation and moves stock on completion', async ()
     taxTotal: 360,
     total: 2160,
   });
-  expect(await store.runCommand(confirmOrder, saleId)).toBe('SO-00001');
+  expect(await store.runCommand(confirmOrder, saleId)).toMatchObject({ number: 'SO-00001' });
   expect(await getStock(store, productId)).toBe(9);
   await store.runCommand(completeOrder, saleId);
   expect(await getStock(store, productId)).toBe(7);

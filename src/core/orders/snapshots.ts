@@ -1,6 +1,7 @@
 import type { CommandContext, Database } from '../database';
-import { getSettings } from '../settings';
-import type { Order, OrderSnapshot } from './model';
+import { type Party, getParty } from '../parties';
+import { type Settings, getSettings } from '../settings';
+import type { ContactDetails, Order, OrderSnapshot } from './model';
 
 /** Returns the details stored at confirmation, or the current ones for an order never confirmed. */
 export async function getOrderSnapshot(
@@ -23,27 +24,29 @@ export async function getOrderSnapshot(
 
 export async function storeOrderSnapshot(
   { transaction }: CommandContext,
-  order: Pick<Order, 'id' | 'partyId'>,
+  orderId: string,
+  orderParty: Party,
 ): Promise<void> {
-  const { party, company, logoId, stampId } = await readCurrentDetails(transaction, order.partyId);
+  const { party, company, ...imageIds } = createSnapshot(await getSettings(transaction), orderParty);
   await transaction
     .insertInto('orderSnapshots')
-    .values({
-      orderId: order.id,
-      partyJson: JSON.stringify(party),
-      companyJson: JSON.stringify(company),
-      logoId,
-      stampId,
-    })
+    .values({ ...imageIds, orderId, partyJson: JSON.stringify(party), companyJson: JSON.stringify(company) })
     .execute();
 }
 
 export async function readCurrentDetails(database: Database, partyId: string | null): Promise<OrderSnapshot> {
-  const { companyName, email, phone, address, taxId, logoId, stampId } = await getSettings(database);
-  const party = await database
-    .selectFrom('parties')
-    .select(['name', 'company', 'email', 'phone', 'address', 'taxId'])
-    .where('id', '=', partyId)
-    .executeTakeFirst();
-  return { party: party ?? null, company: { companyName, email, phone, address, taxId }, logoId, stampId };
+  return createSnapshot(await getSettings(database), partyId ? await getParty(database, partyId) : null);
+}
+
+function createSnapshot(settings: Settings, party: Party | null): OrderSnapshot {
+  return {
+    party: party && { name: party.name, company: party.company, ...getContactDetails(party) },
+    company: { companyName: settings.companyName, ...getContactDetails(settings) },
+    logoId: settings.logoId,
+    stampId: settings.stampId,
+  };
+}
+
+function getContactDetails({ email, phone, address, taxId }: ContactDetails): ContactDetails {
+  return { email, phone, address, taxId };
 }

@@ -4,8 +4,14 @@ import { AppError, createSearchKey } from '../lib';
 import { issueDocumentNumber } from '../settings';
 import type { StockOptions } from '../stock';
 import { getOpenQuantity, listLineQuantities, postDeliveredQuantities, storeDelivery } from './deliveries';
-import { assertPartyRole } from './drafts';
-import { type OrderStatus, type OrderSummary, assertActionAllowed } from './model';
+import { requireOrderParty } from './drafts';
+import {
+  type NumberedOrder,
+  type Order,
+  type OrderStatus,
+  type OrderSummary,
+  assertActionAllowed,
+} from './model';
 import { getOrder } from './queries';
 import { storeOrderSnapshot } from './snapshots';
 
@@ -14,34 +20,40 @@ export interface CancelOptions extends StockOptions {
   allowDeliveryReversal?: boolean;
 }
 
-/** Numbers the draft and freezes its party and company details. Returns the number. */
-export async function confirmOrder(context: CommandContext, id: string): Promise<string> {
+/** Numbers the draft and freezes its party and company details. Returns the confirmed order. */
+export async function confirmOrder(context: CommandContext, id: string): Promise<NumberedOrder> {
   const order = await getOrder(context.transaction, id);
   assertActionAllowed(order, 'confirm');
   if (order.lines.length === 0) throw new AppError('orderHasNoLines', {});
-  await assertPartyRole(context.transaction, order);
+  await storeOrderSnapshot(context, id, await requireOrderParty(context.transaction, order));
   const number = await issueDocumentNumber(context, order.kind);
-  await storeOrderSnapshot(context, order);
-  await updateOrder(context, id, {
-    status: 'confirmed',
-    number,
-    searchKey: createSearchKey(number, order.notes),
-  });
-  return number;
+  const changes = { status: 'confirmed', number, searchKey: createSearchKey(number, order.notes) } as const;
+  await updateOrder(context, id, changes);
+  return { ...order, ...changes };
 }
 
-/** Posts what is not yet delivered, stamped with the current time. After earlier deliveries, that is one more. */
 export async function completeOrder(
   context: CommandContext,
   id: string,
   options?: StockOptions,
 ): Promise<void> {
-  const order = await getOrder(context.transaction, id);
+  await completeLoadedOrder(context, await getOrder(context.transaction, id), options);
+}
+
+/**
+ * Posts what is not yet delivered, stamped with the current time. After earlier deliveries, that is one more.
+ * `order` must have been read in this transaction.
+ */
+export async function completeLoadedOrder(
+  context: CommandContext,
+  order: Order,
+  options?: StockOptions,
+): Promise<void> {
   assertActionAllowed(order, 'complete');
   const quantities = listLineQuantities(order.lines, getOpenQuantity);
   await postDeliveredQuantities(context, order, quantities, options);
-  if (order.isPartlyDelivered) await storeDelivery(context, id, quantities);
-  await setOrderStatus(context, id, 'completed');
+  if (order.isPartlyDelivered) await storeDelivery(context, order.id, quantities);
+  await setOrderStatus(context, order.id, 'completed');
 }
 
 /** Throws `orderPartlyDelivered` where it would reverse deliveries, unless allowed. */

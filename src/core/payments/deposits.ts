@@ -1,18 +1,18 @@
 import type { CommandContext } from '../database';
 import { sumBy, toCalendarDate } from '../lib';
-import { getOrderSummary } from '../orders';
+import type { Order } from '../orders';
 import { sumMoneyOnAccount } from './allocation';
 import { findAccount, listOrderEntries } from './entries';
 import { postEntries } from './ledger';
 import { canReverseEntry } from './model';
 
 /**
- * Moves the deposit of the order that the confirmed order `orderId` replaces to it, by reversing each entry and
+ * Moves the deposit of the order that the confirmed `order` replaces to it, by reversing each entry and
  * posting it again. The deposit stays on account where the party has changed, or where it was refunded from there.
  */
-export async function transferDeposit(context: CommandContext, orderId: string): Promise<void> {
+export async function transferDeposit(context: CommandContext, order: Order): Promise<void> {
   const { transaction, clock } = context;
-  const { revisedOrderId, partyId, kind, currency } = await getOrderSummary(transaction, orderId);
+  const { id: orderId, revisedOrderId, partyId, kind, currency } = order;
   if (revisedOrderId === null || partyId === null) return;
   const account = await findAccount(transaction, { partyId, kind, currency });
   if (!account) return;

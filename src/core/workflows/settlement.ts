@@ -1,6 +1,6 @@
 import type { Command } from '../database';
 import { closeOrderShort, recordDelivery, recordReturn } from '../fulfilment';
-import { cancelOrder, completeOrder, reviseOrder } from '../orders';
+import { cancelOrder, completeLoadedOrder, completeOrder, reviseOrder } from '../orders';
 import { settlePendingDocuments } from '../payments';
 
 /** Wraps a command that ends an order or issues a credit note. Unwrapped, it cannot commit where a balance changes. */
@@ -15,6 +15,7 @@ function addSettlement<Arguments extends unknown[], Result>(
 }
 
 export const completeOrderAndSettle = addSettlement(completeOrder);
+export const completeLoadedOrderAndSettle = addSettlement(completeLoadedOrder);
 export const cancelOrderAndSettle = addSettlement(cancelOrder);
 export const reviseOrderAndSettle = addSettlement(reviseOrder);
 export const recordDeliveryAndSettle = addSettlement(recordDelivery);

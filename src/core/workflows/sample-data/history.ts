@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { CommandContext } from '../../database';
-import { type ProgressReporter, requireRow, toCalendarDate } from '../../lib';
-import { recordMovement } from '../../stock';
+import { ONE_UNIT, type ProgressReporter, requireRow, toCalendarDate } from '../../lib';
+import { postMovements, recordMovement } from '../../stock';
 import { CLOSING_STOCK } from './catalogue';
 import { type Simulation, placePurchase, placeSale } from './orders';
 import { payBalances } from './payments';
@@ -10,16 +10,19 @@ import { STOCK_LEVELS_IN_PACKS, type StockItem, createSampleRecords } from './re
 
 const SEED = 1;
 const OPENING_HOUR = 9;
-const PAYMENT_DAY_OF_MONTH = 1;
-const RESTOCK_DAY_OF_MONTH = 15;
-/** In the catalogue's price unit. */
-const INITIAL_DAILY_DEMAND = 8_000;
+/** A month's sales are spread over this many days, and its purchase follows. */
+const TRADING_DAY_COUNT = 27;
+/** Demand and sale values are in the catalogue's price unit. */
+const INITIAL_MONTHLY_DEMAND = 200_000;
+/** Loading time is proportional to the number of orders, so the earlier months have a few large ones. */
+const LARGE_SALE_VALUE = 120_000;
+const SMALL_SALE_VALUE = 40_000;
 const YEARLY_GROWTH_FACTOR = 1.18;
 /** From January on. */
 const SEASONAL_FACTORS = [0.75, 0.7, 0.85, 0.95, 1.05, 1.15, 1.25, 1.1, 0.9, 1, 1.35, 1.55];
-const CANCELLATION_PROBABILITY = 0.02;
+const CANCELLATION_INTERVAL_IN_MONTHS = 17;
 
-/** Creates the sample shop, and runs it day by day from `monthCount` months before the current one. */
+/** Creates the sample shop, and runs it month by month from `monthCount` months before the current one. */
 export async function simulateShop(
   storeContext: CommandContext,
   monthCount: number,
@@ -27,42 +30,67 @@ export async function simulateShop(
 ): Promise<void> {
   const endTime = storeContext.clock.getTime();
   const firstDay = dayjs(endTime).startOf('month').subtract(monthCount, 'month');
-  const dayCount = dayjs(endTime).diff(firstDay, 'day') + 1;
   let time = firstDay.hour(OPENING_HOUR);
   const context = { ...storeContext, clock: { getTime: () => Math.min(time.valueOf(), endTime) } };
   const random = createRandom(SEED);
   const simulation = { ...(await createSampleRecords(context)), context, random };
-
-  for (const item of simulation.items)
-    await adjustStock(
-      context,
-      item,
-      random.getInteger(4, STOCK_LEVELS_IN_PACKS.target) * item.packSize,
-      'Opening stock',
-    );
+  await addOpeningStock(simulation);
 
   let unmetDemand = 0;
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    await reportProgress?.(dayIndex / dayCount);
-    time = firstDay.add(dayIndex, 'day').hour(OPENING_HOUR);
-    if (time.date() === PAYMENT_DAY_OF_MONTH) await payBalances(context);
-    if (time.date() === RESTOCK_DAY_OF_MONTH)
-      await placePurchase(simulation, findLowestStockItem(simulation).supplierId, 'completed');
-    unmetDemand +=
-      INITIAL_DAILY_DEMAND * YEARLY_GROWTH_FACTOR ** (dayIndex / 365) * (SEASONAL_FACTORS[time.month()] ?? 1);
-    while (unmetDemand > 0) {
-      time = time.add(random.getInteger(20, 180), 'minute');
-      if (random.getBoolean(CANCELLATION_PROBABILITY)) await placeSale(simulation, 'cancelled');
-      else unmetDemand -= await placeSale(simulation, 'completed');
+  for (let monthIndex = 0; monthIndex <= monthCount; monthIndex++) {
+    await reportProgress?.(monthIndex / (monthCount + 1));
+    time = firstDay.add(monthIndex, 'month').hour(OPENING_HOUR);
+    await payBalances(context);
+    if (monthIndex % CANCELLATION_INTERVAL_IN_MONTHS === 1)
+      await placeSale(simulation, 'cancelled', SMALL_SALE_VALUE);
+
+    const demand =
+      INITIAL_MONTHLY_DEMAND *
+      YEARLY_GROWTH_FACTOR ** (monthIndex / 12) *
+      (SEASONAL_FACTORS[time.month()] ?? 1) *
+      (0.85 + 0.3 * random.getFraction());
+    const saleCount = Math.round(
+      demand / (monthIndex < monthCount - 1 ? LARGE_SALE_VALUE : SMALL_SALE_VALUE),
+    );
+    for (let saleIndex = 0; saleIndex < saleCount; saleIndex++) {
+      const dayOfMonth =
+        1 + Math.floor(((saleIndex + random.getFraction() / 2) * TRADING_DAY_COUNT) / saleCount);
+      time = time.date(dayOfMonth).hour(OPENING_HOUR).minute(random.getInteger(20, 480));
+      if (time.isAfter(endTime)) break;
+      unmetDemand += demand / saleCount;
+      unmetDemand -= await placeSale(
+        simulation,
+        'completed',
+        unmetDemand * (0.75 + random.getFraction() / 2),
+      );
     }
+    time = time.date(TRADING_DAY_COUNT + 1);
+    if (!time.isAfter(endTime))
+      await placePurchase(simulation, findLowestStockItem(simulation).supplierId, 'completed');
   }
+  time = dayjs(endTime);
   await addPendingWork(simulation);
+}
+
+async function addOpeningStock({ context, random, items }: Simulation): Promise<void> {
+  for (const item of items)
+    item.unitCount = random.getInteger(8, STOCK_LEVELS_IN_PACKS.target) * item.packSize;
+  await postMovements(
+    context,
+    items.map(({ product, unitCount }) => ({
+      productId: product.id,
+      type: 'input',
+      qty: unitCount * ONE_UNIT,
+      source: 'manual',
+      note: 'Opening stock',
+    })),
+  );
 }
 
 /** Leaves a sale and a purchase of today, stock alerts and open orders. */
 async function addPendingWork(simulation: Simulation): Promise<void> {
   for (const status of ['confirmed', 'draft', 'completed', 'confirmed'] as const)
-    await placeSale(simulation, status);
+    await placeSale(simulation, status, SMALL_SALE_VALUE * (0.25 + simulation.random.getFraction()));
   const lowestStockItem = findLowestStockItem(simulation);
   await placePurchase({ ...simulation, items: [lowestStockItem] }, lowestStockItem.supplierId, 'completed');
   for (const { sku, unitCount, note } of CLOSING_STOCK) {

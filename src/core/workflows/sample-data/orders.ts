@@ -1,5 +1,5 @@
 import type { CommandContext } from '../../database';
-import { sumBy, toCalendarDate } from '../../lib';
+import { toCalendarDate } from '../../lib';
 import {
   type OrderKind,
   type OrderStatus,
@@ -10,7 +10,7 @@ import {
 import { ORDER_NOTES } from './catalogue';
 import type { Random } from './random';
 import { STOCK_LEVELS_IN_PACKS, type SampleRecords, type StockItem } from './records';
-import { cancelOrderAndSettle, completeOrderAndSettle } from '../settlement';
+import { cancelOrderAndSettle, completeLoadedOrderAndSettle } from '../settlement';
 
 export interface Simulation extends SampleRecords {
   /** Its clock gives the simulated time. */
@@ -27,15 +27,26 @@ interface SampleOrder {
   notes?: string;
 }
 
-/** Places a random sale, after buying what it lacks. Returns its value at list prices. */
-export async function placeSale(simulation: Simulation, status: OrderStatus): Promise<number> {
-  const { context, random, items, customerIds } = simulation;
-  const soldItems = new Set(
-    Array.from({ length: random.getInteger(2, 7) }, () => random.pickItem(items, 1.2)),
-  );
-  const lines = [...soldItems].map((item) => ({ item, unitCount: random.getInteger(1, 3) * item.packSize }));
-  for (const { item, unitCount } of lines)
-    if (unitCount > item.unitCount) await placePurchase(simulation, item.supplierId, 'completed');
+const MAX_LINE_PACK_COUNT = 5;
+
+/** Sells random products from stock until their list prices reach `targetValue`. Returns that sum. */
+export async function placeSale(
+  { context, random, items, customerIds }: Simulation,
+  status: OrderStatus,
+  targetValue: number,
+): Promise<number> {
+  const candidates = new Set(items.filter((item) => item.unitCount > 0));
+  const lines: SampleOrder['lines'] = [];
+  let value = 0;
+  do {
+    const item = random.pickItem([...candidates], 1.2);
+    candidates.delete(item);
+    const missingPackCount = Math.max(1, Math.ceil((targetValue - value) / (item.listPrice * item.packSize)));
+    const packCount = Math.min(random.getInteger(1, MAX_LINE_PACK_COUNT), missingPackCount);
+    const unitCount = Math.min(packCount * item.packSize, item.unitCount);
+    lines.push({ item, unitCount });
+    value += unitCount * item.listPrice;
+  } while (value < targetValue && candidates.size > 0);
   await placeOrder(context, {
     kind: 'sale',
     status,
@@ -44,7 +55,7 @@ export async function placeSale(simulation: Simulation, status: OrderStatus): Pr
     discountPct: random.getBoolean(0.2) ? random.pickItem(['5', '10']) : '',
     notes: random.getBoolean(0.2) ? random.pickItem(ORDER_NOTES) : '',
   });
-  return sumBy(lines, ({ item, unitCount }) => item.listPrice * unitCount);
+  return value;
 }
 
 /** Orders what the supplier's products lack of their target stock, if anything. */
@@ -74,9 +85,10 @@ async function placeOrder(
       discountPct,
     })),
   });
-  if (status !== 'draft') await confirmOrder(context, orderId);
+  if (status === 'draft') return;
+  const order = await confirmOrder(context, orderId);
   if (status === 'cancelled') await cancelOrderAndSettle(context, orderId);
   if (status !== 'completed') return;
-  await completeOrderAndSettle(context, orderId);
+  await completeLoadedOrderAndSettle(context, order);
   for (const { item, unitCount } of lines) item.unitCount += kind === 'sale' ? -unitCount : unitCount;
 }

@@ -27,7 +27,7 @@ export interface SampleRecords {
   customerIds: string[];
 }
 
-export const STOCK_LEVELS_IN_PACKS = { min: 2, target: 12, max: 16 };
+export const STOCK_LEVELS_IN_PACKS = { min: 2, target: 20, max: 24 };
 
 export async function createSampleRecords(context: CommandContext): Promise<SampleRecords> {
   const settings = await getSettings(context.transaction);
