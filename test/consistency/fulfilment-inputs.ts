@@ -1,5 +1,9 @@
-import { getAvailableQuantity, getOrderWithFulfilment } from '../../src/core/fulfilment';
-import { toDecimalText } from '../../src/core/lib';
+import {
+  getAvailableQuantity,
+  getDefaultCreditDate,
+  getOrderWithFulfilment,
+} from '../../src/core/fulfilment';
+import { toCalendarDate, toDecimalText } from '../../src/core/lib';
 
 /** Takes none, a part or all of each line, and now and then too much. */
 async function pickQuantities({ store, pickId, pickItem, getInteger, getBoolean }, status, action) {
@@ -20,9 +24,11 @@ export function pickDeliveryInput(picker) {
 
 export async function pickReturnInput(picker) {
   const input = await pickQuantities(picker, 'completed', 'return');
+  const order = await picker.store.runQuery(getOrderWithFulfilment, input.orderId);
+  const today = toCalendarDate(picker.store.ports.clock.getTime());
   return {
     ...input,
-    date: picker.getBoolean(0.8) ? '2026-03-31' : picker.pickDate(),
+    date: picker.getBoolean(0.8) ? getDefaultCreditDate(order, today) : picker.pickDate(),
     isRestocked: picker.getBoolean(0.7),
   };
 }

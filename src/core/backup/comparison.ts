@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { type Database, countRows } from '../database';
+import { filterManualEntries } from '../payments';
 import { getSettings } from '../settings';
 
 export const COUNTED_TABLES = ['products', 'parties', 'orders', 'movements', 'attachments'] as const;
@@ -9,7 +10,7 @@ const MAX_LISTED_ORDER_COUNT = 3;
 export interface DatabaseSummary {
   databaseId: string;
   companyName: string;
-  counts: Record<(typeof COUNTED_TABLES)[number], number>;
+  counts: Record<(typeof COUNTED_TABLES)[number] | 'payments', number>;
 }
 
 export interface OrderLosses {
@@ -23,7 +24,7 @@ export interface OrderLosses {
 
 export async function summarizeDatabase(database: Database): Promise<DatabaseSummary> {
   const { databaseId, companyName } = await getSettings(database);
-  const counts = {} as DatabaseSummary['counts'];
+  const counts = { payments: await countRows(filterManualEntries(database)) } as DatabaseSummary['counts'];
   for (const table of COUNTED_TABLES) counts[table] = await countRows(database.selectFrom(table));
   return { databaseId, companyName, counts };
 }

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, alterBackup, dumpTables, listStagingFiles, restoreFrom } from '../../../test/backup';
 import {
+  TEST_DATE,
   createOrder,
   createParty,
   createProduct,
@@ -19,6 +20,8 @@ import {
 } from '.';
 import { DATABASE_FILE_NAME, MIGRATIONS } from '../database';
 import { AppError } from '../lib';
+import { getOrderSummary, signOrder } from '../orders';
+import { recordPayment } from '../payments';
 import { updateSettings } from '../settings';
 import { eraseAllData } from '../workflows';
 
@@ -96,6 +99,27 @@ test('describes the backup beside the current data, with the orders that would b
   });
   await discardBackup(store.ports, candidate);
   expect(listStagingFiles(store)).toEqual([]);
+});
+
+test('reports a payment and a signature that would be lost', async () => {
+  const { store, createSale } = await createBusiness();
+  await store.runCommand(updateSettings, { hasPaymentTracking: true });
+  const orderId = await createSale();
+  const backup = await createBackup(store);
+  store.clock.time += DAY_MS;
+  await store.runCommand(signOrder, orderId, { svgPath: 'M0 0L9 9', width: 9, height: 9 });
+  await store.runCommand(recordPayment, await store.runQuery(getOrderSummary, orderId), {
+    type: 'payment',
+    orderId,
+    amount: '1',
+    method: 'cash',
+    date: TEST_DATE,
+    note: '',
+  });
+  expect(await validateBackup(store.ports, backup)).toMatchObject({
+    counts: { payments: 0 },
+    current: { counts: { payments: 1 }, changedOrderCount: 1 },
+  });
 });
 
 test('reuses no order number, and can be undone', async () => {

@@ -1,5 +1,5 @@
 import { type CommandContext, insertRows } from '../database';
-import { AppError, parseInput, toCalendarDate } from '../lib';
+import { AppError, assertNotFuture, parseInput, toCalendarDate } from '../lib';
 import {
   type LineQuantity,
   addOrderSearchText,
@@ -75,6 +75,7 @@ export async function recordReturn(
   const order = await getOrderWithFulfilment(context.transaction, orderId);
   assertActionAllowed(order, 'return');
   if (details.date < order.date) throw new AppError('creditNoteBeforeOrder', {}, 'date');
+  if (details.date > order.date) assertNotFuture(details.date, toCalendarDate(context.clock.getTime()));
   const quantities = parseLineQuantities(order.lines, 'return', texts);
   const creditNote = await issueCreditNote(context, order, quantities, { ...details, reason: 'return' });
   if (details.isRestocked) {

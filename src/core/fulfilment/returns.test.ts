@@ -64,7 +64,7 @@ test('each of six tax-inclusive 9.99 items credits 9.99', async () => {
   }
 });
 
-test('refuses more than was delivered, an early date and an open order, and changes nothing', async () => {
+test('refuses more than was delivered, an early or future date and an open order, and changes nothing', async () => {
   const { store, createIssuedOrder } = await createShop();
   const orderId = await createIssuedOrder([{ qty: '100' }], { status: 'confirmed' });
   await deliverLines(store, orderId, [60]);
@@ -80,6 +80,10 @@ test('refuses more than was delivered, an early date and an open order, and chan
   await expect(returnLines(store, orderId, [0])).rejects.toThrow('quantitiesEmpty');
   await expect(returnLines(store, orderId, [1], { date: '2026-03-09' })).rejects.toMatchObject({
     code: 'creditNoteBeforeOrder',
+    field: 'date',
+  });
+  await expect(returnLines(store, orderId, [1], { date: '2026-03-11' })).rejects.toMatchObject({
+    code: 'dateInFuture',
     field: 'date',
   });
   expect(await store.runQuery(readState)).toEqual(state);

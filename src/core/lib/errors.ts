@@ -17,6 +17,7 @@ export interface ErrorParameters {
   integerRequired: NoParameters;
   percentOutOfRange: NoParameters;
   dateInvalid: { text: string };
+  dateInFuture: NoParameters;
   emailInvalid: NoParameters;
   currencyUnknown: { text: string };
 }

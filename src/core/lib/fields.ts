@@ -65,6 +65,11 @@ export function parseCalendarDate(text: string): CalendarDate {
   return text;
 }
 
+/** For the `date` field of a record that takes effect at once, which a report up to `today` must include. */
+export function assertNotFuture(date: CalendarDate, today: CalendarDate): void {
+  if (date > today) throw new AppError('dateInFuture', {}, 'date');
+}
+
 export function parseNonNegativeDecimal(text: string, scale: number): number {
   if (text === AMBIGUOUS_NUMBER) throw new AppError('numberAmbiguous', {});
   const value = parseDecimal(text, scale);

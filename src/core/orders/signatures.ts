@@ -34,4 +34,9 @@ export async function signOrder(
     .replaceInto('orderSignatures')
     .values({ ...drawing, orderId, signedAt: clock.getTime() })
     .execute();
+  await transaction
+    .updateTable('orders')
+    .set({ updatedAt: clock.getTime() })
+    .where('id', '=', orderId)
+    .execute();
 }

@@ -1,5 +1,5 @@
 import { type CommandContext, type Database, getRowById } from '../database';
-import { AppError, type CalendarDate, parseInput, toCalendarDate } from '../lib';
+import { AppError, assertNotFuture, parseInput, toCalendarDate } from '../lib';
 import { PARTY_ROLES, getOrderSummary } from '../orders';
 import { type Party, getParty, hasRole } from '../parties';
 import { getSettings } from '../settings';
@@ -31,7 +31,7 @@ export async function recordPayment(
   if (input.orderId) await assertOrderMatches(transaction, key, input.orderId, input.type);
   else await assertAccountAllowed(transaction, key, party);
   const { amount, ...entry } = parseInput(createPaymentSchema(key.currency), input);
-  assertNotFuture(context, entry.date);
+  assertNotFuture(entry.date, toCalendarDate(context.clock.getTime()));
 
   const isRefund = entry.type === 'refund';
   const account = await postEntries(context, key, [{ ...entry, amount: isRefund ? amount : -amount }]);
@@ -52,7 +52,7 @@ export async function recordOpeningBalance(
   const party = await getAccountHolder(transaction, key);
   await assertAccountAllowed(transaction, key, party);
   const { amount, isCredit, date, note } = parseInput(createOpeningBalanceSchema(key.currency), input);
-  assertNotFuture(context, date);
+  assertNotFuture(date, toCalendarDate(context.clock.getTime()));
   const account = await findAccount(transaction, key);
   if (account && (await findOpeningBalance(transaction, account.id)))
     throw new AppError('openingBalanceExists', {});
@@ -116,8 +116,4 @@ async function assertOrderMatches(
 function assertCurrency(currency: string, expectedCurrency: string): void {
   if (currency !== expectedCurrency)
     throw new AppError('paymentCurrencyMismatch', { currency, expectedCurrency });
-}
-
-function assertNotFuture({ clock }: CommandContext, date: CalendarDate): void {
-  if (date > toCalendarDate(clock.getTime())) throw new AppError('paymentDateInFuture', {}, 'date');
 }

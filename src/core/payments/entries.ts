@@ -8,7 +8,14 @@ import {
   selectPage,
 } from '../database';
 import { type Amount, type DateRange, requireRow } from '../lib';
-import { type Account, type AccountKey, type LedgerEntry, type PaymentMethod, toAccountKey } from './model';
+import {
+  type Account,
+  type AccountKey,
+  type LedgerEntry,
+  MANUAL_ENTRY_TYPES,
+  type PaymentMethod,
+  toAccountKey,
+} from './model';
 
 export interface EntryFilter {
   account: AccountKey;
@@ -82,6 +89,10 @@ export function filterEntries(database: Database, { account, dateRange }: EntryF
 
 export function filterOrderEntries(database: Database, orderId: string): EntryQuery {
   return database.selectFrom('ledgerEntries').where('orderId', '=', orderId);
+}
+
+export function filterManualEntries(database: Database): EntryQuery {
+  return database.selectFrom('ledgerEntries').where('type', 'in', MANUAL_ENTRY_TYPES);
 }
 
 function filterAccounts(database: Database, key: AccountKey): SelectQueryBuilder<Tables, 'accounts', object> {

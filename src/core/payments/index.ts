@@ -1,7 +1,7 @@
 export * from './balances';
 export * from './commands';
 export * from './deposits';
-export { type EntryFilter, getDefaultMethod, listEntries } from './entries';
+export { type EntryFilter, filterManualEntries, getDefaultMethod, listEntries } from './entries';
 export * from './ledger';
 export * from './model';
 export * from './order-payments';

@@ -20,7 +20,6 @@ declare module '../lib/errors' {
     paymentsNotTracked: NoParameters;
     walkInHasNoAccount: NoParameters;
     paymentCurrencyMismatch: { currency: string; expectedCurrency: string };
-    paymentDateInFuture: NoParameters;
     orderNotPayable: NoParameters;
     refundExceedsOrderCredit: NoParameters;
     refundExceedsAccountCredit: NoParameters;

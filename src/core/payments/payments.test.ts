@@ -100,7 +100,7 @@ describe('payments', () => {
     ['-5', {}, {}, 'numberNegative'],
     ['', {}, {}, 'required'],
     ['1.005', {}, {}, 'tooManyDecimals'],
-    ['5', { date: '2026-03-11' }, {}, 'paymentDateInFuture'],
+    ['5', { date: '2026-03-11' }, {}, 'dateInFuture'],
     ['5', {}, { currency: 'USD' }, 'paymentCurrencyMismatch'],
     ['5', { orderId: null }, { currency: 'USD' }, 'paymentCurrencyMismatch'],
     ['5', {}, { kind: 'purchase' }, 'orderNotPayable'],

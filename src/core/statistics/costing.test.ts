@@ -83,6 +83,7 @@ test('a credit note counts in its own period, and only a restocked return takes 
   await deliverLines(store, orderId, [6]);
   await store.runCommand(closeOrderShort, orderId);
   await createPurchase(20, 9);
+  store.clock.time = new Date('2026-06-02T12:00').getTime();
   await returnLines(store, orderId, [2], { date: '2026-04-02' });
   await returnLines(store, orderId, [1], { date: '2026-06-02', isRestocked: false });
   expect((await getMargins(store, { grouping: 'month' })).rows).toMatchObject([

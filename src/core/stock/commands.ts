@@ -1,5 +1,5 @@
 import type { CommandContext } from '../database';
-import { AppError, getStartOfDay, parseInput, toCalendarDate } from '../lib';
+import { AppError, assertNotFuture, getStartOfDay, parseInput, toCalendarDate } from '../lib';
 import { postMovements } from './ledger';
 import {
   type MovementInput,
@@ -13,7 +13,7 @@ import { getMovement } from './queries';
 
 const NOON_OFFSET_MS = 12 * 60 * 60 * 1000;
 
-/** Records a manual movement: at the current time when dated today, and otherwise at noon of its day. */
+/** Records a manual movement: at the current time when dated today, and at noon when backdated. */
 export async function recordMovement(
   context: CommandContext,
   input: MovementInput,
@@ -21,8 +21,9 @@ export async function recordMovement(
 ): Promise<void> {
   const values = parseInput(movementSchema, input);
   const currentTime = context.clock.getTime();
-  const date =
-    values.date === toCalendarDate(currentTime) ? currentTime : getStartOfDay(values.date) + NOON_OFFSET_MS;
+  const today = toCalendarDate(currentTime);
+  assertNotFuture(values.date, today);
+  const date = values.date === today ? currentTime : getStartOfDay(values.date) + NOON_OFFSET_MS;
   await postMovements(context, [{ ...values, date, source: 'manual' }], options);
 }
 

@@ -28,6 +28,14 @@ describe.each(['ios', 'android'])('with the number binding of %s', (numberBindin
     await expect(moveStock(store, productId, 1)).rejects.toThrow('numberTooLarge');
   });
 
+  test('refuses a date after today, which would change the stock before that day', async () => {
+    await expect(moveStock(store, productId, 5, { date: '2026-03-11' })).rejects.toMatchObject({
+      code: 'dateInFuture',
+      field: 'date',
+    });
+    expect(await getStock(store, productId)).toBe(0);
+  });
+
   test('reverses a manual movement once, and never its reversal', async () => {
     await moveStock(store, productId, 12);
     await store.runCommand(reverseMovement, (await store.runQuery(listMovements, {})).rows[0].id);

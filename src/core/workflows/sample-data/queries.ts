@@ -1,7 +1,7 @@
 import { type SqlBool, sql } from 'kysely';
 import { type Database, countRows, hasRows } from '../../database';
 import { requireRow } from '../../lib';
-import { MANUAL_ENTRY_TYPES } from '../../payments';
+import { filterManualEntries } from '../../payments';
 
 /** Sample data is `available` only while the database holds no record. */
 export type SampleDataStatus = 'available' | 'loaded' | 'unavailable';
@@ -29,8 +29,7 @@ export async function countAddedRecords(database: Database): Promise<number> {
     await database.selectFrom('sampleData').selectAll().executeTakeFirst(),
   );
   const isAdded = sql<SqlBool>`(id < ${firstRecordId} or id > ${lastRecordId})`;
-  const manualEntries = database.selectFrom('ledgerEntries').where('type', 'in', MANUAL_ENTRY_TYPES);
-  let recordCount = await countRows(manualEntries.where(isAdded));
+  let recordCount = await countRows(filterManualEntries(database).where(isAdded));
   for (const tableName of RECORD_TABLE_NAMES) {
     const addedRows = database.selectFrom(tableName).where(isAdded);
     recordCount += await countRows(

@@ -9,6 +9,8 @@ import { Column, Row, Text } from '../base';
 export function CountComparison({ backup: { counts, current } }: { backup: ValidatedBackup }): ReactNode {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  const hasPayments = counts.payments > 0 || Boolean(current?.counts.payments);
+  const countNames = hasPayments ? [...COUNTED_TABLES, 'payments' as const] : COUNTED_TABLES;
   return (
     <Column role="table" gap="xs">
       <Row role="row">
@@ -24,21 +26,21 @@ export function CountComparison({ backup: { counts, current } }: { backup: Valid
           </Text>
         ))}
       </Row>
-      {COUNTED_TABLES.map((table) => (
-        <Row key={table} role="row">
+      {countNames.map((name) => (
+        <Row key={name} role="row">
           <Text role="rowheader" style={styles.label}>
-            {t(`backup.restore.counts.${table}`)}
+            {t(`backup.restore.counts.${name}`)}
           </Text>
           <Text role="cell" style={styles.count}>
-            {current ? formatCount(current.counts[table]) : '—'}
+            {current ? formatCount(current.counts[name]) : '—'}
           </Text>
           <Text
             role="cell"
             variant="strong"
-            color={current && counts[table] < current.counts[table] ? 'danger' : 'text'}
+            color={current && counts[name] < current.counts[name] ? 'danger' : 'text'}
             style={styles.count}
           >
-            {formatCount(counts[table])}
+            {formatCount(counts[name])}
           </Text>
         </Row>
       ))}

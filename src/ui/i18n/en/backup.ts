@@ -40,6 +40,7 @@ export const backup = {
       orders: 'Orders',
       movements: 'Movements',
       attachments: 'Files',
+      payments: 'Payments',
     },
     lostDrafts_one: '{{count, number}} draft order would be lost.',
     lostDrafts_other: '{{count, number}} draft orders would be lost.',

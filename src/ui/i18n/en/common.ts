@@ -78,6 +78,7 @@ export const commonErrors = {
   integerRequired: 'Enter a whole number.',
   percentOutOfRange: 'Enter a percentage from 0 to 100.',
   dateInvalid: '“{{text}}” is not a date.',
+  dateInFuture: 'Choose today or an earlier day.',
   emailInvalid: 'Enter one address, like name@example.com.',
   currencyUnknown: '“{{text}}” is not a currency code.',
   databaseTooNew: 'These records were saved by a newer version of the app. Update the app to open them.',

@@ -77,7 +77,6 @@ export const paymentErrors = {
   walkInHasNoAccount: 'Walk-in sales are paid at once. Choose a named customer to sell on credit.',
   paymentCurrencyMismatch:
     'This must be paid in {{expectedCurrency}}, not {{currency}}. Currencies are never converted.',
-  paymentDateInFuture: 'Choose today or an earlier day.',
   paymentTermsTooLong: 'Enter at most {{maxDayCount, number}} days.',
   orderNotPayable: 'Only a confirmed or completed order of this account can be paid.',
   refundExceedsOrderCredit: 'This is more than the deposit or credit on this order.',
