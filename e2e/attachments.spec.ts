@@ -67,7 +67,7 @@ test('a product photo is downscaled and listed, and its form survives a restart 
   await Promise.all([page.waitForEvent('filechooser'), pressDialogButton(page, 'Take a photo')]);
   await page.reload();
   await expect(getField(page, 'Name')).toHaveValue('Blue Mug');
-  await expect(getField(page, 'Sale price')).toHaveValue('4.5');
+  await expect(getField(page, 'Sale price')).toHaveValue('4.50');
 
   await chooseImage(page, 'Add photo', null);
   await chooseImage(page, 'Add photo', createCutOutImage(2000, 1500));

@@ -60,7 +60,7 @@ test('a product is received and sold by the case, and counted in bottles', async
   await createDraft(page, { lines: { Cola: {} } });
   await getRow(page, 'Cola').click();
   await page.getByRole('radio', { name: 'Case (24 btl)' }).click();
-  await expect(getField(page, 'Unit price')).toHaveValue('20');
+  await expect(getField(page, 'Unit price')).toHaveValue('20.00');
   await pressDialogButton(page, 'Done');
   await pressButton(page, 'Scan');
   await scanBarcode(page, CASE_BARCODE);

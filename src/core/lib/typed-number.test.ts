@@ -1,4 +1,4 @@
-import { interpretTypedNumber } from '.';
+import { interpretTypedNumber, padDecimals } from '.';
 
 test.each([
   ['1,5', '.', ['1.5']],
@@ -17,4 +17,15 @@ test.each([
   ['1,2,3', '.', ['1,2,3']],
 ])('reads %s under the decimal separator %s as %j', (text, separator, expected) => {
   expect(interpretTypedNumber(text, separator)).toEqual(expected);
+});
+
+test.each([
+  ['5.2', 2, '5.20'],
+  ['10', 3, '10.000'],
+  ['0.0125', 2, '0.0125'],
+  ['500', 0, '500'],
+  ['', 2, ''],
+  ['abc', 2, 'abc'],
+])('pads %p to %d decimals as %p', (value, minDecimalCount, expectedText) => {
+  expect(padDecimals(value, minDecimalCount)).toBe(expectedText);
 });

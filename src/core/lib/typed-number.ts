@@ -35,3 +35,10 @@ export function interpretTypedNumber(
   const integerDigits = integerPart.replaceAll(separator, '');
   return [fractionDigits ? `${integerDigits}.${fractionDigits}` : integerDigits];
 }
+
+/** Appends zeros to the number `value` until it has `minDecimalCount` decimals. Returns any other text unchanged. */
+export function padDecimals(value: string, minDecimalCount: number): string {
+  if (minDecimalCount === 0 || !/^\d+(\.\d*)?$/.test(value)) return value;
+  const [integerDigits, fractionDigits = ''] = value.split('.');
+  return `${integerDigits}.${fractionDigits.padEnd(minDecimalCount, '0')}`;
+}

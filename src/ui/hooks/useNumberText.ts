@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AMBIGUOUS_NUMBER, interpretTypedNumber } from '../../core/lib';
+import { AMBIGUOUS_NUMBER, interpretTypedNumber, padDecimals } from '../../core/lib';
 import { useFormatters } from './contexts';
 
 export interface NumberText {
@@ -9,8 +9,15 @@ export interface NumberText {
   choices: string[];
 }
 
-/** Connects text typed in the trader's locale to a form `value`, whose decimal separator is a dot. */
-export function useNumberText(value: string, onChange: (value: string) => void): NumberText {
+/**
+ * Connects text typed in the trader's locale to a form `value`, whose decimal separator is a dot. A value that
+ * was not typed is shown with at least `minDecimalCount` decimals.
+ */
+export function useNumberText(
+  value: string,
+  onChange: (value: string) => void,
+  minDecimalCount = 0,
+): NumberText {
   const { decimalSeparator } = useFormatters();
   const [typed, setTyped] = useState<{ text: string; value: string }>();
 
@@ -25,7 +32,7 @@ export function useNumberText(value: string, onChange: (value: string) => void):
     onChange(nextValue);
   }
 
-  const text = typed?.value === value ? typed.text : localizeNumber(value);
+  const text = typed?.value === value ? typed.text : localizeNumber(padDecimals(value, minDecimalCount));
   const readings = interpretTypedNumber(text, decimalSeparator);
   // `Number` drops trailing zeros, so that the choice reads 1.5 rather than 1.500.
   const choices =

@@ -1,9 +1,11 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncHandler } from '../../hooks';
 import { SPACING } from '../../theme';
 import { Button } from '../base';
 import { DialogPortal, DialogView } from '../dialogs';
+import { SubmitOnEnterContext } from './useFormField';
 import { type SchemaFormOptions, useSchemaForm } from './useSchemaForm';
 
 interface FormDialogProps<Values> extends SchemaFormOptions<Values> {
@@ -41,19 +43,23 @@ function FormDialogView<Values extends FormikValues>({
       onClose();
     },
   });
+  const { runHandler: submitDialog, isRunning } = useAsyncHandler(submitForm);
   const buttons = (
     <>
       <Button variant="text" label={t('common.cancel')} onPress={onClose} />
       <Button
         label={submitLabel ?? t('common.save')}
-        onPress={submitForm}
+        isDisabled={isRunning}
+        onPress={submitDialog}
         style={{ marginEnd: SPACING.md, marginVertical: SPACING.xs }}
       />
     </>
   );
   return (
     <DialogView title={title} onDismiss={formik.dirty ? undefined : onClose} buttons={buttons}>
-      <FormikProvider value={formik}>{children}</FormikProvider>
+      <FormikProvider value={formik}>
+        <SubmitOnEnterContext value={submitDialog}>{children}</SubmitOnEnterContext>
+      </FormikProvider>
     </DialogView>
   );
 }

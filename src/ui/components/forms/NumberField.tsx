@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AppError } from '../../../core/lib';
+import { type AppError, getCurrencyScale } from '../../../core/lib';
 import { type NumberText, useNumberText } from '../../hooks';
 import { translateError } from '../../i18n';
 import { Chip, Row, Text } from '../base';
@@ -9,10 +9,13 @@ import { TextField, type TextFieldProps } from './TextField';
 import { useFormField } from './useFormField';
 
 /** Accepts a comma or a dot, and asks where the text could also mean thousands. */
-export function NumberField(props: TextFieldProps): ReactNode {
+export function NumberField({
+  minDecimalCount,
+  ...props
+}: TextFieldProps & { minDecimalCount?: number }): ReactNode {
   const { t } = useTranslation();
   const { value, setValue, error } = useFormField<string>(props.name);
-  const numberText = useNumberText(value, setValue);
+  const numberText = useNumberText(value, setValue, minDecimalCount);
   return (
     <View>
       <TextField
@@ -26,6 +29,10 @@ export function NumberField(props: TextFieldProps): ReactNode {
       <NumberChoices {...numberText} />
     </View>
   );
+}
+
+export function MoneyField({ currency, ...props }: TextFieldProps & { currency: string }): ReactNode {
+  return <NumberField {...props} suffix={currency} minDecimalCount={getCurrencyScale(currency)} />;
 }
 
 interface NumberFeedbackProps {

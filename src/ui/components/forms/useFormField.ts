@@ -7,6 +7,9 @@ export type FieldView = ComponentRef<typeof View>;
 /** The mounted fields by name, in screen order, so that the form can scroll to its first error. */
 export const FieldViewsContext = createContext<Map<string, FieldView | null> | null>(null);
 
+/** Set in a form that the return key of a field submits. */
+export const SubmitOnEnterContext = createContext<(() => void) | undefined>(undefined);
+
 export interface FormField<Value> {
   value: Value;
   setValue: (value: Value) => void;

@@ -5,7 +5,7 @@ import {
   createOpeningBalanceSchema,
   recordOpeningBalance,
 } from '../../../core/payments';
-import { FormScreen, NumberField, SegmentedField } from '../../components';
+import { FormScreen, MoneyField, SegmentedField } from '../../components';
 import { useFeedback, useStore, useToday } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { AccountHolderRow, DateAndReferenceFields } from './fields';
@@ -36,10 +36,10 @@ export function OpeningBalanceScreen({ navigation, route }: ScreenProps<'Opening
     >
       <AccountHolderRow account={account} subtitle={t(`payments.account.${account.kind}`)} />
       <SegmentedField name="isCredit" label={title} options={directionOptions} />
-      <NumberField
+      <MoneyField
         name="amount"
         label={t('payments.amount')}
-        suffix={account.currency}
+        currency={account.currency}
         hint={t('payments.openingBalance.hint')}
         autoFocus
       />

@@ -14,7 +14,7 @@ import {
   Avatar,
   DateField,
   ListRow,
-  NumberField,
+  MoneyField,
   OptionField,
   RowGroup,
   TextField,
@@ -53,10 +53,10 @@ export function PaymentAmountField({
     amount: formatAmount(Math.abs(difference), currency),
   });
   return (
-    <NumberField
+    <MoneyField
       name="amount"
       label={t('payments.amount')}
-      suffix={currency}
+      currency={currency}
       hint={difference === 0 ? undefined : hint}
       autoFocus={dueAmount === 0}
     />

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PackInput, type ProductInput, toPackInput } from '../../../core/products';
-import { Button, FieldRow, NumberField, SectionTitle, Text, TextField } from '../../components';
+import { Button, FieldRow, MoneyField, NumberField, SectionTitle, Text, TextField } from '../../components';
 import { useSettings } from '../../hooks';
 import { BarcodeField } from './BarcodeField';
 import { useSalePriceLabels } from './useSalePriceLabels';
@@ -43,8 +43,8 @@ export function PackFields(): ReactNode {
         />
       </FieldRow>
       <FieldRow>
-        <NumberField name="packSalePrice" label={salePriceLabels.pack} suffix={currency} />
-        <NumberField name="packPurchasePrice" label={t('pricing.pack.purchasePrice')} suffix={currency} />
+        <MoneyField name="packSalePrice" label={salePriceLabels.pack} currency={currency} />
+        <MoneyField name="packPurchasePrice" label={t('pricing.pack.purchasePrice')} currency={currency} />
       </FieldRow>
       <Text variant="caption" color="neutral">
         {t('pricing.pack.priceHint')}

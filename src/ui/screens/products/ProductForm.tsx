@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductInput } from '../../../core/products';
 import { type ProductEntryInput, productEntrySchema, saveProductEntry } from '../../../core/workflows';
-import { FieldRow, FormScreen, NumberField, SectionTitle, TextField } from '../../components';
+import { FieldRow, FormScreen, MoneyField, NumberField, SectionTitle, TextField } from '../../components';
 import { ImageField } from '../../components/attachments/ImageField';
 import { type Action, useCloseWithResult, useFeedback, useSettings, useStore } from '../../hooks';
 import { BarcodeField } from './BarcodeField';
@@ -56,8 +56,8 @@ export function ProductForm(props: ProductFormProps): ReactNode {
 
       <SectionTitle>{t('products.prices')}</SectionTitle>
       <FieldRow>
-        <NumberField name="salePrice" label={salePriceLabels.unit} suffix={currency} />
-        <NumberField name="purchasePrice" label={t('products.purchasePrice')} suffix={currency} />
+        <MoneyField name="salePrice" label={salePriceLabels.unit} currency={currency} />
+        <MoneyField name="purchasePrice" label={t('products.purchasePrice')} currency={currency} />
       </FieldRow>
       <NumberField name="taxPct" label={t('products.taxPct')} />
       <PackFields />

@@ -7,7 +7,7 @@ import {
   removeDraftLine,
   updateDraftLine,
 } from '../../../../core/orders';
-import { Button, FieldRow, FormDialog, NumberField, useFormField } from '../../../components';
+import { Button, FieldRow, FormDialog, MoneyField, NumberField, useFormField } from '../../../components';
 import { DraftLinePackField } from './DraftLinePackField';
 import type { DraftUpdater } from './useDraftForm';
 
@@ -39,10 +39,10 @@ export function DraftLineDialog({ line, draft, updateDraft, onClose }: DraftLine
       <DraftLinePackField draft={draft} line={line} />
       <FieldRow>
         <QuantityField unit={product.unit} />
-        <NumberField
+        <MoneyField
           name="unitPrice"
           label={t(draft.isTaxInclusive ? 'pricing.taxInclusive.unitPrice' : 'orders.unitPrice')}
-          suffix={draft.currency}
+          currency={draft.currency}
         />
       </FieldRow>
       <FieldRow>
