@@ -85,8 +85,14 @@ test('ranks products net of tax, exports them and opens their orders', async ({ 
   await page.clock.setSystemTime('2026-06-15T12:00Z');
   await openTile(page, 'Sales of the last 12 months');
   await expect(getValue(page, 'Jul 2025 – Jun 2026, tax included')).toContainText('€150.00');
+  const periodRows = getButton(page, /Orders: /);
+  await expect(periodRows.nth(3)).toHaveText('Mar 20261150.00');
+  await pressChip(page, 'Day');
+  await pressButton(page, 'This month');
+  await pressDialogButton(page, 'This year');
+  await expect(periodRows.first()).toContainText('15 Jun');
 
-  await pressButton(page, 'Last 12 months');
+  await pressButton(page, 'This year');
   await pressDialogButton(page, 'Last quarter');
   await pressChip(page, 'Tax rate');
   await expect(getButton(page, /^20%/)).toHaveText('20%125.0025.00150.00');

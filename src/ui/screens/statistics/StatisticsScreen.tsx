@@ -7,6 +7,7 @@ import {
   getReport,
   hasOrders,
   isTruncated,
+  listNewestPeriodsFirst,
 } from '../../../core/statistics';
 import { Screen } from '../../components';
 import { ReportTableList, useReportLocale } from '../../components/reports';
@@ -27,7 +28,10 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
   const request: ReportRequest = { kind: 'sale', ...choices };
   const query = useDatabaseQuery(getReport, request);
   const report = query.isSuccess && hasOrders(query.data) ? query.data : undefined;
-  const table = useMemo(() => report && buildReportTable(report, locale), [report, locale]);
+  const table = useMemo(
+    () => report && buildReportTable(orderRowsForScreen(report), locale),
+    [report, locale],
+  );
   const exportAction = useExportAction(report, table);
   const showAllDates = {
     label: t('statistics.showAllDates'),
@@ -77,4 +81,15 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
       />
     </Screen>
   );
+}
+
+/** The table starts with the current period, whereas the chart and the export are chronological. */
+function orderRowsForScreen(report: Report): Report {
+  if (report.type !== 'period') return report;
+  const rows = listNewestPeriodsFirst(
+    report.rows,
+    report.request.today,
+    (row) => row.orderCount === 0 && !row.credit,
+  );
+  return { ...report, rows };
 }
