@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
-import { I18nManager, StyleSheet } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../theme';
-import { DirectionView, MIRRORED_STYLE, useDirection } from './DirectionView';
+import { View } from 'react-native';
+import { RADIUS, SPACING, createStyleHook } from '../../theme';
 
-/** Indeterminate without `fraction`. */
-export function ProgressBar({ label, fraction }: { label: string; fraction?: number }): ReactNode {
-  // Paper's bar only works in the direction that the phone had at launch.
-  const launchDirection = I18nManager.getConstants().isRTL ? 'rtl' : 'ltr';
-  const isMirrored = useDirection() !== launchDirection;
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const styles = useStyles();
+  const percentage = Math.round(fraction * 100);
   return (
-    <DirectionView direction={launchDirection} style={[styles.track, isMirrored && MIRRORED_STYLE]}>
-      <PaperProgressBar aria-label={label} indeterminate={fraction === undefined} progress={fraction} />
-    </DirectionView>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { height: SPACING.xs, marginBottom: SPACING.xs, overflow: 'hidden', borderRadius: RADIUS.sm },
-});
+const useStyles = createStyleHook((colors) => ({
+  track: {
+    height: SPACING.xs,
+    marginBottom: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.outline,
+  },
+  fill: { flex: 1, backgroundColor: colors.primary },
+}));
