@@ -75,23 +75,25 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
               onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
             />
             <OrderPaymentCard order={order} />
-            <OrderDocumentCard order={order} />
-            <DeliverySection order={order} />
-            <CreditNoteSection order={order} />
           </>
         }
         renderRow={(line) => (
           <OrderLineRow order={order} line={line} amount={totals.lines[line.lineIndex]?.amount ?? 0} />
         )}
         footer={
-          order.notes !== null && (
-            <Card gap="xxs">
-              <Text variant="caption" color="neutral">
-                {t('common.notes')}
-              </Text>
-              <Text selectable>{order.notes}</Text>
-            </Card>
-          )
+          <>
+            {order.notes !== null && (
+              <Card gap="xxs">
+                <Text variant="caption" color="neutral">
+                  {t('common.notes')}
+                </Text>
+                <Text selectable>{order.notes}</Text>
+              </Card>
+            )}
+            <DeliverySection order={order} />
+            <CreditNoteSection order={order} />
+            <OrderDocumentCard order={order} />
+          </>
         }
       />
     </Screen>

@@ -17,8 +17,8 @@ export function OrderDocumentCard({ order }: { order: Order }): ReactNode {
     <RowGroup>
       {signature && (
         <ListRow
-          title={formatDateTime(signature.signedAt)}
-          subtitle={t('documents.signature.signed')}
+          title={t('documents.signature.signed')}
+          subtitle={formatDateTime(signature.signedAt)}
           leading={<Avatar icon="draw" />}
           trailing={
             <View accessible role="img" aria-label={t('documents.signature.title')}>
@@ -35,8 +35,8 @@ export function OrderDocumentCard({ order }: { order: Order }): ReactNode {
       )}
       {order.sentAt !== null && (
         <ListRow
-          title={formatDateTime(order.sentAt)}
-          subtitle={t('documents.order.handedToMail')}
+          title={t('documents.order.handedToMail')}
+          subtitle={formatDateTime(order.sentAt)}
           leading={<Avatar icon="email-outline" />}
         />
       )}

@@ -21,7 +21,9 @@ interface QuantityFormScreenProps<Values, Result> extends ScreenFormOptions<Valu
   action: FulfilmentAction;
   /** Shown above the buttons. */
   summary?: ReactNode;
-  /** The fields above the lines. */
+  /** Shown above the lines. */
+  header?: ReactNode;
+  /** The fields below the lines. */
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function QuantityFormScreen<Values extends DeliveryInput, Result>({
   order,
   action,
   summary,
+  header,
   children,
   ...formOptions
 }: QuantityFormScreenProps<Values, Result>): ReactNode {
@@ -51,7 +54,7 @@ export function QuantityFormScreen<Values extends DeliveryInput, Result>({
 
   async function saveForm(): Promise<void> {
     const invalidNames = await submitForm();
-    if (invalidNames.length > 0) listRef.current?.scrollToOffset({ offset: 0 });
+    if (invalidNames.length > 0) listRef.current?.scrollToEnd();
   }
 
   const fillLabel = emptyLines.length === lines.length ? t('fulfilment.fillAll') : t('fulfilment.fillRest');
@@ -83,7 +86,8 @@ export function QuantityFormScreen<Values extends DeliveryInput, Result>({
           ref={listRef}
           lines={lines}
           getSearchKey={(line) => createSearchKey(line.productName, line.productSku)}
-          header={children}
+          header={header}
+          footer={children}
           renderRow={(line) => <QuantityRow key={line.id} line={line} kind={order.kind} action={action} />}
         />
       </Screen>

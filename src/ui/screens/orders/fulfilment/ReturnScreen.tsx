@@ -51,15 +51,17 @@ export function ReturnScreen({ navigation, route }: ScreenProps<'Return'>): Reac
             date: getDefaultCreditDate(order, today),
             isRestocked: true,
           }}
+          header={
+            <SwitchField
+              name="isRestocked"
+              label={t(`fulfilment.return.restock.${order.kind}`)}
+              hint={t(`fulfilment.return.restockHint.${order.kind}`)}
+            />
+          }
           summary={<ReturnTotal order={order} />}
           onSubmit={saveReturn}
           onSaved={() => navigation.goBack()}
         >
-          <SwitchField
-            name="isRestocked"
-            label={t(`fulfilment.return.restock.${order.kind}`)}
-            hint={t(`fulfilment.return.restockHint.${order.kind}`)}
-          />
           <DateField name="date" label={t('common.date')} />
           <TextField name="notes" label={t('common.notes')} />
         </QuantityFormScreen>
