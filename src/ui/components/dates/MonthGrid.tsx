@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { type CalendarDate, type DateRange, addToDate, getPeriodRange } from '../../../core/lib';
 import { useFormatters, usePlatform, useToday } from '../../hooks';
 import { type IconName, RADIUS, SIZES, SPACING, createStyleHook } from '../../theme';
 import { IconButton, Text, Touchable } from '../base';
-import { listMonthWeeks } from './month-weeks';
+import { DAYS_PER_WEEK, listMonthWeeks } from './month-weeks';
 
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.4;
@@ -23,6 +23,8 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
   const [visibleDate, setVisibleDate] = useState(props.selection?.from ?? today);
   const month = getPeriodRange(visibleDate, 'month');
   const weeks = listMonthWeeks(visibleDate, usePlatform().locale.firstWeekdayIndex);
+  // On a narrow phone, the days extend into the sheet's padding.
+  const minWidth = Math.min(DAYS_PER_WEEK * SIZES.touchTarget, useWindowDimensions().width);
 
   function renderStepButton(icon: IconName, count: 1 | -1, unit: 'month' | 'year'): ReactNode {
     return (
@@ -35,7 +37,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
   }
 
   return (
-    <View>
+    <View style={[styles.grid, { minWidth }]}>
       <View style={styles.row}>
         {renderStepButton('chevron-double-left', -1, 'year')}
         {renderStepButton('chevron-left', -1, 'month')}
@@ -108,6 +110,7 @@ function isInRange(date: CalendarDate, { from, to }: DateRange): boolean {
 }
 
 const useStyles = createStyleHook((colors) => ({
+  grid: { alignSelf: 'center', width: '100%' },
   row: { flexDirection: 'row', alignItems: 'center' },
   heading: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'center' },
   cell: { flex: 1, height: SIZES.touchTarget, marginTop: SPACING.xxs },

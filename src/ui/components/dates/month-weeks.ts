@@ -1,6 +1,6 @@
 import { type CalendarDate, addToDate, getPeriodRange } from '../../../core/lib';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 /** Enough for any month, so that the calendar's height and buttons stay put between months. */
 const WEEK_COUNT = 6;
 

@@ -1,7 +1,7 @@
 import type { ComponentRef, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { RADIUS, SPACING, createStyleHook } from '../../theme';
-import { ButtonRow, Text } from '../base';
+import { RADIUS, SPACING, createStyleHook, useLayoutMode } from '../../theme';
+import { Row, Text } from '../base';
 import { DialogPortal } from './DialogHost';
 import { DialogOverlay } from './DialogOverlay';
 
@@ -33,9 +33,10 @@ export function DialogView({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useLayoutMode() !== 'regular';
   return (
     <DialogOverlay onDismiss={onDismiss}>
-      <View style={[styles.container, styles[variant]]}>
+      <View style={[styles.container, styles[variant], isCompact && styles[`${variant}Compact`]]}>
         <View
           role="dialog"
           aria-modal
@@ -55,11 +56,7 @@ export function DialogView({
           >
             {children}
           </ScrollView>
-          {buttons && (
-            <View style={styles.buttons}>
-              <ButtonRow>{buttons}</ButtonRow>
-            </View>
-          )}
+          {buttons && <Row style={styles.buttons}>{buttons}</Row>}
         </View>
       </View>
     </DialogOverlay>
@@ -75,6 +72,8 @@ const useStyles = createStyleHook((colors) => ({
   container: { flex: 1, pointerEvents: 'box-none' },
   alert: { justifyContent: 'center', margin: SPACING.xl },
   sheet: { justifyContent: 'flex-end', margin: SPACING.sm },
+  alertCompact: { marginHorizontal: SPACING.sm },
+  sheetCompact: { marginHorizontal: 0 },
   dialog: {
     flexShrink: 1,
     alignSelf: 'center',
@@ -89,5 +88,6 @@ const useStyles = createStyleHook((colors) => ({
   noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   inset: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
   sheetInset: { paddingHorizontal: SPACING.sm },
-  buttons: { paddingHorizontal: SPACING.md },
+  // Where the buttons wrap, the dismissal goes below the action.
+  buttons: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end', paddingHorizontal: SPACING.md },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Question } from '../../hooks';
 import { Button, Column, Text } from '../base';
 import { Dialog } from './Dialog';
@@ -29,7 +30,7 @@ export function QuestionDialog({
       onDismiss={() => onAnswer()}
       buttons={
         buttons.length > 2 ? (
-          <Column gap="xxs" style={{ alignItems: 'flex-end', maxWidth: '100%' }}>
+          <Column gap="xxs" style={styles.stackedButtons}>
             {buttons}
           </Column>
         ) : (
@@ -41,3 +42,7 @@ export function QuestionDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButtons: { flexDirection: 'column-reverse', alignItems: 'flex-end', maxWidth: '100%' },
+});
