@@ -47,6 +47,11 @@ export function createEmptyDraft(
   return { ...header, ...pricing, isListPriceTaxInclusive: pricing.isTaxInclusive, notes: '', lines: [] };
 }
 
+/** True where `draft` has no line, party or note, so that deleting it loses nothing. */
+export function isDraftEmpty({ lines, partyId, notes }: Draft): boolean {
+  return lines.length === 0 && partyId === null && notes.trim() === '';
+}
+
 export async function getDraft(database: Database, id: string): Promise<Draft> {
   const order = await getOrder(database, id);
   assertActionAllowed(order, 'edit');

@@ -9,8 +9,9 @@ import { useAppNavigation } from './navigation';
 import { useFeedback } from './useFeedback';
 import { useFileDelivery } from './useFileDelivery';
 
-/** `title` also names the file. */
 export interface PdfRequest extends Omit<PdfDocument, 'file'> {
+  /** The file's name without its extension. Defaults to `title`. */
+  baseName?: string;
   renderHtml: (options: DocumentOptions) => PrintableDocument | Promise<PrintableDocument>;
 }
 
@@ -34,12 +35,12 @@ export function usePdfDocuments(): PdfDocuments {
   const { emailFile } = useFileDelivery();
   const options = useDocumentOptions();
 
-  function createPdf({ renderHtml, ...document }: PdfRequest): Promise<PdfDocument> {
+  function createPdf({ baseName, renderHtml, ...document }: PdfRequest): Promise<PdfDocument> {
     return runWithProgress(t('documents.creatingPdf'), async (reportProgress) => {
       const bytes = await waitForPrintJob(printer.printToPdf(await renderHtml(options)), reportProgress);
       return {
         ...document,
-        file: await fileCache.createFile(`${document.title}.pdf`, 'application/pdf', bytes),
+        file: await fileCache.createFile(`${baseName ?? document.title}.pdf`, 'application/pdf', bytes),
       };
     });
   }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
 import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
-import { ArchivedChip, CreateRow, ListToolbar, PagedList } from '../lists';
-import { type ProductListener, ProductSearchField } from '../scanner';
+import { ArchivedChip, CreateRow, PagedList } from '../lists';
+import { type ProductListener, ProductToolbar } from '../scanner';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
 interface ProductPickerProps extends Pick<ProductRowProps, 'priceField'> {
@@ -36,18 +36,14 @@ export function ProductPicker({
 
   return (
     <>
-      <ListToolbar
-        searchField={
-          <ProductSearchField
-            value={filter.searchText}
-            onChange={(searchText) => updateFilter({ searchText })}
-            onOpenScanner={onOpenScanner}
-            onProduct={onPick}
-          />
-        }
+      <ProductToolbar
+        searchText={filter.searchText}
+        onChange={updateFilter}
+        onOpenScanner={onOpenScanner}
+        onProduct={onPick}
       >
         {isFilter && <ArchivedChip isArchived={filter.isArchived} onChange={updateFilter} />}
-      </ListToolbar>
+      </ProductToolbar>
       <PagedList
         query={products}
         header={

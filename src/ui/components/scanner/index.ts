@@ -1,4 +1,4 @@
 export * from './BarcodeScanner';
-export * from './ProductSearchField';
+export * from './ProductToolbar';
 export * from './useBarcodeResolver';
 export * from './useScanAction';

@@ -7,8 +7,9 @@ import {
   enableAutomaticBackups,
 } from '../../../core/backup';
 import type { BackupDirectories } from '../../../core/ports';
-import { Avatar, Badge, ListRow, RowGroup } from '../../components';
+import { Avatar, Badge, ListRow, Row, RowGroup } from '../../components';
 import { useFeedback, useStore } from '../../hooks';
+import { useLayoutMode } from '../../theme';
 
 interface AutomaticBackupRowProps {
   state: BackupState;
@@ -22,6 +23,7 @@ export function AutomaticBackupRow({
   const { t } = useTranslation();
   const store = useStore();
   const { runWithProgress, showActions, showMessage } = useFeedback();
+  const isRegular = useLayoutMode() === 'regular';
 
   async function runBackup(task: () => Promise<void>): Promise<void> {
     await runWithProgress(t('backup.saving'), task);
@@ -53,6 +55,11 @@ export function AutomaticBackupRow({
     });
   }
 
+  const badge = directoryUri ? (
+    <Badge tone="success" label={t('backup.automatic.on')} />
+  ) : (
+    <Badge tone="neutral" label={t('backup.automatic.off')} />
+  );
   return (
     <RowGroup>
       <ListRow
@@ -63,15 +70,11 @@ export function AutomaticBackupRow({
             : t('backup.automatic.offHint')
         }
         leading={<Avatar icon="folder-sync-outline" />}
-        trailing={
-          directoryUri ? (
-            <Badge tone="success" label={t('backup.automatic.on')} />
-          ) : (
-            <Badge tone="neutral" label={t('backup.automatic.off')} />
-          )
-        }
+        trailing={isRegular && badge}
         onPress={directoryUri ? () => showDirectoryActions(directoryUri) : chooseDirectory}
-      />
+      >
+        {!isRegular && <Row>{badge}</Row>}
+      </ListRow>
     </RowGroup>
   );
 }

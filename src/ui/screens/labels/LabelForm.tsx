@@ -19,7 +19,7 @@ import { useLabelPreview } from './useLabelPreview';
 export function LabelForm({ products }: { products: readonly LabelProduct[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { labelSheetId, paperSize } = useSettings();
+  const { labelSheetId, paperSize, hasTaxInclusivePrices } = useSettings();
   const { formik, submitForm } = useSchemaForm<LabelOptionsInput>({
     schema: labelOptionsSchema,
     initialValues: {
@@ -67,7 +67,13 @@ export function LabelForm({ products }: { products: readonly LabelProduct[] }): 
                 productCount={printableProducts.length}
                 options={labelOptionsSchema.safeParse(formik.values).data}
               />
-              <SwitchField name="hasPrices" label={t('labels.showPrices')} />
+              <SwitchField
+                name="hasPrices"
+                label={t('labels.showPrices')}
+                hint={t(
+                  hasTaxInclusivePrices ? 'pricing.taxInclusive.included' : 'documents.catalogue.taxExcluded',
+                )}
+              />
             </>
           }
           getSectionTitle={() => t('labels.skipped', { count: skippedProducts.length })}

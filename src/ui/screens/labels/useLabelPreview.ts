@@ -12,7 +12,8 @@ export function useLabelPreview(
   const { currency } = useSettings();
   const { formatPrice } = useFormatters();
   const { previewPdf } = usePdfDocuments();
-  const title = `${t('labels.title')} ${useToday()}`;
+  const title = t('labels.title');
+  const baseName = `${title} ${useToday()}`;
 
   function formatProductPrice({ salePrice, unit }: LabelProduct): string | null {
     if (salePrice === 0) return null;
@@ -26,6 +27,7 @@ export function useLabelPreview(
     await store.runUntrackedCommand(setLabelSheet, input.sheetId);
     await previewPdf({
       title,
+      baseName,
       renderHtml: (options) => renderLabelsHtml({ ...input, title, products, formatProductPrice }, options),
     });
   };

@@ -21,7 +21,8 @@ export function PaymentEntryScreen({ navigation, route }: ScreenProps<'PaymentEn
   const { account, type, dueAmount, orderId = null } = route.params;
   const order = useRecord(getOrderSummary, orderId);
   const methodQuery = useInitialDatabaseQuery(getDefaultMethod, account);
-  const title = t(`payments.record.${type}`);
+  const isDeposit = type === 'payment' && order?.status === 'confirmed';
+  const title = t(`payments.record.${isDeposit ? 'deposit' : type}`);
   const amount = dueAmount > 0 ? toAmountText(dueAmount, account.currency) : '';
   const accountText = t(type === 'payment' ? 'payments.onAccountHint' : 'payments.onAccount');
 

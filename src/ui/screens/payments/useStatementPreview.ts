@@ -18,15 +18,16 @@ export function useStatementPreview(): (filter: EntryFilter) => Promise<void> {
   return async (filter) => {
     const statement = await store.runQuery(getStatementDocument, filter, today);
     const { party, company } = statement;
-    const title = t('payments.statement.name', { partyName: party?.name ?? '', date: today });
+    const baseName = t('payments.statement.name', { partyName: party?.name ?? '', date: today });
     const body = t('payments.statement.mailBody', {
       date: formatters.formatDate(today),
       companyName: company.companyName,
     });
     const labels = createStatementLabels(t, formatters, filter.account.kind);
     await previewPdf({
-      title,
-      partyMail: { recipient: party?.email, subject: title, body },
+      title: labels.title,
+      baseName,
+      partyMail: { recipient: party?.email, subject: baseName, body },
       renderHtml: (options) => renderStatementHtml(statement, labels, options),
     });
   };

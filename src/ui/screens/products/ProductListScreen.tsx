@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, countProducts, listProducts } from '../../../core/products';
-import { ArchivedChip, Chip, ListToolbar, PagedList, Screen } from '../../components';
+import { ArchivedChip, Chip, PagedList, Screen } from '../../components';
 import { CategoryChip } from '../../components/products/CategoryChip';
 import { ProductRow } from '../../components/products/ProductRow';
 import { useStockCountAction } from '../../components/products/useStockCountAction';
-import { ProductSearchField } from '../../components/scanner';
+import { ProductToolbar } from '../../components/scanner';
 import { useDatabaseQuery, useFilter, useInfiniteDatabaseQuery, useSettings } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 
@@ -66,15 +66,12 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
           : { label: t('common.add'), onPress: addProduct }
       }
     >
-      <ListToolbar
-        searchField={
-          <ProductSearchField
-            value={filter.searchText}
-            onChange={(searchText) => updateFilter({ searchText })}
-            onOpenScanner={() => navigation.navigate('Scanner')}
-            onProduct={openProduct}
-          />
-        }
+      <ProductToolbar
+        searchText={filter.searchText}
+        onChange={updateFilter}
+        onOpenScanner={() => navigation.navigate('Scanner')}
+        onProduct={openProduct}
+
         summary={productCount > 0 && t('products.count', { count: productCount })}
       >
         <CategoryChip categoryId={filter.categoryId} onChange={updateFilter} />
@@ -86,7 +83,7 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
           />
         )}
         {filter.isArchived && <ArchivedChip isArchived onChange={updateFilter} />}
-      </ListToolbar>
+      </ProductToolbar>
       <PagedList
         query={products}
         renderRow={(product) => <ProductRow product={product} onPress={() => openProduct(product)} />}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CountItemFilter, type CountStatus, listCountItems } from '../../../core/counting';
-import { Chip, ListToolbar, PagedList } from '../../components';
-import { ProductSearchField } from '../../components/scanner';
+import { Chip, PagedList } from '../../components';
+import { ProductToolbar } from '../../components/scanner';
 import { useFeedback, useFilter, useInfiniteDatabaseQuery, usePlatform } from '../../hooks';
 import { renderCountRow } from './CountRow';
 import { useScanRecorder } from './useScanRecorder';
@@ -22,15 +22,11 @@ export function CountList({ onOpenScanner }: { onOpenScanner: () => void }): Rea
 
   return (
     <>
-      <ListToolbar
-        searchField={
-          <ProductSearchField
-            value={filter.searchText}
-            onChange={(searchText) => updateFilter({ searchText })}
-            onOpenScanner={onOpenScanner}
-            onProduct={recordScan}
-          />
-        }
+      <ProductToolbar
+        searchText={filter.searchText}
+        onChange={updateFilter}
+        onOpenScanner={onOpenScanner}
+        onProduct={recordScan}
       >
         {STATUSES.map((status) => (
           <Chip
@@ -40,7 +36,7 @@ export function CountList({ onOpenScanner }: { onOpenScanner: () => void }): Rea
             onPress={() => selectStatus(status === filter.status ? undefined : status)}
           />
         ))}
-      </ListToolbar>
+      </ProductToolbar>
       <PagedList
         query={items}
         renderRow={renderCountRow}

@@ -109,9 +109,11 @@ function DifferenceRow({
           <Text variant="strong" color={differenceQty < 0 ? 'warning' : 'info'}>
             {formatSignedQuantity(differenceQty, unit)}
           </Text>
-          <Text variant="caption" color={newStockQty < 0 ? 'danger' : 'neutral'}>
-            {t('stockCount.newStock', { quantity: formatQuantity(newStockQty) })}
-          </Text>
+          {stockQty !== expectedQty && (
+            <Text variant="caption" color={newStockQty < 0 ? 'danger' : 'neutral'}>
+              {t('stockCount.newStock', { quantity: formatQuantity(newStockQty) })}
+            </Text>
+          )}
         </>
       }
     />

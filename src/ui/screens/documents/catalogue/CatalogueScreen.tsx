@@ -66,8 +66,10 @@ function CatalogueForm({ categories }: { categories: CatalogueCategory[] }): Rea
 
   function generateCatalogue(): Promise<void> {
     const request = { categoryIds: selectedCategories.map(({ id }) => id), hasPrices, hasPhotos, date };
+    const title = t('documents.catalogue.title');
     return previewPdf({
-      title: `${t('documents.catalogue.title')} ${date}`,
+      title,
+      baseName: `${title} ${date}`,
       renderHtml: async (options) =>
         renderCatalogueHtml(await store.runQuery(getCatalogue, request), createCatalogueLabels(t), options),
     });

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Draft, deleteDraft } from '../../../../core/orders';
+import { type Draft, deleteDraft, isDraftEmpty } from '../../../../core/orders';
 import { useAppNavigation, useFeedback, useStore } from '../../../hooks';
 import type { DraftAutosave } from './useDraftAutosave';
 
@@ -19,12 +19,12 @@ export function useDraftLeave(
   const leaveDraft = useEffectEvent(async () => {
     if (!isEnabled || draft === initialDraft) return;
     try {
-      if (draft.lines.length > 0 || draft.partyId !== null || draft.notes.trim() !== '') {
-        await flushDraft();
-        showMessage(t('orders.draftSaved'));
-      } else {
+      if (isDraftEmpty(draft)) {
         const orderId = await discardChanges();
         if (orderId) await store.runCommand(deleteDraft, orderId);
+      } else {
+        await flushDraft();
+        showMessage(t('orders.draftSaved'));
       }
     } catch (error) {
       showError(error);
