@@ -65,7 +65,7 @@ function toSqlValue(value: unknown, parameterIndex: number): SqlValue {
   );
 }
 
-export function convertBooleanColumns(rows: Record<string, unknown>[]): void {
+function convertBooleanColumns(rows: Record<string, unknown>[]): void {
   for (const column of Object.keys(rows[0] ?? {})) {
     if (!BOOLEAN_COLUMN_PATTERN.test(column)) continue;
     for (const row of rows) row[column] = row[column] === 1;

@@ -21,3 +21,12 @@ export function matchesSearch(column: string, searchText = ''): Expression<SqlBo
 export function isInDateRange(column: string, { from, to }: DateRange): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} between ${from} and ${to}`;
 }
+
+/** Yields the entry of `results` whose key is the value of `key`. */
+export function mapValue(
+  key: string | Expression<string>,
+  results: Record<string, string>,
+): RawBuilder<string> {
+  const branches = Object.entries(results).map(([value, result]) => sql`when ${value} then ${result}`);
+  return sql<string>`case ${typeof key === 'string' ? sql.ref(key) : key} ${sql.join(branches, sql` `)} end`;
+}

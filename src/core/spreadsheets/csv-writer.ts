@@ -1,4 +1,11 @@
-import { type CellRow, type CellValue, type TableColumn, removeScale, shiftToLocalTime } from './table';
+import type { Instant } from '../lib';
+import {
+  type CellRow,
+  type CellValue,
+  type TableColumn,
+  createScaleRemover,
+  shiftToLocalTime,
+} from './table';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
@@ -6,7 +13,6 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Also matches text that already looks escaped, so that `unescapeFormula` is an exact inverse. */
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@])/;
 const QUOTED_CHARACTER_PATTERN = /[",;\t\r\n]/;
-const SPECIAL_TEXT_PATTERN = new RegExp(`${FORMULA_PATTERN.source}|${QUOTED_CHARACTER_PATTERN.source}`);
 
 /** Puts an apostrophe before `text` where a spreadsheet would evaluate it. */
 export function escapeFormula(text: string): string {
@@ -17,7 +23,10 @@ export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }
 
-/** Yields a UTF-8 CSV file with one chunk per batch, and reads a batch only when its chunk is requested. */
+/**
+ * Yields a UTF-8 CSV file with one chunk per batch, and reads a batch only when its chunk is requested. SheetJS's
+ * `sheet_to_csv` would leave line feeds, semicolons and tabs unquoted, at which a reader can start a formula cell.
+ */
 export async function* writeCsv(
   columns: readonly TableColumn[],
   batches: AsyncIterable<readonly CellRow[]> | Iterable<readonly CellRow[]>,
@@ -25,27 +34,36 @@ export async function* writeCsv(
   const encoder = new TextEncoder();
   yield encoder.encode(BYTE_ORDER_MARK + joinFields(columns.map(({ header }) => formatText(header))));
   for await (const rows of batches) {
-    const lines = rows.map((row) =>
-      joinFields(columns.map((column, columnIndex) => formatCell(row[columnIndex] ?? null, column))),
-    );
-    yield encoder.encode(lines.join(''));
+    const fieldRows = rows.map((row) => row.slice(0, columns.length));
+    columns.forEach((column, columnIndex) => formatColumn(fieldRows, column, columnIndex));
+    yield encoder.encode(fieldRows.map(joinFields).join(''));
   }
 }
 
-function joinFields(fields: string[]): string {
+function joinFields(fields: CellValue[]): string {
   return `${fields.join(',')}\r\n`;
 }
 
-function formatCell(value: CellValue, column: TableColumn): string {
-  if (value === null) return '';
-  if (typeof value === 'string') return formatText(value);
-  if (column.type !== 'instant') return String(removeScale(value, column));
-  const isoText = new Date(shiftToLocalTime(value)).toISOString();
+function formatColumn(rows: CellValue[][], column: TableColumn, columnIndex: number): void {
+  const convertNumber = column.type === 'instant' ? formatInstant : createScaleRemover(column);
+  let previousValue: CellValue = null;
+  let field: CellValue = null;
+  for (const row of rows) {
+    const value = row[columnIndex] ?? null;
+    if (value === null) continue;
+    // Neighbouring rows often belong to one order, and repeat its date and number.
+    if (value !== previousValue) field = typeof value === 'number' ? convertNumber(value) : formatText(value);
+    previousValue = value;
+    row[columnIndex] = field;
+  }
+}
+
+function formatInstant(instant: Instant): string {
+  const isoText = new Date(shiftToLocalTime(instant)).toISOString();
   return `${isoText.slice(0, 10)} ${isoText.slice(11, 19)}`;
 }
 
 function formatText(text: string): string {
-  if (!SPECIAL_TEXT_PATTERN.test(text)) return text;
   const escapedText = escapeFormula(text);
   return QUOTED_CHARACTER_PATTERN.test(escapedText) ? `"${escapedText.replaceAll('"', '""')}"` : escapedText;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Properties, WorkBook } from 'xlsx';
 import type { CommandContext, Database } from '../database';
 import type { Instant } from '../lib';
@@ -19,27 +19,33 @@ export interface RememberedExport {
   records: ExportedRecord[];
 }
 
-/** Stores `records`, deletes the oldest exports past the limit, and returns the new export's ID. */
+/**
+ * Stores the result of `recordQuery`, which selects `id`, `searchKey` and the entity's fields, and deletes the oldest
+ * exports past the limit. Returns the rows in order of `searchKey`: the entity's columns, followed by the record's ID.
+ */
 export async function rememberExport(
   { transaction, clock, generateId }: CommandContext,
   entity: SpreadsheetEntity,
-  records: readonly ExportedRecord[],
-): Promise<string> {
-  const id = generateId();
-  const fields = ['id' as const, ...ENTITY_COLUMNS[entity].map(({ field }) => field)];
-  const rowsJson = JSON.stringify(records.map((record) => fields.map((field) => record[field])));
-  await transaction
+  recordQuery: Expression<unknown>,
+): Promise<{ exportId: string; rows: CellRow[] }> {
+  const exportId = generateId();
+  const fields = [...ENTITY_COLUMNS[entity].map(({ field }) => field), 'id'];
+  const { rowsJson } = await transaction
     .insertInto('rememberedExports')
-    .values({ id, entity, createdAt: clock.getTime(), fieldsJson: JSON.stringify(fields), rowsJson })
-    .execute();
+    .values({
+      id: exportId,
+      entity,
+      createdAt: clock.getTime(),
+      fieldsJson: JSON.stringify(fields),
+      rowsJson: sql`(select json_group_array(json_array(${sql.raw(fields.join())}) order by searchKey) from ${recordQuery})`,
+    })
+    .returning('rowsJson')
+    .executeTakeFirstOrThrow();
   // Unlike `id` and `createdAt`, the rowid keeps rising when the device's clock is set back.
-  const recentIds = transaction
-    .selectFrom('rememberedExports')
-    .select('id')
-    .orderBy(sql`rowid`, 'desc')
-    .limit(sql.lit(MAX_REMEMBERED_EXPORT_COUNT));
-  await transaction.deleteFrom('rememberedExports').where('id', 'not in', recentIds).execute();
-  return id;
+  await sql`delete from rememberedExports where rowid <= last_insert_rowid() - ${MAX_REMEMBERED_EXPORT_COUNT}`.execute(
+    transaction,
+  );
+  return { exportId, rows: JSON.parse(rowsJson) as CellRow[] };
 }
 
 /** Puts `id` in the workbook's keywords, which unlike a custom property can still be read after saving as .xls. */

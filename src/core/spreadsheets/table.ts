@@ -2,6 +2,7 @@ import type { Instant } from '../lib';
 
 /** Null is an empty cell. */
 export type CellValue = string | number | null;
+/** Values past the table's last column are ignored. */
 export type CellRow = readonly CellValue[];
 
 /**
@@ -26,9 +27,10 @@ export interface Table {
 
 const MS_PER_MINUTE = 60_000;
 
-/** The result prints as the exact decimal, because a stored integer has at most 15 digits. */
-export function removeScale(value: number, { scale = 0 }: TableColumn): number {
-  return value / 10 ** scale;
+/** Each result prints as the exact decimal, because a stored integer has at most 15 digits. */
+export function createScaleRemover({ scale = 0 }: TableColumn): (value: number) => number {
+  const divisor = 10 ** scale;
+  return (value) => value / divisor;
 }
 
 /** Shifts `instant` so that its UTC fields read as the device's local time; spreadsheets have no time zones. */

@@ -4,9 +4,10 @@ import { type SheetJs, loadSheetJs } from './sheetjs';
 import {
   type CellRow,
   type CellValue,
+  type ColumnType,
   type Table,
   type TableColumn,
-  removeScale,
+  createScaleRemover,
   shiftToLocalTime,
 } from './table';
 
@@ -22,13 +23,21 @@ const INSTANT_FORMAT = 'yyyy-mm-dd hh:mm';
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_DATE_SERIAL = 25_569;
 const MAX_SHEET_NAME_LENGTH = 31;
-const MIN_CONTENT_WIDTH = 8;
-const MIN_CODE_WIDTH = 14;
+const MAX_DECIMAL_COUNT = 4;
+const MIN_WIDTHS: Record<ColumnType, number> = {
+  text: 8,
+  code: 14,
+  number: 8,
+  money: 8,
+  date: DATE_FORMAT.length,
+  instant: INSTANT_FORMAT.length,
+};
 const MAX_CONTENT_WIDTH = 50;
 /** Leaves room for the autofilter's button. */
 const COLUMN_PADDING = 3;
 /** An underscore that a reader would take for the start of a character escape such as `_x000D_`. */
 const CHARACTER_ESCAPE_PATTERN = /_(?=x[\da-f]{1,4}_)/gi;
+const ESCAPE_LIKE_PATTERN = /&#?\w+;|_x[\da-f]{1,4}_|<!\[CDATA\[/i;
 
 /** Writes an .xlsx file with one sheet per table. */
 export async function writeWorkbook(
@@ -41,22 +50,30 @@ export async function writeWorkbook(
     sheetJs.utils.book_append_sheet(workbook, createSheet(sheetJs, table), toSheetName(table.name));
   }
   // `buffer` yields a Uint8Array on every runtime, without the binary string that `array` goes through.
-  // Without `bookSST`, text is stored as formula results, which SheetJS unescapes twice on reading.
+  // `bookSST` is slower, but SheetJS unescapes the text of a workbook without it twice on reading.
   const content = sheetJs.write(workbook, {
     type: 'buffer',
     bookType: 'xlsx',
-    bookSST: true,
+    bookSST: tables.some(({ rows }) => rows.some((row) => row.some(isEscapeLike))),
   }) as Uint8Array;
   return applySheetLayout(sheetJs, content, tables);
 }
 
+function isEscapeLike(value: CellValue): boolean {
+  return typeof value === 'string' && ESCAPE_LIKE_PATTERN.test(value);
+}
+
 function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
+  const cellFactories = columns.map(createCellFactory);
   return {
     '!data': [
       columns.map(({ header }) => createTextCell(header, TEXT_FORMAT)),
       ...rows.map((row) =>
-        columns.map((column, columnIndex) => createCell(row[columnIndex] ?? null, column)),
+        cellFactories.map((createCell, columnIndex) => {
+          const value = row[columnIndex] ?? '';
+          return value === '' ? undefined : createCell(value);
+        }),
       ),
     ] as CellObject[][],
     '!ref': range,
@@ -65,23 +82,26 @@ function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   };
 }
 
-function createCell(value: CellValue, column: TableColumn): CellObject | undefined {
+function createCellFactory(column: TableColumn): (value: string | number) => CellObject {
   const { type, scale } = column;
-  if (value === null || value === '') return undefined;
-  if (typeof value === 'string') {
-    if (type === 'date') return createDateCell(Date.parse(value), DATE_FORMAT);
-    return createTextCell(value, type === 'code' ? TEXT_FORMAT : undefined);
-  }
-  if (type === 'instant') return createDateCell(shiftToLocalTime(value), INSTANT_FORMAT);
-  return {
-    t: 'n',
-    v: removeScale(value, column),
-    z: type === 'money' && scale !== 0 ? MONEY_FORMAT : undefined,
-  };
+  if (type === 'date') return (date) => createDateCell(Date.parse(String(date)), DATE_FORMAT);
+  if (type === 'instant')
+    return (instant) => createDateCell(shiftToLocalTime(Number(instant)), INSTANT_FORMAT);
+  const removeScale = createScaleRemover(column);
+  const textFormat = type === 'code' ? TEXT_FORMAT : undefined;
+  const numberFormat = type === 'money' && scale !== 0 ? MONEY_FORMAT : undefined;
+  return (value) =>
+    typeof value === 'string'
+      ? createTextCell(value, textFormat)
+      : { t: 'n', v: removeScale(value), z: numberFormat };
 }
 
 function createTextCell(text: string, format?: string): CellObject {
-  return { t: 's', v: text.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_'), z: format };
+  return {
+    t: 's',
+    v: text.includes('_') ? text.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_') : text,
+    z: format,
+  };
 }
 
 function createDateCell(utcTime: number, format: string): CellObject {
@@ -90,19 +110,18 @@ function createDateCell(utcTime: number, format: string): CellObject {
 
 /** Returns the width in characters. */
 function calculateColumnWidth(column: TableColumn, columnIndex: number, rows: readonly CellRow[]): number {
-  const minWidth = Math.max(
-    column.header.length,
-    column.type === 'code' ? MIN_CODE_WIDTH : MIN_CONTENT_WIDTH,
-  );
-  const contentWidth = rows.reduce(
-    (width, row) => Math.max(width, measureValue(row[columnIndex] ?? '', column)),
-    minWidth,
-  );
-  return Math.min(contentWidth, MAX_CONTENT_WIDTH) + COLUMN_PADDING;
-}
-
-function measureValue(value: string | number, { type }: TableColumn): number {
-  return (type === 'instant' ? INSTANT_FORMAT : String(value)).length;
+  let width = Math.max(column.header.length, MIN_WIDTHS[column.type]);
+  let maxMagnitude = 0;
+  for (const row of rows) {
+    const value = row[columnIndex];
+    if (typeof value === 'string') width = Math.max(width, value.length);
+    else if (value) maxMagnitude = Math.max(maxMagnitude, Math.abs(value));
+  }
+  const numberWidth =
+    column.type === 'instant'
+      ? 0
+      : createScaleRemover(column)(-maxMagnitude).toFixed(MAX_DECIMAL_COUNT).length;
+  return Math.min(Math.max(width, numberWidth), MAX_CONTENT_WIDTH) + COLUMN_PADDING;
 }
 
 /** Removes what Excel forbids in a sheet name. */

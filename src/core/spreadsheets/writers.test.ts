@@ -85,13 +85,16 @@ describe('writeWorkbook', () => {
     expect(readWorkbook(await writeWorkbook(tables)).SheetNames).toEqual(['’Sales’ 1 2', 'x'.repeat(31)]);
   });
 
-  test('keeps any stored text', async () => {
+  test.each([
+    ['among others', textRowsArbitrary, 40],
+    ['alone', storedTextArbitrary.map((text) => [[text, text]]), 300],
+  ])('keeps any stored text %s', async (_, rowsArbitrary, numRuns) => {
     await fc.assert(
-      fc.asyncProperty(textRowsArbitrary, async (rows) => {
+      fc.asyncProperty(rowsArbitrary, async (rows) => {
         const bytes = await writeWorkbook([{ name: 'Items', columns: TEXT_COLUMNS, rows }]);
         expect(readSheetRows(bytes).slice(1)).toEqual(rows);
       }),
-      { seed: 1, numRuns: 40 },
+      { seed: 1, numRuns },
     );
   });
 });

@@ -1,5 +1,5 @@
 import { previewEditedExport } from '../../../scripts/format-fixture/spreadsheets';
-import { commitImport, previewImport, readSpreadsheet, rememberExport } from '../../../src/core/spreadsheets';
+import { commitImport, previewImport, readSpreadsheet, rememberPart } from '../../../src/core/spreadsheets';
 
 async function previewRows({ store }, entity, rows) {
   const bytes = new TextEncoder().encode(rows.map((cells) => cells.join(',')).join('\n'));
@@ -26,7 +26,7 @@ export const commands = {
       ...names.map((name) => [name, picker.pickName()]),
     ]);
   },
-  rememberExport: async ({ pickRow }) => [rememberExport, 'products', [await pickRow('products')]],
+  rememberPart: () => [rememberPart, 'products', 0],
 };
 
 export const scenarios = {

@@ -11,7 +11,7 @@ import {
   findRememberedExport,
   listExportParts,
   readExportId,
-  rememberExport,
+  rememberPart,
   writeTemplate,
 } from '..';
 
@@ -99,7 +99,7 @@ test('remembers the values at the time of the export under the ID in the workboo
 test('deletes only the oldest remembered export past the limit', async () => {
   const exportIds = [];
   while (exportIds.length <= MAX_REMEMBERED_EXPORT_COUNT)
-    exportIds.push(await store.runCommand(rememberExport, 'stock', []));
+    exportIds.push((await store.runCommand(rememberPart, 'stock', 0)).exportId);
   expect(await store.runQuery(findRememberedExport, exportIds[0])).toBeNull();
   expect(await store.runQuery(findRememberedExport, exportIds[1])).not.toBeNull();
 });

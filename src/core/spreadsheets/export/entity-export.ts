@@ -1,10 +1,10 @@
-import type { Store } from '../../database';
+import { type CommandContext, type Store, iteratePages } from '../../database';
 import type { ProgressReporter } from '../../lib';
 import { ENTITY_COLUMNS, MAX_IMPORT_ROW_COUNT, type SpreadsheetEntity } from '../entities';
-import { type ExportedRecord, createExportProperties, rememberExport } from '../remembered-exports';
+import { createExportProperties, rememberExport } from '../remembered-exports';
 import { writeWorkbook } from '../workbook-writer';
-import { countEntityRecords, listEntityRecords, listPartRecords } from './entity-queries';
-import { READ_PROGRESS_FRACTION, type TableSource, createPagedSource } from './table-source';
+import { countEntityRecords, listEntityTuples, selectPartRecords } from './entity-queries';
+import { BATCH_ROW_COUNT, READ_PROGRESS_FRACTION, type TableSource, createSqlSource } from './table-source';
 
 export interface EntitySheet {
   entity: SpreadsheetEntity;
@@ -31,12 +31,20 @@ export async function exportEntity(
   { entity, sheetName, partIndex = 0 }: EntitySheet & { partIndex?: number },
   reportProgress?: ProgressReporter,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const columns = ENTITY_COLUMNS[entity];
-  const records = await store.runQuery(listPartRecords, entity, partIndex);
+  const { exportId, rows } = await store.runUntrackedCommand(rememberPart, entity, partIndex);
   await reportProgress?.(READ_PROGRESS_FRACTION);
-  const exportId = await store.runUntrackedCommand(rememberExport, entity, records);
-  const rows = records.map((record) => columns.map(({ field }) => record[field] ?? null));
-  return writeWorkbook([{ name: sheetName, columns, rows }], createExportProperties(exportId));
+  return writeWorkbook(
+    [{ name: sheetName, columns: ENTITY_COLUMNS[entity], rows }],
+    createExportProperties(exportId),
+  );
+}
+
+export function rememberPart(
+  context: CommandContext,
+  entity: SpreadsheetEntity,
+  partIndex: number,
+): ReturnType<typeof rememberExport> {
+  return rememberExport(context, entity, selectPartRecords(context.transaction, entity, partIndex));
 }
 
 export function writeTemplate({ entity, sheetName }: EntitySheet): Promise<Uint8Array<ArrayBuffer>> {
@@ -48,13 +56,9 @@ export async function createEntitySource(
   store: Store,
   { entity, sheetName }: EntitySheet,
 ): Promise<TableSource> {
-  return createPagedSource<ExportedRecord>({
-    name: sheetName,
-    rowCount: await store.runQuery(countEntityRecords, entity),
-    readPage: (page) => store.runQuery(listEntityRecords, entity, page),
-    columns: ENTITY_COLUMNS[entity].map((column) => ({
-      ...column,
-      getValue: (record) => record[column.field] ?? null,
-    })),
-  });
+  const columns = ENTITY_COLUMNS[entity].map((column) => ({ ...column, element: column.field }));
+  const rowCount = await store.runQuery(countEntityRecords, entity);
+  return createSqlSource({ name: sheetName, rowCount, columns }, (elements) =>
+    iteratePages((page) => store.runQuery(listEntityTuples, entity, elements, page), BATCH_ROW_COUNT),
+  );
 }

@@ -1,9 +1,16 @@
-import { sql } from 'kysely';
-import { type Database, type Page, type PageRequest, selectManyRows } from '../../database';
-import { type PartyRole, countParties, filterParties, listParties } from '../../parties';
-import { countProducts, listProducts } from '../../products';
-import { MAX_IMPORT_ROW_COUNT, PARTY_COLUMNS, PRODUCT_COLUMNS, type SpreadsheetEntity } from '../entities';
-import type { ExportedRecord } from '../remembered-exports';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Tuple,
+  type TupleElement,
+  countRows,
+  selectTuplePage,
+} from '../../database';
+import { type PartyRole, filterParties } from '../../parties';
+import { filterProducts } from '../../products';
+import { MAX_IMPORT_ROW_COUNT, type SpreadsheetEntity } from '../entities';
 
 const ROLES_BY_ENTITY: Partial<Record<SpreadsheetEntity, PartyRole>> = {
   customers: 'customer',
@@ -12,54 +19,48 @@ const ROLES_BY_ENTITY: Partial<Record<SpreadsheetEntity, PartyRole>> = {
 
 /** Like every query here, leaves out archived records. */
 export function countEntityRecords(database: Database, entity: SpreadsheetEntity): Promise<number> {
-  const role = ROLES_BY_ENTITY[entity];
-  return role ? countParties(database, { role }) : countProducts(database, {});
+  return countRows(database.selectFrom(selectRecords(database, entity).as('records')));
 }
 
-export async function listEntityRecords(
+/** Lists by name. `elements` can refer to the entity's fields. */
+export function listEntityTuples(
   database: Database,
   entity: SpreadsheetEntity,
+  elements: readonly TupleElement[],
   page: PageRequest,
-): Promise<Page<ExportedRecord>> {
-  const role = ROLES_BY_ENTITY[entity];
-  if (role) return listParties(database, { role }, page);
-  const { rows, nextCursor } = await listProducts(database, {}, page);
-  return { rows: rows.map((product) => ({ ...product, category: product.categoryName })), nextCursor };
+): Promise<Page<Tuple>> {
+  const query = database.selectFrom(selectRecords(database, entity).as('records'));
+  return selectTuplePage(
+    database,
+    query,
+    elements,
+    { table: 'records', columns: ['searchKey', 'id'], direction: 'asc' },
+    page,
+  );
 }
 
 /**
- * Lists one part by name. Parts are cut in order of creation, so importing an edited part, which can rename
- * and add records, moves no record out of a part that is still to be exported.
+ * Parts are cut in order of creation, so importing an edited part, which can rename and add records, moves no record
+ * out of a part that is still to be exported.
  */
-export function listPartRecords(
+export function selectPartRecords(
   database: Database,
   entity: SpreadsheetEntity,
   partIndex: number,
-): Promise<ExportedRecord[]> {
+): Expression<unknown> {
+  // The unary plus makes SQLite read in the order of the IDs, instead of sorting every product.
+  const products = database.selectFrom('products').where(sql`+isArchived`, '=', 0);
+  return selectRecords(database, entity, products).modifyEnd(
+    sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(partIndex * MAX_IMPORT_ROW_COUNT)}`,
+  );
+}
+
+function selectRecords(
+  database: Database,
+  entity: SpreadsheetEntity,
+  products = filterProducts(database, {}),
+): Pick<SelectQueryBuilder<object, never, object>, 'as' | 'modifyEnd'> {
   const role = ROLES_BY_ENTITY[entity];
-  const offset = partIndex * MAX_IMPORT_ROW_COUNT;
-  const partClause = sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(offset)}`;
-  if (role) {
-    const partyIds = filterParties(database, { role }).select('id');
-    const parties = database
-      .selectFrom('parties')
-      .select(['id', ...PARTY_COLUMNS.map(({ field }) => field)])
-      .where('id', 'in', partyIds.modifyEnd(partClause));
-    return selectManyRows(database, parties.orderBy('searchKey'));
-  }
-  const fields = PRODUCT_COLUMNS.map(({ field }) => field);
-  const part = database
-    .selectFrom('products')
-    .leftJoin('categories', 'categories.id', 'products.categoryId')
-    .select(['products.id as id', 'products.searchKey'])
-    .select(
-      fields.map((field) =>
-        field === 'category' ? ('categories.name as category' as const) : (`products.${field}` as const),
-      ),
-    )
-    // The unary plus makes SQLite read in the order of the IDs, instead of sorting every product.
-    .where(sql`+isArchived`, '=', 0)
-    .modifyEnd(partClause);
-  const products = database.selectFrom(part.as('part')).select(['id', ...fields]);
-  return selectManyRows(database, products.orderBy('searchKey'));
+  if (role) return filterParties(database, { role }).selectAll();
+  return products.selectAll().select(sql`(select name from categories where id = categoryId)`.as('category'));
 }

@@ -1,23 +1,24 @@
 import { sql } from 'kysely';
-import { type Database, type Page, type PageRequest, type Store, selectPage } from '../../database';
+import {
+  type Database,
+  type Page,
+  type PageRequest,
+  type Store,
+  type Tuple,
+  type TupleElement,
+  iteratePages,
+  mapValue,
+  selectTuplePage,
+} from '../../database';
 import { QUANTITY_SCALE } from '../../lib';
 import {
-  type Movement,
   type MovementFilter,
   type MovementSource,
   type MovementType,
   countMovements,
   filterMovements,
-  getSignedQuantity,
 } from '../../stock';
-import { type TableSource, createPagedSource } from './table-source';
-
-interface ExportedMovement extends Pick<
-  Movement,
-  'date' | 'productSku' | 'productName' | 'type' | 'qty' | 'unit' | 'orderNumber' | 'note'
-> {
-  source: MovementSource | 'reversal' | 'stockCount';
-}
+import { BATCH_ROW_COUNT, type SourceColumn, type TableSource, createSqlSource } from './table-source';
 
 export interface MovementExportLabels {
   sheetName: string;
@@ -26,7 +27,7 @@ export interface MovementExportLabels {
     string
   >;
   types: Record<MovementType, string>;
-  sources: Record<ExportedMovement['source'], string>;
+  sources: Record<MovementSource | 'reversal' | 'stockCount', string>;
 }
 
 /** Returns the movements that match `filter`, newest first. */
@@ -35,46 +36,47 @@ export async function createMovementSource(
   filter: MovementFilter,
   { sheetName, headers, types, sources }: MovementExportLabels,
 ): Promise<TableSource> {
-  return createPagedSource<ExportedMovement>({
-    name: sheetName,
-    rowCount: await store.runQuery(countMovements, filter),
-    readPage: (page) => store.runQuery(listExportedMovements, filter, page),
-    columns: [
-      { header: headers.date, type: 'instant', getValue: (row) => row.date },
-      { header: headers.sku, type: 'code', getValue: (row) => row.productSku },
-      { header: headers.product, type: 'text', getValue: (row) => row.productName },
-      { header: headers.type, type: 'text', getValue: (row) => types[row.type] },
-      { header: headers.quantity, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.qty },
-      { header: headers.stockChange, type: 'number', scale: QUANTITY_SCALE, getValue: getSignedQuantity },
-      { header: headers.unit, type: 'text', getValue: (row) => row.unit },
-      {
-        header: headers.source,
-        type: 'text',
-        getValue: (row) => sources[row.source],
-      },
-      { header: headers.order, type: 'text', getValue: (row) => row.orderNumber },
-      { header: headers.note, type: 'text', getValue: (row) => row.note },
-    ],
-  });
+  const source = sql<string>`case
+    when isFromStockCount then 'stockCount'
+    when reversedMovementId is not null then 'reversal'
+    else source end`;
+  const columns: SourceColumn[] = [
+    { header: headers.date, type: 'instant', element: 'movements.date' },
+    { header: headers.sku, type: 'code', element: 'products.sku' },
+    { header: headers.product, type: 'text', element: 'products.name' },
+    { header: headers.type, type: 'text', element: mapValue('type', types) },
+    { header: headers.quantity, type: 'number', scale: QUANTITY_SCALE, element: 'qty' },
+    {
+      header: headers.stockChange,
+      type: 'number',
+      scale: QUANTITY_SCALE,
+      element: sql`iif(type = 'input', qty, -qty)`,
+    },
+    { header: headers.unit, type: 'text', element: 'products.unit' },
+    { header: headers.source, type: 'text', element: mapValue(source, sources) },
+    { header: headers.order, type: 'text', element: 'orders.number' },
+    { header: headers.note, type: 'text', element: 'movements.note' },
+  ];
+  const rowCount = await store.runQuery(countMovements, filter);
+  return createSqlSource({ name: sheetName, rowCount, columns }, (elements) =>
+    iteratePages((page) => store.runQuery(listMovementTuples, filter, elements, page), BATCH_ROW_COUNT),
+  );
 }
 
-/** Selects fewer columns than `listMovements`; their transfer dominates the time of a long export. */
-function listExportedMovements(
+function listMovementTuples(
   database: Database,
   filter: MovementFilter,
+  elements: readonly TupleElement[],
   page: PageRequest,
-): Promise<Page<ExportedMovement>> {
+): Promise<Page<Tuple>> {
   const query = filterMovements(database, filter, page)
     .innerJoin('products', 'products.id', 'movements.productId')
-    .leftJoin('orders', 'orders.id', 'movements.orderId')
-    .select(['movements.id', 'movements.date', 'movements.type', 'movements.qty', 'movements.note'])
-    .select(['products.sku as productSku', 'products.name as productName', 'products.unit'])
-    .select('orders.number as orderNumber')
-    .select(
-      sql<ExportedMovement['source']>`case
-        when isFromStockCount then 'stockCount'
-        when reversedMovementId is not null then 'reversal'
-        else source end`.as('source'),
-    );
-  return selectPage(query, { table: 'movements', columns: ['date', 'id'], direction: 'desc' }, page);
+    .leftJoin('orders', 'orders.id', 'movements.orderId');
+  return selectTuplePage(
+    database,
+    query,
+    elements,
+    { table: 'movements', columns: ['date', 'id'], direction: 'desc' },
+    page,
+  );
 }

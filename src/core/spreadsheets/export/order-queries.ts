@@ -1,80 +1,62 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Database, type Store, type Tables, selectManyRows, selectValues } from '../../database';
-import { type OrderFilter, type OrderLine, type OrderSummary, filterOrders } from '../../orders';
-import type { Party } from '../../parties';
+import {
+  type Database,
+  type Store,
+  type Tables,
+  type Tuple,
+  type TupleElement,
+  selectTuples,
+  selectValues,
+} from '../../database';
+import { type OrderFilter, filterOrders } from '../../orders';
 import { BATCH_ROW_COUNT } from './table-source';
 
-const HEADER_COLUMNS = [
-  'orders.id',
-  'orders.number',
-  'orders.kind',
-  'orders.date',
-  'orders.status',
-  'orders.currency',
-  'orders.isTaxInclusive',
-  'parties.name as partyName',
-] as const;
-const LINE_COLUMNS = [
-  'productSku',
-  'productName',
-  'qty',
-  'unit',
-  'packName',
-  'packSize',
-  'baseQty',
-  'unitPrice',
-  'discountPct',
-  'taxPct',
-  'netShare',
-  'taxShare',
-] as const;
-
-export type ExportedOrderHeader = Pick<
-  OrderSummary,
-  'id' | 'number' | 'kind' | 'date' | 'status' | 'currency' | 'isTaxInclusive' | 'partyName'
->;
-export type ExportedOrder = ExportedOrderHeader &
-  Pick<OrderSummary, 'subtotal' | 'taxTotal' | 'total' | 'notes'> &
-  Pick<Party, 'company' | 'taxId'>;
-export type ExportedOrderLine = ExportedOrderHeader & Pick<OrderLine, (typeof LINE_COLUMNS)[number]>;
-
 /**
- * Yields the rows that `listRows` has for the matching orders, in batches of whole orders. It evaluates `filter`
+ * Yields the tuples that `listTuples` has for the matching orders, in batches of whole orders. It evaluates `filter`
  * once, because some filters cost as much for one page as for all.
  */
-export async function* iterateOrderBatches<Row>(
+export async function* iterateOrderBatches(
   store: Store,
   filter: OrderFilter,
-  listRows: (database: Database, orderIds: string[]) => Promise<Row[]>,
-): AsyncGenerator<Row[]> {
+  listTuples: typeof listOrderTuples,
+  elements: readonly TupleElement[],
+): AsyncGenerator<Tuple[]> {
   const orderIds: string[] = [];
   let batchLineCount = 0;
   for (const { id, lineCount } of await store.runQuery(listLineCounts, filter)) {
     orderIds.push(id);
     batchLineCount += lineCount;
     if (batchLineCount < BATCH_ROW_COUNT) continue;
-    yield await store.runQuery(listRows, orderIds.splice(0));
+    yield await store.runQuery(listTuples, orderIds.splice(0), elements);
     batchLineCount = 0;
   }
-  yield await store.runQuery(listRows, orderIds);
+  yield await store.runQuery(listTuples, orderIds, elements);
 }
 
-export function listExportedOrders(database: Database, orderIds: string[]): Promise<ExportedOrder[]> {
-  const query = selectNewestFirst(database, orderIds)
-    .leftJoin('parties', 'parties.id', 'orders.partyId')
-    .select(HEADER_COLUMNS)
-    .select(['subtotal', 'taxTotal', 'total', 'orders.notes', 'parties.company', 'parties.taxId']);
-  return selectManyRows(database, query);
+/** `elements` can refer to `orders` and `parties`. */
+export function listOrderTuples(
+  database: Database,
+  orderIds: string[],
+  elements: readonly TupleElement[],
+): Promise<Tuple[]> {
+  return selectTuples(
+    database,
+    selectNewestFirst(database, orderIds).leftJoin('parties', 'parties.id', 'orders.partyId'),
+    elements,
+  );
 }
 
-export function listExportedOrderLines(database: Database, orderIds: string[]): Promise<ExportedOrderLine[]> {
+/** `elements` can refer to `orders`, `parties` and `orderLines`. */
+export function listOrderLineTuples(
+  database: Database,
+  orderIds: string[],
+  elements: readonly TupleElement[],
+): Promise<Tuple[]> {
   const query = selectNewestFirst(database, orderIds)
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
-    .select(HEADER_COLUMNS)
-    .select(LINE_COLUMNS.map((column) => `orderLines.${column}` as const))
     .orderBy('lineIndex');
-  return selectManyRows(database, query);
+  return selectTuples(database, query, elements);
 }
 
 export function summarizeExportedOrderLines(

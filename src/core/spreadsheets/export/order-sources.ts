@@ -1,16 +1,16 @@
-import type { Store } from '../../database';
-import { type Amount, PERCENT_SCALE, PRICE_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../lib';
+import { sql } from 'kysely';
+import { type Store, type Tuple, type TupleElement, mapValue } from '../../database';
+import { PERCENT_SCALE, PRICE_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../lib';
 import { type OrderFilter, type OrderKind, type OrderStatus, countOrders } from '../../orders';
 import {
-  type ExportedOrder,
-  type ExportedOrderHeader,
-  type ExportedOrderLine,
   iterateOrderBatches,
-  listExportedOrderLines,
-  listExportedOrders,
+  listOrderLineTuples,
+  listOrderTuples,
   summarizeExportedOrderLines,
 } from './order-queries';
-import { type SourceColumn, type TableSource, createBatchedSource } from './table-source';
+import { type SourceColumn, type TableSource, createSqlSource } from './table-source';
+
+const CURRENCY_ELEMENT = 'orders.currency';
 
 type OrderHeaderKey = 'number' | 'type' | 'date' | 'status' | 'party' | 'company' | 'taxId' | 'notes';
 type LineHeaderKey = 'sku' | 'product' | 'quantity' | 'unit' | 'unitPrice' | 'discountPct' | 'taxPct';
@@ -32,20 +32,16 @@ export async function createOrderSource(
   labels: OrderExportLabels,
 ): Promise<TableSource> {
   const { sheetNames, headers } = labels;
-  return createBatchedSource<ExportedOrder>({
-    name: sheetNames.orders,
-    rowCount: await store.runQuery(countOrders, filter),
-    readRows: () => iterateOrderBatches(store, filter, listExportedOrders),
-    columns: addOrderColumns(labels, [
-      { header: headers.company, type: 'text', getValue: (row) => row.company },
-      { header: headers.taxId, type: 'text', getValue: (row) => row.taxId },
-      { header: headers.currency, type: 'text', getValue: (row) => row.currency },
-      createAmountColumn(headers.subtotal, (row) => row.subtotal),
-      createAmountColumn(headers.tax, (row) => row.taxTotal),
-      createAmountColumn(headers.total, (row) => row.total),
-      { header: headers.notes, type: 'text', getValue: (row) => row.notes },
-    ]),
-  });
+  const columns = addOrderColumns(labels, [
+    { header: headers.company, type: 'text', element: 'parties.company' },
+    { header: headers.taxId, type: 'text', element: 'parties.taxId' },
+    ...createAmountColumns(labels, 'subtotal', 'taxTotal'),
+    { header: headers.notes, type: 'text', element: 'orders.notes' },
+  ]);
+  const rowCount = await store.runQuery(countOrders, filter);
+  return createSqlSource({ name: sheetNames.orders, rowCount, columns }, (elements) =>
+    removeAmountScales(iterateOrderBatches(store, filter, listOrderTuples, elements), elements),
+  );
 }
 
 /** Returns the lines of those orders. Their amounts are apportioned shares, which add up to the order's. */
@@ -54,80 +50,75 @@ export async function createOrderLineSource(
   filter: OrderFilter,
   labels: OrderExportLabels,
 ): Promise<TableSource> {
-  const { sheetNames, headers } = labels;
+  const { sheetNames, headers, pricingHeaders, taxModes } = labels;
   const { rowCount, hasPacks, hasTaxInclusivePrices } = await store.runQuery(
     summarizeExportedOrderLines,
     filter,
   );
-  return createBatchedSource<ExportedOrderLine>({
-    name: sheetNames.orderLines,
-    rowCount,
-    readRows: () => iterateOrderBatches(store, filter, listExportedOrderLines),
-    columns: addOrderColumns<ExportedOrderLine>(labels, [
-      { header: headers.sku, type: 'code', getValue: (row) => row.productSku },
-      { header: headers.product, type: 'text', getValue: (row) => row.productName },
-      { header: headers.quantity, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.qty },
-      { header: headers.unit, type: 'text', getValue: (row) => row.packName ?? row.unit },
-      { header: headers.unitPrice, type: 'money', scale: PRICE_SCALE, getValue: (row) => row.unitPrice },
-      {
-        header: headers.discountPct,
-        type: 'number',
-        scale: PERCENT_SCALE,
-        getValue: (row) => row.discountPct,
-      },
-      { header: headers.taxPct, type: 'number', scale: PERCENT_SCALE, getValue: (row) => row.taxPct },
-      { header: headers.currency, type: 'text', getValue: (row) => row.currency },
-      createAmountColumn(headers.subtotal, (row) => row.netShare),
-      createAmountColumn(headers.tax, (row) => row.taxShare),
-      createAmountColumn(headers.total, (row) => row.netShare + row.taxShare),
-    ]).concat(
-      hasPacks ? createPackColumns(labels) : [],
-      hasTaxInclusivePrices ? createTaxModeColumn(labels) : [],
-    ),
-  });
-}
-
-function createPackColumns({
-  pricingHeaders: headers,
-}: OrderExportLabels): SourceColumn<ExportedOrderLine>[] {
-  return [
-    { header: headers.packSize, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.packSize },
-    { header: headers.baseQuantity, type: 'number', scale: QUANTITY_SCALE, getValue: (row) => row.baseQty },
-    { header: headers.baseUnit, type: 'text', getValue: (row) => row.unit },
-  ];
-}
-
-function createTaxModeColumn({
-  pricingHeaders,
-  taxModes,
-}: OrderExportLabels): SourceColumn<ExportedOrderLine> {
-  return {
-    header: pricingHeaders.taxMode,
-    type: 'text',
-    getValue: (row) => taxModes[row.isTaxInclusive ? 'included' : 'excluded'],
-  };
+  const columns = addOrderColumns(labels, [
+    { header: headers.sku, type: 'code', element: 'productSku' },
+    { header: headers.product, type: 'text', element: 'productName' },
+    { header: headers.quantity, type: 'number', scale: QUANTITY_SCALE, element: 'qty' },
+    { header: headers.unit, type: 'text', element: sql`coalesce(packName, unit)` },
+    { header: headers.unitPrice, type: 'money', scale: PRICE_SCALE, element: 'unitPrice' },
+    { header: headers.discountPct, type: 'number', scale: PERCENT_SCALE, element: 'orderLines.discountPct' },
+    { header: headers.taxPct, type: 'number', scale: PERCENT_SCALE, element: 'taxPct' },
+    ...createAmountColumns(labels, 'netShare', 'taxShare'),
+  ]);
+  if (hasPacks) {
+    columns.push(
+      { header: pricingHeaders.packSize, type: 'number', scale: QUANTITY_SCALE, element: 'packSize' },
+      { header: pricingHeaders.baseQuantity, type: 'number', scale: QUANTITY_SCALE, element: 'baseQty' },
+      { header: pricingHeaders.baseUnit, type: 'text', element: 'unit' },
+    );
+  }
+  if (hasTaxInclusivePrices) {
+    const element = sql`iif(isTaxInclusive, ${taxModes.included}, ${taxModes.excluded})`;
+    columns.push({ header: pricingHeaders.taxMode, type: 'text', element });
+  }
+  return createSqlSource({ name: sheetNames.orderLines, rowCount, columns }, (elements) =>
+    removeAmountScales(iterateOrderBatches(store, filter, listOrderLineTuples, elements), elements),
+  );
 }
 
 /** Surrounds `columns` with those that identify the order. The ID links a draft, which has no number, to its lines. */
-function addOrderColumns<Row extends ExportedOrderHeader>(
+function addOrderColumns(
   { headers, kinds, statuses }: OrderExportLabels,
-  columns: SourceColumn<Row>[],
-): SourceColumn<Row>[] {
+  columns: SourceColumn[],
+): SourceColumn[] {
   return [
-    { header: headers.number, type: 'text', getValue: (row) => row.number },
-    { header: headers.type, type: 'text', getValue: (row) => kinds[row.kind] },
-    { header: headers.date, type: 'date', getValue: (row) => row.date },
-    { header: headers.status, type: 'text', getValue: (row) => statuses[row.status] },
-    { header: headers.party, type: 'text', getValue: (row) => row.partyName },
+    { header: headers.number, type: 'text', element: 'orders.number' },
+    { header: headers.type, type: 'text', element: mapValue('orders.kind', kinds) },
+    { header: headers.date, type: 'date', element: 'orders.date' },
+    { header: headers.status, type: 'text', element: mapValue('orders.status', statuses) },
+    { header: headers.party, type: 'text', element: 'parties.name' },
     ...columns,
-    { header: headers.orderId, type: 'text', getValue: (row) => row.id },
+    { header: headers.orderId, type: 'text', element: 'orders.id' },
   ];
 }
 
-/** The column has no `scale`, because each row has its own currency. */
-function createAmountColumn<Row extends ExportedOrderHeader>(
-  header: string,
-  getAmount: (row: Row) => Amount,
-): SourceColumn<Row> {
-  return { header, type: 'money', getValue: (row) => getAmount(row) / 10 ** getCurrencyScale(row.currency) };
+/** The amounts have no `scale`, because each row has its own currency. */
+function createAmountColumns({ headers }: OrderExportLabels, net: string, tax: string): SourceColumn[] {
+  return [
+    { header: headers.currency, type: 'text', element: CURRENCY_ELEMENT },
+    { header: headers.subtotal, type: 'money', element: net },
+    { header: headers.tax, type: 'money', element: tax },
+    { header: headers.total, type: 'money', element: sql`${sql.ref(net)} + ${sql.ref(tax)}` },
+  ];
+}
+
+/** Converts the cells of `createAmountColumns` from minor units. */
+async function* removeAmountScales(
+  batches: AsyncIterable<Tuple[]>,
+  elements: TupleElement[],
+): AsyncGenerator<Tuple[]> {
+  const currencyIndex = elements.indexOf(CURRENCY_ELEMENT);
+  const amountIndexes = [1, 2, 3].map((offset) => currencyIndex + offset);
+  for await (const tuples of batches) {
+    for (const tuple of tuples) {
+      const divisor = 10 ** getCurrencyScale(String(tuple[currencyIndex]));
+      for (const index of amountIndexes) tuple[index] = Number(tuple[index]) / divisor;
+    }
+    yield tuples;
+  }
 }

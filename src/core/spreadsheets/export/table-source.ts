@@ -1,7 +1,7 @@
-import { type Page, type PageRequest, iteratePages } from '../../database';
+import type { Tuple, TupleElement } from '../../database';
 import { AppError, type ProgressReporter, sumBy } from '../../lib';
 import { writeCsv } from '../csv-writer';
-import type { CellRow, CellValue, Table, TableColumn } from '../table';
+import type { CellRow, Table, TableColumn } from '../table';
 import { MAX_WORKBOOK_ROW_COUNT, writeWorkbook } from '../workbook-writer';
 
 declare module '../../lib/errors' {
@@ -16,12 +16,8 @@ export interface TableSource extends Omit<Table, 'rows'> {
   readBatches: () => AsyncIterable<readonly CellRow[]> | Iterable<readonly CellRow[]>;
 }
 
-export interface SourceColumn<Row> extends TableColumn {
-  getValue: (row: Row) => CellValue;
-}
-
-interface CountedTable<Row> extends Pick<TableSource, 'name' | 'rowCount'> {
-  columns: readonly SourceColumn<NoInfer<Row>>[];
+export interface SourceColumn extends TableColumn {
+  element: TupleElement;
 }
 
 export const BATCH_ROW_COUNT = 2_000;
@@ -33,24 +29,12 @@ export function toTableSource({ rows, ...table }: Table): TableSource {
   return { ...table, rowCount: rows.length, readBatches: () => [rows] };
 }
 
-export function createBatchedSource<Row>({
-  readRows,
-  ...table
-}: CountedTable<Row> & { readRows: () => AsyncIterable<Row[]> }): TableSource {
-  return {
-    ...table,
-    async *readBatches() {
-      for await (const rows of readRows())
-        yield rows.map((row) => table.columns.map((column) => column.getValue(row)));
-    },
-  };
-}
-
-export function createPagedSource<Row>({
-  readPage,
-  ...table
-}: CountedTable<Row> & { readPage: (page: PageRequest) => Promise<Page<Row>> }): TableSource {
-  return createBatchedSource({ ...table, readRows: () => iteratePages(readPage, BATCH_ROW_COUNT) });
+/** `readTuples` yields batches of the values of the columns' elements. */
+export function createSqlSource(
+  table: Pick<TableSource, 'name' | 'rowCount'> & { columns: readonly SourceColumn[] },
+  readTuples: (elements: TupleElement[]) => AsyncIterable<Tuple[]>,
+): TableSource {
+  return { ...table, readBatches: () => readTuples(table.columns.map((column) => column.element)) };
 }
 
 /** Writes one sheet per source. Throws `workbookTooLarge` before reading any row. */

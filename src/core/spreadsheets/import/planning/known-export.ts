@@ -2,7 +2,7 @@ import type { CommandContext, Database } from '../../../database';
 import type { Instant } from '../../../lib';
 import { ENTITY_COLUMNS, type SpreadsheetEntity } from '../../entities';
 import { findRememberedExport } from '../../remembered-exports';
-import { removeScale } from '../../table';
+import { createScaleRemover } from '../../table';
 import { type FieldTexts, isPartyEntity } from '../model';
 import type { TextRecord } from './match-rows';
 
@@ -28,7 +28,7 @@ export async function findKnownExport(
     const values: FieldTexts = {};
     for (const column of ENTITY_COLUMNS[rememberedExport.entity]) {
       const value = record[column.field] ?? '';
-      values[column.field] = typeof value === 'number' ? String(removeScale(value, column)) : value;
+      values[column.field] = typeof value === 'number' ? String(createScaleRemover(column)(value)) : value;
     }
     return { id: record.id, values };
   });
