@@ -208,10 +208,13 @@ test('refuses bad input, and asks before it reverses deliveries', async ({ page 
   const dialog = page.getByRole('dialog');
   await openTile(page, 'Settings');
   await expect(getButton(page, 'Credit note numbers')).toBeVisible();
-  await fillFields(page, { 'Company name': 'Harbour Goods', 'Purchase prefix': 'PC-' });
+  await fillFields(page, { 'Company name': 'Harbour Goods', 'Purchase order numbers · Prefix': 'PC-' });
   await pressButton(page, 'Save');
   await expect(getText(page, 'Give each series its own prefix.')).toBeVisible();
-  await submitForm(page, { 'Purchase prefix': 'PO-', 'Supplier credit prefix': 'DN-' });
+  await submitForm(page, {
+    'Purchase order numbers · Prefix': 'PO-',
+    'Purchase credit note numbers · Prefix': 'DN-',
+  });
 
   await createRecords(page);
   await confirmOrder(page, 'purchase', { Tyre: 10 });

@@ -42,7 +42,7 @@ test('acceptance 04: a draft shows its line totals', async ({ page }) => {
 });
 
 test('acceptance 05: completing a sale numbers it and lowers stock', async ({ page }) => {
-  await setUpCompany(page, { 'Sales prefix': 'HG-' });
+  await setUpCompany(page, { 'Sales order numbers · Prefix': 'HG-' });
   await recordMovement(page, 'Blue Mug', 'input', '9');
   await createConfirmedOrder(page, MUG_SALE);
   await completeOrder(page);

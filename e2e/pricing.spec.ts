@@ -95,7 +95,14 @@ test('one tap applies the price that the customer last had', async ({ page }) =>
   await expect(getValue(page, 'Total')).toContainText('€10.00');
   await pressButton(page, 'Use last price €9.00, 10% off');
   await expect(getValue(page, 'Total')).toContainText('€8.10');
-  await expect(getButton(page, /^Use last price/)).toBeHidden();
+  await expect(getButton(page, /^Use last/)).toBeHidden();
+
+  await getRow(page, 'Blue Mug').click();
+  await getField(page, 'Discount %').fill('5');
+  await page.keyboard.press('Enter');
+  await expect(getValue(page, 'Total')).toContainText('€8.55');
+  await pressButton(page, 'Use last discount 10%');
+  await expect(getValue(page, 'Total')).toContainText('€8.10');
 });
 
 test('changing the tax mode asks whether to convert the sale prices', async ({ page }) => {

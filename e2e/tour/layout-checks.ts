@@ -24,7 +24,7 @@ export function findControlProblems(page) {
     });
 }
 
-/** Describes each text that is truncated, leaves the window or breaks inside a word. */
+/** Describes each text that is truncated, leaves the window or breaks inside a word or a code such as SO-00042. */
 export function findTextProblems(page) {
   return page
     .getByRole('main')
@@ -55,7 +55,7 @@ export function findTextProblems(page) {
         if (element.clientWidth > 0 && isOverflowing) return `"${text}" is truncated`;
         if ((left < 0 || right > innerWidth) && !canScrollHorizontally(element))
           return `"${text}" leaves the window`;
-        return [...textNode.data.matchAll(/[\p{L}\p{N}.,]+/gu)]
+        return [...textNode.data.matchAll(/(?:[\p{L}\p{N}.,]|-(?=\d))+/gu)]
           .filter((match) => isBroken(textNode, match))
           .map(([word]) => `"${word}" breaks across lines`);
       });

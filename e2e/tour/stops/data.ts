@@ -62,7 +62,7 @@ export const DATA_STOPS = [
   {
     name: 'settings-numbering',
     route: 'Settings',
-    open: (app) => app.getControl('textbox', 'settings.prefix.purchaseCredit').scrollIntoViewIfNeeded(),
+    open: (app) => app.page.getByRole('textbox').last().scrollIntoViewIfNeeded(),
   },
   { name: 'currency-picker', route: 'CurrencyPicker', open: (app) => app.pressRow('settings.currency') },
   { name: 'import-export', route: 'ImportExport', open: (app) => app.openTile('exporting.title') },

@@ -42,11 +42,11 @@ export function ListRow({
       {leading}
       <View style={layoutMode === 'stacked' ? styles.wideTexts : styles.texts}>
         <Text variant="strong" color={titleColor} numberOfLines={2 + extraLineCount}>
-          {title}
+          {isRegular ? title : preventCodeBreaks(title)}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="neutral" numberOfLines={subtitleLineCount + extraLineCount}>
-            {subtitle}
+            {isRegular ? subtitle : preventCodeBreaks(subtitle)}
           </Text>
         ) : null}
         {children}
@@ -62,6 +62,11 @@ export function ListRow({
       {content}
     </Touchable>
   );
+}
+
+/** Inserts a word joiner into each code such as SO-00042, which a narrow row would wrap at its hyphen. */
+function preventCodeBreaks(text: string): string {
+  return text.replace(/-(?=\d)/g, '-\u2060');
 }
 
 const styles = StyleSheet.create({

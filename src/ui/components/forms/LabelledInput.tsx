@@ -35,8 +35,8 @@ export function LabelledInput({
         </Text>
         <View style={styles.inputRow}>
           <TextInput
-            {...inputProps}
             aria-label={label}
+            {...inputProps}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);

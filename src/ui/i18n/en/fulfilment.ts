@@ -52,7 +52,6 @@ export const fulfilment = {
     mailBody:
       'Hello,\n\nPlease find the credit note for order {{orderNumber}} attached. Its total is {{total}}.\n\nKind regards,\n{{companyName}}',
     orderFilter: 'Orders with a credit note in the period',
-    showNumbering: 'Credit note numbers',
   },
   closeShort: {
     action: 'Close short',

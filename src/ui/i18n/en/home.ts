@@ -2,6 +2,7 @@ export const home = {
   setUpTitle: 'Welcome',
   setUpMessage: 'Add your company’s name, currency and tax rate. They appear on your orders.',
   setUpAction: 'Set up your company',
+  firstProductTitle: 'Add your products',
   monthSales: 'Sales this month',
   monthPurchases: 'Purchases this month',
   taxIncluded: 'tax included',

@@ -13,6 +13,7 @@ export const orders = {
   statusLabel: 'Status',
   anyStatus: 'Any status',
   anyParty: 'Anyone',
+  chooseSupplier: 'Choose a supplier',
   noParty: { sale: 'No customer yet', purchase: 'No supplier yet' },
   count_one: '{{count, number}} order',
   count_other: '{{count, number}} orders',

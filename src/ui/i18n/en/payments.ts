@@ -59,6 +59,7 @@ export const payments = {
   },
   statement: {
     title: 'Statement',
+    documentTitle: 'Statement of account',
     name: 'Statement {{partyName}} {{date}}',
     details: 'Details',
     charges: 'Charges',

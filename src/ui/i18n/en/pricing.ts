@@ -14,6 +14,7 @@ export const pricing = {
     single: 'Single',
   },
   lastPrice: 'Use last price {{price}}',
+  lastDiscount: 'Use last discount {{discount}}',
   lastPriceWithDiscount: 'Use last price {{price}}, {{discount}} off',
   taxInclusive: {
     setting: 'Sale prices include tax',

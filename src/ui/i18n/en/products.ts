@@ -27,6 +27,8 @@ export const products = {
   barcode: 'Barcode',
   unit: 'Unit',
   defaultUnit: 'pcs',
+  details: 'Details',
+  stockLimits: 'Stock alerts and reordering',
   prices: 'Prices',
   purchasePrice: 'Purchase price',
   salePrice: 'Sale price',

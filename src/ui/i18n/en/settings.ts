@@ -24,19 +24,14 @@ export const settings = {
   taxKeepAction: 'Keep {{previousRate}}',
   stockAlerts: 'Stock alerts',
   stockAlertsHint: 'Flag products at their minimum or maximum stock',
-  numbering: 'Numbering',
-  prefix: {
-    sale: 'Sales prefix',
-    purchase: 'Purchase prefix',
-    saleCredit: 'Credit note prefix',
-    purchaseCredit: 'Supplier credit prefix',
+  numbering: {
+    sale: 'Sales order numbers',
+    purchase: 'Purchase order numbers',
+    saleCredit: 'Credit note numbers',
+    purchaseCredit: 'Purchase credit note numbers',
   },
-  nextNumber: {
-    sale: 'Next sales number',
-    purchase: 'Next purchase number',
-    saleCredit: 'Next credit note',
-    purchaseCredit: 'Next supplier credit',
-  },
+  prefix: 'Prefix',
+  nextNumber: 'Next number',
 } as const;
 
 export const settingsErrors = {

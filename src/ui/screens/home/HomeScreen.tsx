@@ -19,6 +19,7 @@ import { BackupReminder } from './BackupReminder';
 import { BalanceCard } from './BalanceCard';
 import { CountTiles } from './CountTiles';
 import { FeatureTiles } from './FeatureTiles';
+import { FirstProductCard } from './FirstProductCard';
 import { MonthCard } from './MonthCard';
 import { SampleDataControls } from './SampleDataControls';
 import { SetUpCard } from './SetUpCard';
@@ -69,7 +70,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       <QueryView query={dashboardQuery}>
         {(dashboard) => (
           <ScrollContent>
-            {!isCompanySetUp(settings) && <SetUpCard />}
+            {isCompanySetUp(settings) ? dashboard.productCount === 0 && <FirstProductCard /> : <SetUpCard />}
             <SampleDataControls />
             <BackupReminder />
             <StockCountNotice />

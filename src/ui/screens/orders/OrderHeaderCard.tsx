@@ -25,7 +25,8 @@ export function OrderHeaderCard({
   const party = useRecord(getParty, order.partyId);
   const { data: revisionLinks = [] } = useDatabaseQuery(listRevisionLinks, order.id);
   const isWalkIn = order.partyId ? party?.isWalkIn : order.kind === 'sale';
-  const partyName = order.partyId ? (issuedName ?? party?.name ?? '') : t(`orders.noParty.${order.kind}`);
+  const placeholder = t(onPressParty ? 'orders.chooseSupplier' : 'orders.noParty.purchase');
+  const partyName = order.partyId ? (issuedName ?? party?.name ?? '') : placeholder;
   const chevron = <Icon name="chevron-right" />;
   return (
     <RowGroup>

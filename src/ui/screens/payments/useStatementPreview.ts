@@ -35,7 +35,7 @@ export function useStatementPreview(): (filter: EntryFilter) => Promise<void> {
 
 function createStatementLabels(t: TFunction, formatters: Formatters, kind: OrderKind): StatementLabels {
   return {
-    title: t('payments.statement.title'),
+    title: t('payments.statement.documentTitle'),
     recipient: t(`parties.kind.${PARTY_ROLES[kind]}`),
     date: t('common.date'),
     period: t('common.period.label'),

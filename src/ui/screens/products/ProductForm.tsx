@@ -42,6 +42,18 @@ export function ProductForm(props: ProductFormProps): ReactNode {
     >
       <TextField name="name" label={t('common.name')} autoFocus={props.initialValues.name === ''} />
       <FieldRow>
+        <MoneyField name="salePrice" label={salePriceLabels.unit} currency={currency} />
+        <MoneyField name="purchasePrice" label={t('products.purchasePrice')} currency={currency} />
+      </FieldRow>
+      <FieldRow>
+        {!props.initialValues.id && <NumberField name="openingStock" label={t('products.openingStock')} />}
+        <TextField name="unit" label={t('products.unit')} autoCapitalize="none" selectTextOnFocus />
+      </FieldRow>
+      <BarcodeField name="barcode" label={t('products.barcode')} />
+
+      <SectionTitle>{t('products.details')}</SectionTitle>
+      <CategoryField />
+      <FieldRow>
         <TextField
           name="sku"
           label={t('products.sku')}
@@ -49,21 +61,11 @@ export function ProductForm(props: ProductFormProps): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField name="unit" label={t('products.unit')} autoCapitalize="none" />
+        <NumberField name="taxPct" label={t('products.taxPct')} />
       </FieldRow>
-      <BarcodeField name="barcode" label={t('products.barcode')} />
-      <CategoryField />
-
-      <SectionTitle>{t('products.prices')}</SectionTitle>
-      <FieldRow>
-        <MoneyField name="salePrice" label={salePriceLabels.unit} currency={currency} />
-        <MoneyField name="purchasePrice" label={t('products.purchasePrice')} currency={currency} />
-      </FieldRow>
-      <NumberField name="taxPct" label={t('products.taxPct')} />
       <PackFields />
 
-      <SectionTitle>{t('products.stock')}</SectionTitle>
-      {!props.initialValues.id && <NumberField name="openingStock" label={t('products.openingStock')} />}
+      <SectionTitle>{t('products.stockLimits')}</SectionTitle>
       <FieldRow>
         <NumberField name="minStock" label={t('products.minStock')} />
         <NumberField name="maxStock" label={t('products.maxStock')} />

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type SeriesName, type SettingsInput, listNumberSeries } from '../../../core/settings';
-import { Button, FieldRow, NumberField, TextField } from '../../components';
+import { Button, FieldRow, NumberField, SectionTitle, TextField, joinDetails } from '../../components';
 import { useDatabaseQuery } from '../../hooks';
 
 /** The credit note series stay hidden until one has issued a number or has an error, or the trader asks for them. */
@@ -21,29 +21,41 @@ export function NumberSeriesFields(): ReactNode {
     <>
       {seriesList.map(
         ({ name }, index) =>
-          (isExpanded || !isCreditSeries(name)) && (
-            <FieldRow key={name}>
-              <TextField
-                name={`numberSeries.${index}.prefix`}
-                label={t(`settings.prefix.${name}`)}
-                autoCapitalize="characters"
-                autoCorrect={false}
-              />
-              <NumberField
-                name={`numberSeries.${index}.nextNumber`}
-                label={t(`settings.nextNumber.${name}`)}
-                inputMode="numeric"
-              />
-            </FieldRow>
-          ),
+          (isExpanded || !isCreditSeries(name)) && <SeriesFields key={name} name={name} index={index} />,
       )}
       {!isExpanded && (
         <Button
           variant="text"
-          label={t('fulfilment.creditNote.showNumbering')}
+          icon="chevron-down"
+          label={t('settings.numbering.saleCredit')}
           onPress={() => setIsExpanded(true)}
         />
       )}
+    </>
+  );
+}
+
+function SeriesFields({ name, index }: { name: SeriesName; index: number }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`settings.numbering.${name}`);
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <FieldRow>
+        <TextField
+          name={`numberSeries.${index}.prefix`}
+          label={t('settings.prefix')}
+          aria-label={joinDetails(title, t('settings.prefix'))}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <NumberField
+          name={`numberSeries.${index}.nextNumber`}
+          label={t('settings.nextNumber')}
+          aria-label={joinDetails(title, t('settings.nextNumber'))}
+          inputMode="numeric"
+        />
+      </FieldRow>
     </>
   );
 }

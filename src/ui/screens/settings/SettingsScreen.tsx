@@ -99,7 +99,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <ImageField name="stamp" />
           <PaperSizeField />
 
-          <SectionTitle>{t('settings.numbering')}</SectionTitle>
           <NumberSeriesFields />
         </FormScreen>
       )}

@@ -10,19 +10,21 @@ interface LastPriceChipProps {
   onApply: (lastPrice: LastPrice) => void;
 }
 
-/** Offers the price that the party last had, where it differs from `currentPrice`. */
+/** Offers the price and discount that the party last had, where they differ from `currentPrice`. */
 export function LastPriceChip({ request, currentPrice, onApply }: LastPriceChipProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatPrice } = useFormatters();
   const lastPrice = useInitialDatabaseQuery(findLastPrice, request).data;
   if (!lastPrice) return null;
   const { unitPrice, discountPct } = lastPrice;
-  if (unitPrice === currentPrice.unitPrice && discountPct === currentPrice.discountPct) return null;
-  const price = formatPrice(unitPrice, request.currency);
-  const label =
-    discountPct > 0
-      ? t('pricing.lastPriceWithDiscount', { price, discount: formatPercent(discountPct) })
-      : t('pricing.lastPrice', { price });
+  const isSamePrice = unitPrice === currentPrice.unitPrice;
+  // The same price without a discount would only undo the discount that the trader has just entered.
+  if (isSamePrice && (discountPct === 0 || discountPct === currentPrice.discountPct)) return null;
+  const priceKey = discountPct > 0 ? 'pricing.lastPriceWithDiscount' : 'pricing.lastPrice';
+  const label = t(isSamePrice ? 'pricing.lastDiscount' : priceKey, {
+    price: formatPrice(unitPrice, request.currency),
+    discount: formatPercent(discountPct),
+  });
   return (
     <Row>
       <Chip label={label} onPress={() => onApply(lastPrice)} />

@@ -25,12 +25,12 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
     [currency, isTaxInclusive],
   );
   const { totals, error } = useMemo(() => calculateTotals(lines), [calculateTotals, lines]);
+  const [body, setBody] = useState<'order' | 'picker' | 'scanner'>('order');
   const { saveAction, confirmOrderAction, primaryAction, menuActions, isClosing } = useDraftActions(
     draft,
     !error,
-    chooseParty,
+    { chooseParty, chooseProducts },
   );
-  const [body, setBody] = useState<'order' | 'picker' | 'scanner'>('order');
   const isBlocked = isClosing || Boolean(error);
 
   function chooseParty(): void {
@@ -39,6 +39,10 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
       { role: PARTY_ROLES[kind], canCreateWalkIn: draft.partyId !== null },
       (partyId) => updateDraft((current) => ({ ...current, partyId })),
     );
+  }
+
+  function chooseProducts(): void {
+    setBody('picker');
   }
 
   function showOrder(): void {
@@ -90,7 +94,7 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
           draft={draft}
           updateDraft={updateDraft}
           onChooseParty={chooseParty}
-          onAddLine={() => setBody('picker')}
+          onAddLine={chooseProducts}
           onOpenScanner={showScanner}
         />
       </FormikProvider>

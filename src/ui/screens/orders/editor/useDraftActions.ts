@@ -30,8 +30,18 @@ interface DraftActions {
   isClosing: boolean;
 }
 
+/** Each leads the trader to what an incomplete draft lacks. */
+interface DraftPickers {
+  chooseParty: () => void;
+  chooseProducts: () => void;
+}
+
 /** Keeps `draft` stored, and returns the actions that end its editing. */
-export function useDraftActions(draft: Draft, isValid: boolean, chooseParty: () => void): DraftActions {
+export function useDraftActions(
+  draft: Draft,
+  isValid: boolean,
+  { chooseParty, chooseProducts }: DraftPickers,
+): DraftActions {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
@@ -62,13 +72,16 @@ export function useDraftActions(draft: Draft, isValid: boolean, chooseParty: () 
 
   /** Stores the draft first, so that it remains where the command that issues it rolls back. */
   async function prepareInput(): Promise<OrderInput> {
-    if (draft.lines.length === 0) throw new AppError('orderHasNoLines', {});
-    if (!isSale && draft.partyId === null) {
+    if (draft.lines.length === 0) {
+      chooseProducts();
+      showMessage(t('errors.orderHasNoLines'));
+    } else if (!isSale && draft.partyId === null) {
       chooseParty();
       showMessage(t('errors.supplierRequired'));
-      throw new AppError('cancelled', {});
+    } else {
+      return { ...draft, id: await flushDraft() };
     }
-    return { ...draft, id: await flushDraft() };
+    throw new AppError('cancelled', {});
   }
 
   async function submitConfirmation(onConfirmed?: (orderId: string) => Promise<void>): Promise<void> {
