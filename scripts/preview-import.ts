@@ -13,6 +13,7 @@ import {
   assertImportFileSize,
   assignColumn,
   createHeaderKey,
+  getColumnLetter,
   listColumnTargets,
   previewImport,
   readSpreadsheet,
@@ -23,12 +24,13 @@ import { runWithTemporaryStore } from './temporary-store';
 
 const USAGE = `Usage: npm run -s preview-import -- ${SPREADSHEET_ENTITIES.join('|')} FILE [--map field=Header]...`;
 
-/** Applies each `field=Header` of `assignments` to the detected mapping. */
+/** Applies each `field=Header` of `assignments` to the detected mapping. A letter stands for a missing header. */
 function applyAssignments(
   entity: SpreadsheetEntity,
-  { headers, mapping }: ImportTable,
+  table: ImportTable,
   assignments: string[],
 ): ColumnMapping {
+  const headers = table.headers.map((header, columnIndex) => header || getColumnLetter(columnIndex));
   const targets = listColumnTargets(entity);
   return assignments.reduce((result, assignment) => {
     const [, field, header = ''] = /^([^=]*)=(.+)$/s.exec(assignment) ?? [];
@@ -43,7 +45,7 @@ function applyAssignments(
     if (columnIndex < 0)
       throw new Error(`--map header must be one of ${headers.join(', ')}, received "${header}"`);
     return assignColumn(result, columnIndex, target);
-  }, mapping);
+  }, table.mapping);
 }
 
 async function previewFile(store: Store): Promise<ImportPreview> {

@@ -5,7 +5,6 @@ export {
   type ColumnTarget,
   assignColumn,
   findColumnTarget,
-  listCellTexts,
   listColumnTargets,
 } from './columns/mapping';
 export * from './commit';

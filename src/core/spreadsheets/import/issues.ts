@@ -6,7 +6,7 @@ import type { ImportIssue, ImportIssues } from './model';
 import { type Cell, getCellText, getColumnLetter, isFilled } from './reading/sheet';
 import { expandVariantRows } from './rows/variants';
 
-export interface RejectedRowLabels {
+interface RejectedRowLabels {
   sheetName: string;
   rowNumberHeader: string;
   reasonHeader: string;

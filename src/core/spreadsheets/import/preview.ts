@@ -24,7 +24,7 @@ export interface ImportOptions
   decimalSeparator?: DecimalSeparator;
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   entity: SpreadsheetEntity;
   spreadsheet: Spreadsheet;
   options: ImportOptions;

@@ -1,14 +1,16 @@
 import type { CommonAliases, PhraseList } from './types';
 
 /** Words for the record itself, which any header can add, as in `tel_client`. */
-export const PARTY_WORDS: PhraseList = `customer, client, cliente, kunde, kunden, cust, cli, kun, العميل, الزبون, supplier,
-  vendor, fournisseur, proveedor, lieferant, sup, fou, prov, المورد, company, société, entreprise, empresa, الشركة`;
+export const PARTY_WORDS: PhraseList = `customer, client, cliente, kunde, kunden, cust, cli, kun, العميل, الزبون,
+  supplier, vendor, fournisseur, proveedor, lieferant, sup, fou, prov, المورد, company, société, entreprise,
+  empresa, الشركة`;
 
 export const PARTY_ALIASES: CommonAliases = {
   name: {
     en: 'full name, display name, customer name, client name, supplier name, vendor name, party name',
     fr: 'nom complet, nom affiché, nom et prénom, nom, nom du client, nom du fournisseur',
-    es: 'nombre completo, nombre mostrado, nombre y apellidos, nombre y apellido, nombre, nombres, nombre del cliente, nombre del proveedor',
+    es: `nombre completo, nombre mostrado, nombre y apellidos, nombre y apellido, nombre, nombres,
+      nombre del cliente, nombre del proveedor`,
     de: 'vollständiger name, anzeigename, kundenname, lieferantenname, name 1',
     ar: 'الاسم, الاسم الكامل, اسم العميل, اسم الزبون, اسم المورد',
     generic: `customer, client, cliente, kunde, العميل, الزبون, supplier, vendor, fournisseur, proveedor, lieferant,
@@ -37,17 +39,19 @@ export const PARTY_ALIASES: CommonAliases = {
     ar: 'الشركة, اسم الشركة, المؤسسة',
   },
   email: {
-    en: 'email address, email id, email 1, primary email, main email, contact email, customer email, supplier email, mail',
+    en: `email address, email id, email 1, primary email, main email, contact email, customer email,
+      supplier email, mail`,
     fr: 'adresse e-mail, adresse mail, courriel, adresse électronique',
     es: 'correo electrónico, correo',
     de: 'mailadresse',
     ar: 'البريد الإلكتروني, الإيميل, البريد',
   },
   phone: {
-    en: `phone number, phone numbers, phone no, telephone, telephone number, tel, tel no, phone 1, main phone, work phone,
-      business phone, contact number, contact no, contact phone, customer phone, supplier phone, mobile,
-      mobile phone, mobile number, mobile no, cell, cell phone, home phone, whatsapp`,
-    fr: 'numéro de téléphone, n° de téléphone, téléphone fixe, tél fixe, téléphone portable, tél portable, portable, gsm',
+    en: `phone number, phone numbers, phone no, telephone, telephone number, tel, tel no, phone 1, main phone,
+      work phone, business phone, contact number, contact no, contact phone, customer phone, supplier phone,
+      mobile, mobile phone, mobile number, mobile no, cell, cell phone, home phone, whatsapp`,
+    fr: `numéro de téléphone, n° de téléphone, téléphone fixe, tél fixe, téléphone portable, tél portable,
+      portable, gsm`,
     es: 'teléfono, teléfono 1, número de teléfono, tfno, telf, tlf, teléfono móvil, móvil, celular',
     de: 'telefon, telefon 1, telefonnummer, tel nr, rufnummer, mobil, mobiltelefon, mobilnummer, handy',
     ar: 'الهاتف, رقم الهاتف, التليفون, الجوال, رقم الجوال, الموبايل, رقم الموبايل',
@@ -64,7 +68,8 @@ export const PARTY_ALIASES: CommonAliases = {
   },
   houseNumber: { en: 'house number, house no', es: 'número exterior', de: 'hausnummer, haus nr' },
   locality: {
-    en: 'city, town, town/city, state, province, state/province, region, county, zip, zip code, postcode, postal code, zip/postal code',
+    en: `city, town, town/city, state, province, state/province, region, county, zip, zip code, postcode,
+      postal code, zip/postal code`,
     fr: 'ville, commune, localité, wilaya, cp',
     es: 'ciudad, población, localidad, municipio, comuna, provincia, código postal',
     de: 'ort, stadt, wohnort, plz, plz ort, postleitzahl, bundesland',

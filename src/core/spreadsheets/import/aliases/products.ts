@@ -1,8 +1,8 @@
 import type { CommonAliases, PhraseList } from './types';
 
 /** Words for the record itself, which any header can add, as in `product_qty`. */
-export const PRODUCT_WORDS: PhraseList =
-  'product, item, article, produit, producto, artículo, artikel, produkt, prod, art, المنتج, الصنف, المادة';
+export const PRODUCT_WORDS: PhraseList = `product, item, article, produit, producto, artículo, artikel, produkt,
+  prod, art, المنتج, الصنف, المادة`;
 
 export const PRODUCT_ALIASES: CommonAliases = {
   sku: {
@@ -11,19 +11,22 @@ export const PRODUCT_ALIASES: CommonAliases = {
       product reference, reference, reference number, ref, ref no`,
     fr: `ugs, référence interne, référence article, référence produit, réf article, réf produit, code article,
       code produit, numéro d'article, n° article`,
-    es: `referencia interna, referencia, referencias, código de artículo, código de producto, código interno, cód artículo,
-      cód producto, clave`,
-    de: 'artikelnummer, eigene artikelnummer, artikel nr, art nr, artikelcode, produktnummer, produkt nr, interne referenz, referenz',
+    es: `referencia interna, referencia, referencias, código de artículo, código de producto, código interno,
+      cód artículo, cód producto, clave`,
+    de: `artikelnummer, eigene artikelnummer, artikel nr, art nr, artikelcode, produktnummer, produkt nr,
+      interne referenz, referenz`,
     ar: 'رمز المنتج, رمز الصنف, كود المنتج, كود الصنف, رقم المنتج, رقم الصنف, رمز المادة, رقم المادة, المرجع',
     generic:
       'code, código, cód, الرمز, الكود, plu, product id, item id, inventory id, معرف المنتج, bestellnummer',
   },
   name: {
-    en: 'product name, item name, article name, product title, product/service name, material name, part name, medicine name, book title',
+    en: `product name, item name, article name, product title, product/service name, material name, part name,
+      medicine name, book title`,
     fr: `nom, nom du produit, nom de l'article, désignation, désignation article, désignation produit, libellé,
       libellé article, libellé produit, intitulé, dénomination`,
     es: 'nombre, nombre del producto, nombre del artículo, denominación',
-    de: 'artikelname, produktname, bezeichnung, bezeichnung 1, artikelbezeichnung, produktbezeichnung, kurztext, artikeltext',
+    de: `artikelname, produktname, bezeichnung, bezeichnung 1, artikelbezeichnung, produktbezeichnung, kurztext,
+      artikeltext`,
     ar: 'الاسم, اسم المنتج, اسم الصنف, اسم المادة, اسم السلعة, اسم القطعة, اسم الدواء, اسم الكتاب, التسمية',
     generic: `title, titre, título, titel, product, products, produit, produits, producto, productos, produkt, المنتج,
       item, items, article, articles, artículo, artikel, الصنف, المادة, السلعة, particulars, البيان,
@@ -31,7 +34,8 @@ export const PRODUCT_ALIASES: CommonAliases = {
       descripción del artículo, concepto, beschreibung, artikelbeschreibung, الوصف, material`,
   },
   barcode: {
-    en: 'barcode number, product barcode, item barcode, gtin, gtin 13, ean, ean 13, ean code, ean/upc, ean/gtin, upc, upc code, isbn, barcode/sku',
+    en: `barcode number, product barcode, item barcode, gtin, gtin 13, ean, ean 13, ean code, ean/upc, ean/gtin,
+      upc, upc code, isbn, barcode/sku`,
     fr: 'code-barres, code-barre, codes-barres, gencod',
     es: 'código de barras, código de barra, cód barras, código ean',
     de: 'strichcode, ean nummer, ean nr',
@@ -56,7 +60,8 @@ export const PRODUCT_ALIASES: CommonAliases = {
     en: `cost price, buying price, buy price, purchase cost, purchase rate, purchase unit price,
       purchases unit price, supplier price, supply price, unit cost, cost per unit, cost per item, item cost, cost,
       average cost, buying`,
-    fr: "prix d'achat, prix d'achat unitaire, coût d'achat, prix de revient, coût de revient, prix fournisseur, coût unitaire, coût, pa",
+    fr: `prix d'achat, prix d'achat unitaire, coût d'achat, prix de revient, coût de revient, prix fournisseur,
+      coût unitaire, coût, pa`,
     es: `precio de compra, precio de costo, precio de coste, p compra, p costo, costo unitario, coste unitario,
       costo, coste`,
     de: 'einkaufspreis, ek-preis, ek, einstandspreis, durchschnittlicher einkaufspreis, einkauf, kosten',
@@ -66,12 +71,14 @@ export const PRODUCT_ALIASES: CommonAliases = {
     en: `sales price, selling price, sell price, retail price, sales unit price, unit selling price, selling rate,
       sales rate, sale rate, selling`,
     fr: 'tarif régulier, prix de vente, prix de vente unitaire, pv',
-    es: 'precio normal, precio de venta, precio de venta unitario, p venta, precio menudeo, precio minorista, precio al público',
+    es: `precio normal, precio de venta, precio de venta unitario, p venta, precio menudeo, precio minorista,
+      precio al público`,
     de: 'regulärer preis, verkaufspreis, vk-preis, vk, verkauf, nettopreis',
     ar: 'سعر البيع, ثمن البيع, سعر التجزئة, سعر القطاعي',
     generic: `price, prix, precio, preis, السعر, الثمن, unit price, price per unit, price each, item price,
-      product price, prix unitaire, pu, precio unitario, precio final, precio a, einzelpreis, stückpreis, سعر الوحدة, list price,
-      listenpreis, precio de lista, retail, rate, tarif, tarifa, bruttopreis, prix public, pvp, uvp, rrp, mrp, msrp`,
+      product price, prix unitaire, pu, precio unitario, precio final, precio a, einzelpreis, stückpreis,
+      سعر الوحدة, list price, listenpreis, precio de lista, retail, rate, tarif, tarifa, bruttopreis, prix public,
+      pvp, uvp, rrp, mrp, msrp`,
   },
   taxPct: {
     en: 'tax rate, tax percent, tax percentage, vat rate, vat percent, gst rate, sales tax rate',
@@ -89,10 +96,12 @@ export const PRODUCT_ALIASES: CommonAliases = {
       inventory, inventory quantity, available stock, available quantity, available qty`,
     fr: `quantité comptée, quantité en stock, qté en stock, stock actuel, stock réel, stock physique,
       stock final, stock restant, quantité restante, stock disponible, quantité disponible, inventaire`,
-    es: 'existencias, existencia, stock actual, cantidad actual, cantidad en stock, cantidad disponible, cantidad a mano, inventario',
+    es: `existencias, existencia, stock actual, cantidad actual, cantidad en stock, cantidad disponible,
+      cantidad a mano, inventario`,
     de: `istbestand, bestand, lagerbestand, aktueller bestand, warenbestand, lagermenge, gesamtbestand,
       lagerbestand gesamt, endbestand, restbestand, vorrat`,
-    ar: 'المخزون, المخزون الحالي, المخزون المتوفر, كمية المخزون, الكمية المتوفرة, الكمية المتاحة, الكمية الحالية, الرصيد, الرصيد الحالي, الرصيد المتاح, المتبقي',
+    ar: `المخزون, المخزون الحالي, المخزون المتوفر, كمية المخزون, الكمية المتوفرة, الكمية المتاحة, الكمية الحالية,
+      الرصيد, الرصيد الحالي, الرصيد المتاح, المتبقي`,
     generic: `quantity, qty, quantité, qté, cantidad, cant, unidades, menge, anzahl, stückzahl, الكمية, العدد, count,
       total stock, balance, remaining, reste, saldo, lager, opening stock, opening stock quantity,
       stock initial, stock inicial, anfangsbestand`,
@@ -100,8 +109,10 @@ export const PRODUCT_ALIASES: CommonAliases = {
   minStock: {
     en: `minimum stock, minimum stock level, min stock level, reorder level, reorder point, low stock,
       low stock threshold, low stock alert, minimum stock quantity, safety stock`,
-    fr: "stock minimal, stock mini, stock d'alerte, seuil d'alerte, seuil de stock, seuil de réapprovisionnement, seuil",
-    es: 'stock mínimo, existencia mínima, existencias mínimas, inventario mínimo, inv mínimo, cantidad mínima, punto de pedido, punto de reorden, umbral',
+    fr: `stock minimal, stock mini, stock d'alerte, seuil d'alerte, seuil de stock, seuil de réapprovisionnement,
+      seuil`,
+    es: `stock mínimo, existencia mínima, existencias mínimas, inventario mínimo, inv mínimo, cantidad mínima,
+      punto de pedido, punto de reorden, umbral`,
     de: 'mindestbestand, meldebestand, mindestlagerbestand, minimalbestand, min bestand',
     ar: 'الحد الأدنى, الحد الأدنى للمخزون, حد الطلب, حد إعادة الطلب, حد التنبيه, حد الأمان',
     generic: 'min, minimum, mínimo',

@@ -84,7 +84,7 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
       sku: 'Reference #',
       unit: 'Unity',
       purchasePrice: 'Wholesale price, Cost price',
-      salePrice: 'Price tax excluded or Price tax included',
+      salePrice: 'Price tax excluded* | Price tax included',
       minStock: 'Low stock level',
     },
   },

@@ -3,9 +3,10 @@ import type { SpreadsheetEntity } from '../../entities';
 import type { PhraseList } from './types';
 
 /** Words of a header that do not change its meaning. */
-export const STOP_WORDS: PhraseList = `the, of, in, per, and, or, default, standard, std, base, main, primary, business,
-  de, du, d, la, l, à, au, en, et, ou, par, pour, del, el, por, y, o, pro, je, und, oder, 1, pcs, each, pièce, stk, stück, kg,
-  euro, euros, rs, rp, ksh, kr, fr, dh, dhs, da, dt, cfa, fcfa, ريال, بالريال, درهم, دينار, جنيه`;
+export const STOP_WORDS: PhraseList = `the, of, in, per, and, or, default, standard, std, base, main, primary,
+  business, de, du, d, la, l, à, au, en, et, ou, par, pour, del, el, por, y, o, pro, je, und, oder, 1, pcs, each,
+  pièce, stk, stück, kg, euro, euros, rs, rp, ksh, kr, fr, dh, dhs, da, dt, cfa, fcfa, ريال, بالريال, درهم, دينار,
+  جنيه`;
 
 /** In brackets, these words make a header something else, as in "Stock (value)". */
 export const DISTINGUISHING_WORDS: PhraseList = `value, amount, sold, ordered, reserved, received, damaged, shipping,
@@ -17,8 +18,8 @@ export const DISTINGUISHING_WORDS: PhraseList = `value, amount, sold, ordered, r
 export const CONTACT_WORDS: PhraseList = 'contact, contacto, kontakt, اتصال';
 
 /** The values of a column such as "In stock" or "Tax" that holds no numbers. */
-export const FLAG_VALUES: PhraseList = `yes, no, y, n, true, false, in stock, out of stock, instock, outofstock, taxable,
-  oui, non, vrai, faux, sí, si, verdadero, falso, ja, nein, wahr, falsch, نعم, لا`;
+export const FLAG_VALUES: PhraseList = `yes, no, y, n, true, false, in stock, out of stock, instock, outofstock,
+  taxable, oui, non, vrai, faux, sí, si, verdadero, falso, ja, nein, wahr, falsch, نعم, لا`;
 
 /** Written for a tax rate of 0. */
 export const TAX_EXEMPT_NAMES: PhraseList =
@@ -35,20 +36,21 @@ export const GROSS_QUALIFIERS: PhraseList = `including tax, including vat, incl 
 export const GROSS_PRICE_NAMES: PhraseList = 'bruttopreis, pvp, uvp, rrp, mrp';
 
 export const TOTAL_LABELS: PhraseList = `total, totals, grand total, subtotal, sum, total value, total stock,
-  total stock value,   total items, total products, totaux, total général, sous-total, total ht, total ttc, somme, totales, suma, summe,
-  gesamt, gesamtsumme, gesamtergebnis, zwischensumme, insgesamt, ergebnis, المجموع, المجموع الكلي, الإجمالي, إجمالي`;
+  total stock value, total items, total products, totaux, total général, sous-total, total ht, total ttc, somme,
+  totales, suma, summe, gesamt, gesamtsumme, gesamtergebnis, zwischensumme, insgesamt, ergebnis, المجموع,
+  المجموع الكلي, الإجمالي, إجمالي`;
 
 /** What people and databases write for "no value". A cell of dashes means the same. */
 export const EMPTY_TEXT_MARKERS: PhraseList = 'null, n/a, n.a., none, nan';
-export const EMPTY_NUMBER_MARKERS: PhraseList = 'null, variable, not stocked';
+export const EMPTY_NUMBER_MARKERS: PhraseList = 'null, n/a, n.a., variable, not stocked';
 
 /** The option value of a product that has no variants, in Shopify and Square. */
 export const DEFAULT_OPTION_VALUES: PhraseList = 'Default Title, Regular';
 
 /** Written beside an amount, in addition to currency signs and ISO 4217 codes. */
-export const CURRENCY_ABBREVIATIONS: PhraseList = `us$, $us, ca$, $ca, c$, au$, a$, nz$, hk$, s$, r$, mx$, n$, rd$, e£, gh₵, euro,
-  euros, f, fr, frs, sfr, kr, zł, kč, ft, lei, tl, rs, rp, rm, r, ksh, tsh, ush, tk, bs, s/, dh, dhs, da, dt, le, sr, cfa, fcfa, ر.س, د.إ, د.م,
-  د.ت, د.ج, د.ك, د.ا, ج.م, ر.ق, ر.ع, ريال, درهم, دينار, جنيه`;
+export const CURRENCY_ABBREVIATIONS: PhraseList = `us$, $us, ca$, $ca, c$, au$, a$, nz$, hk$, s$, r$, mx$, n$, rd$,
+  e£, gh₵, euro, euros, f, fr, frs, sfr, kr, zł, kč, ft, lei, tl, rs, rp, rm, r, ksh, tsh, ush, tk, bs, s/, dh,
+  dhs, da, dt, le, sr, cfa, fcfa, ر.س, د.إ, د.م, د.ت, د.ج, د.ك, د.ا, ج.م, ر.ق, ر.ع, ريال, درهم, دينار, جنيه`;
 
 /** Written beside a count. */
 export const PIECE_UNITS: PhraseList = `pcs, pc, pce, pces, piece, pieces, unit, units, ea, each, unité, unités, u, ud,

@@ -6,6 +6,7 @@ test.each([
   ['codes under Item', 'Item,Description\nAB-7,Blue Mug', [{ sku: 'AB-7', name: 'Blue Mug' }]],
   ['a model number under Name', 'Name,Description\nX200,A laptop', [{ name: 'X200' }]],
   ['counts under Nombre', 'Article,Nombre\nSavon,4', [{ name: 'Savon' }]],
+  ['an empty price column', 'Name,Selling price,Unit price\nMug,,4', [{ salePrice: '4' }]],
   ['flags', 'Name,In stock,Tax\nMug,Yes,N', [{ stockQty: '0', taxPct: '0' }]],
   ['tax amounts between two prices', 'Nom;Prix HT;TVA;Prix TTC\nSavon;10;2;12', [{ taxPct: '0' }]],
   [

@@ -2,11 +2,12 @@ import { PRODUCT_WORDS } from '../aliases/products';
 import { splitPhrases } from '../aliases/types';
 import { CONTACT_WORDS, FLAG_VALUES } from '../aliases/vocabulary';
 import { findBest } from '../ranking';
-import type { SheetRow } from '../reading/sheet';
+import { type SheetRow, isFilled } from '../reading/sheet';
 import { estimateNumber } from '../rows/number-text';
 import type { AliasMatch } from './alias-index';
 import { createHeaderKey, createPhraseKeys } from './header-keys';
 import { type ColumnTarget, listCellTexts } from './mapping';
+import { isPriceField } from './tax-modes';
 
 /** A column whose header has an alias. */
 export interface Candidate extends AliasMatch {
@@ -79,6 +80,7 @@ export function isUnsuitable(
   // "Nombre" is a name in Spanish and a count in French.
   if (target === 'name')
     return matchesAll(listSampleTexts(rows, columnIndex), (text) => DIGITS_PATTERN.test(text));
+  if (isPriceField(target) && !rows.some(({ cells }) => isFilled(cells[columnIndex]))) return true;
   // A "Sale price" that never exceeds "Price" or "Selling price" is a promotion. A lower "Price" is the cost.
   return (
     createHeaderKey(header) === 'saleprice' &&

@@ -173,6 +173,7 @@ test.each([
   ['Nom;Prix TTC;Prix HT', '2', []],
   ['Nom;Prix de vente TTC;Prix HT', '2', ['1 salePrice columnAmbiguous']],
   ['Name;VK inkl. MwSt.;Listenpreis', '1', ['1 salePrice columnAmbiguous', '1 salePrice priceIncludesTax']],
+  ['Name;Price tax included;Unit price;Tax rules ID', '1', ['1 salePrice priceIncludesTax']],
   ['Name;Price;Shop price', '1', ['1 salePrice columnAmbiguous']],
   ['Name;Price;Total price', '1', []],
   ['Name;Sale price;Price', '2', ['1 salePrice columnAmbiguous']],
@@ -240,10 +241,11 @@ test('remembers a mapping for the same headers in any order', async () => {
   ]);
 });
 
-test('imports the first row of a file without headers', async () => {
-  const preview = await previewFile(store, 'Mug;4\nCup;3\n', {
-    headerRowNumber: NO_HEADER_ROW,
-    mapping: { name: [0] },
-  });
+test.each([
+  ['Mug;4\nCup;3\n', undefined],
+  ['Mug\nCup\n', undefined],
+  ['Mug;blue\nCup;red\n', NO_HEADER_ROW],
+])('imports the first row of %j, which has no headers', async (text, headerRowNumber) => {
+  const preview = await previewFile(store, text, { headerRowNumber, mapping: { name: [0] } });
   expect(listValues(preview)).toMatchObject([{ name: 'Mug' }, { name: 'Cup' }]);
 });

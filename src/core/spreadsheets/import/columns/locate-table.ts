@@ -44,6 +44,8 @@ export const NO_HEADER_ROW = 0;
 /** One known word can also be a title or a value. */
 const MIN_CERTAIN_SCORE = 2;
 const REMEMBERED_SCORE = 100;
+/** A number or an email address, which shows a row of unknown words to be data. */
+const VALUE_PATTERN = /^(?=\D*\d)\P{L}+$|\w@\w/u;
 
 /** Finds the sheet, the header row and the meaning of each column. */
 export function locateTable(
@@ -114,6 +116,7 @@ function detectHeader(
     rowNumber: row.rowNumber,
     score: scoreHeader(row),
     cellCount: countFilledCells(row),
+    hasValue: row.cells.some((cell) => VALUE_PATTERN.test(getCellText(cell))),
   }));
   const bestMatch = findBest(candidates, ({ score }) => [score]);
   if (bestMatch && bestMatch.score >= MIN_CERTAIN_SCORE) return bestMatch;
@@ -122,5 +125,6 @@ function detectHeader(
   const maxCellCount = Math.max(...candidates.map(({ cellCount }) => cellCount));
   const firstWideRow =
     maxCellCount > 1 ? candidates.find(({ cellCount }) => cellCount * 2 > maxCellCount) : bestMatch;
-  return firstWideRow ?? { rowNumber: NO_HEADER_ROW, score: 0 };
+  const isHeader = firstWideRow && (firstWideRow.score > 0 || (maxCellCount > 1 && !firstWideRow.hasValue));
+  return isHeader ? firstWideRow : { rowNumber: NO_HEADER_ROW, score: 0 };
 }

@@ -8,7 +8,7 @@ import type { PlanRequest, RowPlan } from '../planning/model';
 import { planRows } from '../planning/plan-rows';
 
 /** Everything in the database that the plan of a customer or supplier import depends on. */
-export interface PartyState {
+interface PartyState {
   parties: Party[];
   openOrders: { partyId: string | null; kind: 'sale' | 'purchase' }[];
 }

@@ -3,7 +3,7 @@ import { createBarcodeKey } from '../../../products';
 import type { EntityField } from '../../entities';
 import type { FieldTexts } from '../model';
 
-export interface RowVersions {
+interface RowVersions {
   file: FieldTexts;
   stored: FieldTexts;
   /** Set where the row comes from a known export. */
@@ -12,7 +12,7 @@ export interface RowVersions {
   applied: FieldTexts | undefined;
 }
 
-export interface RowComparison {
+interface RowComparison {
   /** The values to write. */
   changes: FieldTexts;
   /** The cells that differ from the export. */

@@ -6,7 +6,7 @@ import { createScaleRemover } from '../../table';
 import { type FieldTexts, isPartyEntity } from '../model';
 import type { TextRecord } from './match-rows';
 
-export type EditsByRecordId = Record<string, FieldTexts>;
+type EditsByRecordId = Record<string, FieldTexts>;
 
 /** The remembered export that a workbook started as. */
 export interface KnownExport {

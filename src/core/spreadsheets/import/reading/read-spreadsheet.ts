@@ -27,8 +27,8 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Many systems save an HTML table or Excel 2003 XML under the name .xls. */
 const MARKUP_TABLE_PATTERN = /<(?:table|(?:ss:)?Workbook)\b/i;
-/** PDF, RTF, JSON, XML and HTML. */
-const OTHER_FORMAT_PATTERN = /^(?:%PDF|\{\s*["\\]|\[\s*[{[]|<[?!]|<html)/i;
+/** PDF, vCard, RTF, JSON, XML and HTML. */
+const OTHER_FORMAT_PATTERN = /^(?:%PDF|BEGIN:VCARD|\{\s*["\\]|\[\s*[{[]|<[?!]|<html)/i;
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\s\u0080-\u009F]/gu;
 const SAMPLE_LENGTH = 1_000;
 const MAX_CONTROL_CHARACTER_SHARE = 0.03;

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROW_COUNT } from '../../entities';
 
 /** A cell whose type or number format changes its meaning. `text` is what the spreadsheet displays. */
-export type FormattedCell =
+type FormattedCell =
   | { type: 'error' | 'formula' | 'date'; text: string }
   | { type: 'percent' | 'zeroPadded'; text: string; value: number };
 

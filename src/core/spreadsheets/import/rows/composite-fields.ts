@@ -7,7 +7,7 @@ import { joinVariantName } from './variants';
 
 /** `readTexts` returns the values of a row's filled cells for one target. */
 type FieldComposer = (readTexts: (target: ColumnTarget) => string[], mapping: ColumnMapping) => string;
-export type FieldComposers = Partial<Record<EntityField, FieldComposer>>;
+type FieldComposers = Partial<Record<EntityField, FieldComposer>>;
 
 const PARTY_KINDS_BY_KEY = new Map(
   Object.entries(PARTY_KIND_NAMES).flatMap(([kind, names]) =>

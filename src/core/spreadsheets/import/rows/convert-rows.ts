@@ -11,7 +11,7 @@ import { type AmbiguousNumber, detectDecimalSeparators } from './decimal-separat
 import { readNumberCell } from './number-cells';
 import { readTextCell } from './text-cells';
 
-export interface ConversionOptions {
+interface ConversionOptions {
   entity: SpreadsheetEntity;
   mapping: ColumnMapping;
   currency: string;
@@ -21,7 +21,7 @@ export interface ConversionOptions {
   isLiteral: boolean;
 }
 
-export interface ConvertedRows extends ImportIssues {
+interface ConvertedRows extends ImportIssues {
   rows: ImportRow[];
   ambiguousNumber: AmbiguousNumber | null;
 }
@@ -103,7 +103,7 @@ export async function convertRows(
     if (!text)
       return mapping[field]?.every((columnIndex) => !isFilled(row.cells[columnIndex])) ? '' : undefined;
     const schema = textSchemas.get(field);
-    return schema ? (parseInput(schema, isLiteral ? text : text.normalize('NFC')) ?? '') : text;
+    return schema ? (parseInput(schema, text) ?? '') : text;
   }
 
   for (const [rowIndex, row] of sheetRows.entries()) {

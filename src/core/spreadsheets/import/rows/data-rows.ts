@@ -24,6 +24,7 @@ interface DataRows extends ImportIssues {
 type TotalLabelMatch = 'exact' | 'partial' | undefined;
 
 const RULE_PATTERN = /^[-=_*~`:\s]*$/;
+const WORDS_PATTERN = /^\P{Nd}+$/u;
 /** A total can be followed by lines such as "Printed on 7 January". */
 const MAX_FOOTER_ROW_COUNT = 3;
 
@@ -90,6 +91,10 @@ function createTotalLabelMatcher(
   );
   return ({ cells }) => {
     const labelIndex = cells.findIndex((cell) => typeof cell === 'string' && cell !== '');
+    if (
+      cells.some((cell, index) => index > labelIndex && typeof cell === 'string' && WORDS_PATTERN.test(cell))
+    )
+      return undefined;
     const words = splitWords(getCellText(cells[labelIndex]).replace(/\(.*/, ''));
     const isExact = labelKeys.has(words.join(''));
     if (!isExact && !words.some((word) => labelKeys.has(word))) return undefined;

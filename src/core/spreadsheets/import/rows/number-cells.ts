@@ -12,7 +12,7 @@ import { type Cell, getCellText } from '../reading/sheet';
 import { createAffixKey, parseNumberText } from './number-text';
 import { type CellReading, assertCellHasValue, isEmptyMarker } from './text-cells';
 
-export interface NumberContext {
+interface NumberContext {
   /** Undefined where neither the file nor the trader has decided it. */
   decimalSeparator: DecimalSeparator | undefined;
   /** The text of the row's unit cell. */

@@ -45,6 +45,7 @@ test.each([
   ['taxPct', { '20%': '20', '5,5 %': '5.5', 'VAT 7% (sales)': '7', 'IGST@18%': '18', Exonéré: '0' }],
   ['stockQty', { '−3': '-3', '(4)': '-4', '5-': '-5', '12 pcs': '12', '-0': '0', '+2': '2' }],
   ['sku', { '007': '007', '1-2': '1-2', '12E3': '12E3', '10351%': '10351%', '="008"': '008', "'=A1": '=A1' }],
+  ['category', { 'Hot\u00A0drinks': 'Hot drinks', '\u200FTea\u200B': 'Tea', 'The\u0301': 'Thé' }],
   ['barcode', { '4006381333931.0': '4006381333931', 'N/A': '', '-': '' }],
 ])('reads %s as it is meant', async (field, valuesByText) => {
   const preview = await previewColumn(field, Object.keys(valuesByText));

@@ -11,7 +11,6 @@ import {
   findColumnTarget,
   getCellText,
   getColumnLetter,
-  listCellTexts,
   listColumnTargets,
 } from '../../../../core/spreadsheets';
 import {
@@ -50,7 +49,7 @@ export function ColumnsSheet({ preview, session, onClose }: ColumnsSheetProps): 
     .map(({ rowNumber, cells }) => ({
       value: rowNumber,
       label: t('importing.row', { rowNumber }),
-      detail: joinDetails(...cells.map(getCellText).filter(Boolean).slice(0, SAMPLE_VALUE_COUNT)),
+      detail: joinSamples(cells.map(getCellText)),
     }));
   const targetOptions = listColumnTargets(entity).map((value) => ({
     value,
@@ -98,9 +97,7 @@ export function ColumnsSheet({ preview, session, onClose }: ColumnsSheetProps): 
         <ChoiceRow
           key={columnIndex}
           title={header || t('importing.column', { letter: getColumnLetter(columnIndex) })}
-          subtitle={joinDetails(
-            ...sampleRows.flatMap((row) => listCellTexts(row, [columnIndex])).slice(0, SAMPLE_VALUE_COUNT),
-          )}
+          subtitle={joinSamples(sampleRows.map(({ cells }) => getCellText(cells[columnIndex])))}
           options={[{ value: undefined, label: t('importing.notImported') }, ...targetOptions]}
           value={findColumnTarget(table.mapping, columnIndex)}
           onChange={(target) =>
@@ -110,6 +107,10 @@ export function ColumnsSheet({ preview, session, onClose }: ColumnsSheetProps): 
       ))}
     </Dialog>
   );
+}
+
+function joinSamples(texts: readonly string[]): string {
+  return joinDetails(...[...new Set(texts)].filter(Boolean).slice(0, SAMPLE_VALUE_COUNT));
 }
 
 interface ChoiceRowProps<Value> extends OptionProps<Value> {

@@ -69,7 +69,7 @@ export function ImportPreviewScreen({
               title={t('importing.refused')}
               message={translateError(t, refusal)}
               action={
-                preview
+                preview && preview.refusal?.code !== 'importTooManyRows'
                   ? { label: t('importing.chooseColumns'), onPress: openColumns }
                   : { label: t('importing.chooseAnotherFile'), onPress: pickAnotherFile }
               }

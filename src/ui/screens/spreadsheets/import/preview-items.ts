@@ -1,3 +1,4 @@
+import { groupBy } from '../../../../core/lib';
 import type { EntityField, ImportIssue, ImportPreview, PlannedRow } from '../../../../core/spreadsheets';
 
 type ItemContent =
@@ -21,7 +22,7 @@ export function listPreviewItems(
   const categoryNames = plan.recordType === 'product' ? plan.newCategoryNames : [];
   const sections: [PreviewSection, ItemContent[]][] = [
     ['errors', errors.map((issue) => ({ type: 'issue', issue }))],
-    ['warnings', warnings.map((issue) => ({ type: 'issue', issue }))],
+    ['warnings', orderWarnings(warnings).map((issue) => ({ type: 'issue', issue }))],
     [
       'changes',
       plan.rows
@@ -46,4 +47,11 @@ export function listPreviewItems(
     if (section === 'errors' && itemCount > 0) contents.push({ type: 'exportRejectedRows' });
     return contents.map((content, itemIndex) => ({ ...content, section, id: `${section}:${itemIndex}` }));
   });
+}
+
+/** Puts one warning of each kind first, so that hundreds of one kind hide no other in a collapsed section. */
+function orderWarnings(warnings: readonly ImportIssue[]): ImportIssue[] {
+  const groups = groupBy(warnings, ({ field, reason }) => `${field}:${reason.code}`);
+  const firstWarnings = [...groups.values()].flatMap((group) => group.slice(0, 1));
+  return [...new Set([...firstWarnings, ...warnings])];
 }
