@@ -85,6 +85,7 @@ export const PRODUCT_SYSTEMS: Record<string, SystemAliases> = {
       unit: 'Unity',
       purchasePrice: 'Wholesale price, Cost price',
       salePrice: 'Price tax excluded* | Price tax included',
+      stockQty: 'Quantity',
       minStock: 'Low stock level',
     },
   },
