@@ -8,6 +8,13 @@ import type { Database } from './schema';
  */
 export const DATABASE_FILE_NAME = 'stock-orders.db';
 
+/** For every connection. On iOS, a sync without `fullfsync` does not flush the storage device's write cache. */
+export const COMMON_PRAGMAS_SQL = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+`;
+
 const GENERATION_PATTERN = /^stock-orders(?:-(\d+))?\.db$/;
 const JOURNAL_SUFFIXES = ['-wal', '-shm', '-journal'];
 
@@ -40,7 +47,7 @@ export async function runOnFile<Result>(
 ): Promise<Result> {
   const connection = await databaseFiles.openConnection(fileName);
   try {
-    await connection.executeScript('PRAGMA busy_timeout = 5000; PRAGMA synchronous = FULL;');
+    await connection.executeScript(COMMON_PRAGMAS_SQL);
     return await task(
       createDatabase(() => Promise.resolve(connection)),
       connection,

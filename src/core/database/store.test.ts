@@ -1,13 +1,17 @@
 import { sql } from 'kysely';
 import { createProduct, createTestStore } from '../../../test/core';
 import { countProducts, listProducts, saveProduct, toProductInput } from '../products';
+import { DATABASE_FILE_NAME, runOnFile } from '.';
 
 test('sets the pragmas that the phone leaves off', async () => {
   const store = await createTestStore();
-  const { rows } = await store.runQuery((database) =>
-    sql`select * from pragma_foreign_keys, pragma_journal_mode, pragma_synchronous`.execute(database),
+  const query = sql`select * from pragma_foreign_keys, pragma_journal_mode, pragma_synchronous, pragma_fullfsync`;
+  const readPragmas = async (database) => (await query.execute(database)).rows[0];
+  const expectedPragmas = { journal_mode: 'wal', synchronous: 2, fullfsync: 1 };
+  expect(await store.runQuery(readPragmas)).toEqual({ ...expectedPragmas, foreign_keys: 1 });
+  expect(await runOnFile(store.ports.databaseFiles, DATABASE_FILE_NAME, readPragmas)).toMatchObject(
+    expectedPragmas,
   );
-  expect(rows).toEqual([{ foreign_keys: 1, journal_mode: 'wal', synchronous: 2 }]);
 });
 
 test('hides a failing command from a concurrent query and from commit listeners', async () => {

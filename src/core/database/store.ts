@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 import type { CorePorts, DatabaseFiles, SqlConnection } from '../ports';
 import { createDatabase } from './dialect';
-import { listGenerations } from './files';
+import { COMMON_PRAGMAS_SQL, listGenerations } from './files';
 import { type MigrationOptions, migrateDatabase } from './migrations';
 import type { Database } from './schema';
 
 const CONNECTION_PRAGMAS_SQL = `
-  PRAGMA busy_timeout = 5000;
+  ${COMMON_PRAGMAS_SQL}
   PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32000;
 `;
 
