@@ -1,10 +1,10 @@
 import { type CommandContext, type TableRow, updateRows } from '../database';
 import {
   FULL_PERCENT,
+  ONE_UNIT,
   PRICE_SCALE,
   type Percent,
   type Price,
-  QUANTITY_SCALE,
   assertStorable,
   getCurrencyScale,
   prorateInteger,
@@ -28,7 +28,7 @@ export function getListPrice(
 }
 
 export function calculateContentsPrice({ size }: Pack, unitPrice: Price): Price {
-  return prorateInteger(unitPrice, size, 10 ** QUANTITY_SCALE);
+  return prorateInteger(unitPrice, size, ONE_UNIT);
 }
 
 /** Restates `price`, which includes tax where `wasTaxInclusive`, so that it does where `isTaxInclusive`. */

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import type { CommandContext } from '../database';
 import {
+  ONE_UNIT,
   PRICE_SCALE,
   type Price,
-  QUANTITY_SCALE,
   type Quantity,
   createOptionalField,
   parseInput,
@@ -44,8 +44,6 @@ export async function saveProductEntry(
 /** A unit without a price takes its share of `packPrice`, so that it is neither sold nor costed at 0. */
 function resolveUnitPrice(unitPrice: Price, packPrice: Price | null, packSize: Quantity | null): string {
   const price =
-    !unitPrice && packPrice && packSize
-      ? prorateInteger(packPrice, 10 ** QUANTITY_SCALE, packSize)
-      : unitPrice;
+    !unitPrice && packPrice && packSize ? prorateInteger(packPrice, ONE_UNIT, packSize) : unitPrice;
   return toDecimalText(price, PRICE_SCALE);
 }
