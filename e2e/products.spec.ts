@@ -98,7 +98,8 @@ test('creates a category in place, and deletes it only once it is unused', async
   }
   await deleteCategory();
   await expect(page.getByRole('dialog')).toContainText('Products still use Kitchen');
-  await pressDialogButton(page, 'OK');
+  await pressDialogButton(page, 'Show products');
+  await expect(getRow(page, 'Blue Mug')).toBeVisible();
 
   await recordMovement(page, 'Blue Mug', 'input', '2');
   await pressButton(page, 'Edit');

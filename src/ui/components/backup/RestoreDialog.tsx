@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ValidatedBackup } from '../../../core/backup';
 import { useFormatters } from '../../hooks';
-import { Button, Column, Notice, Text } from '../base';
+import { Button, Column, Notice, Text, preventCodeBreaks } from '../base';
 import { Dialog } from '../dialogs';
 import { CountComparison } from './CountComparison';
 
@@ -55,7 +55,7 @@ function OrderLossNotice({
   changedOrderCount,
 }: NonNullable<ValidatedBackup['current']>): ReactNode {
   const { t } = useTranslation();
-  const numbers = lostOrderNumbers.join(', ');
+  const numbers = preventCodeBreaks(lostOrderNumbers.join(', '));
   const lossKey = !numbers
     ? 'lostDrafts'
     : lostOrderNumbers.length < lostOrderCount

@@ -64,8 +64,8 @@ export function ListRow({
   );
 }
 
-/** Inserts a word joiner into each code such as SO-00042, which a narrow row would wrap at its hyphen. */
-function preventCodeBreaks(text: string): string {
+/** Inserts a word joiner into each code such as SO-00042, so that no line breaks at its hyphen. */
+export function preventCodeBreaks(text: string): string {
   return text.replace(/-(?=\d)/g, '-\u2060');
 }
 

@@ -29,9 +29,11 @@ export function ProductPicker({
   const products = useInfiniteDatabaseQuery(listProducts, filter);
 
   function createProduct(name: string): void {
-    openForResult('ProductEdit', { initialValues: { name } }, async (productId) =>
-      onPick(await store.runQuery(getProduct, productId), null),
-    );
+    openForResult('ProductEdit', { initialValues: { name } }, async (productId) => {
+      // The search text would offer to create the same product again.
+      updateFilter({ searchText: '' });
+      await onPick(await store.runQuery(getProduct, productId), null);
+    });
   }
 
   return (

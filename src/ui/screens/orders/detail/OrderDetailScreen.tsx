@@ -4,7 +4,7 @@ import { type OrderWithFulfilment, getOrderWithFulfilment } from '../../../../co
 import { createSearchKey } from '../../../../core/lib';
 import { calculateStoredTotals, canApplyAction, getOrderSnapshot } from '../../../../core/orders';
 import { cancelOrderAndSettle } from '../../../../core/workflows';
-import { Card, QueryScreen, Screen, Text } from '../../../components';
+import { Button, ButtonRow, Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
 import { OrderPaymentCard } from '../../../components/payments/OrderPaymentCard';
 import { useAppNavigation, useDatabaseQuery, useStore } from '../../../hooks';
@@ -75,6 +75,13 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
               onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
             />
             <OrderPaymentCard order={order} />
+            {order.isPartlyDelivered && (
+              <ButtonRow>
+                {fulfilmentActions.map((action) => (
+                  <Button key={action.label} {...action} variant="tonal" grow={1} />
+                ))}
+              </ButtonRow>
+            )}
           </>
         }
         renderRow={(line) => (

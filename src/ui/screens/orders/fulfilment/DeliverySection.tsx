@@ -1,19 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderWithFulfilment } from '../../../../core/fulfilment';
-import {
-  Avatar,
-  Badge,
-  Button,
-  ButtonRow,
-  Icon,
-  ListRow,
-  RowGroup,
-  SectionTitle,
-  joinDetails,
-} from '../../../components';
+import { Avatar, Badge, Icon, ListRow, RowGroup, SectionTitle, joinDetails } from '../../../components';
 import { useFormatters } from '../../../hooks';
-import { useFulfilmentActions } from './useFulfilmentActions';
 import { useFulfilmentPdf } from './useFulfilmentPdf';
 
 /** Lists the order's deliveries, each opening its delivery note. Shows nothing where it has none. */
@@ -21,7 +10,6 @@ export function DeliverySection({ order }: { order: OrderWithFulfilment }): Reac
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { previewDeliveryNote } = useFulfilmentPdf();
-  const actions = useFulfilmentActions(order);
   if (order.deliveries.length === 0) return null;
   return (
     <>
@@ -44,13 +32,6 @@ export function DeliverySection({ order }: { order: OrderWithFulfilment }): Reac
           />
         ))}
       </RowGroup>
-      {order.isPartlyDelivered && (
-        <ButtonRow>
-          {actions.map((action) => (
-            <Button key={action.label} {...action} variant="tonal" grow={1} />
-          ))}
-        </ButtonRow>
-      )}
     </>
   );
 }
