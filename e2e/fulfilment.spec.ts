@@ -1,6 +1,7 @@
 import { read, utils } from 'xlsx';
 import {
   chooseMenuAction,
+  doubleTapButton,
   fillFields,
   getButton,
   getField,
@@ -230,8 +231,7 @@ test('refuses bad input, and asks before it reverses deliveries', async ({ page 
   }
   await fillQuantities(page, { Tyre: 4 });
   // The second tap of a double tap arrives after the screen has closed, where Complete now is.
-  const { x, y, width } = await getButton(page, 'Save delivery').boundingBox();
-  await page.mouse.dblclick(x + width - 20, y + 20, { delay: 100 });
+  await doubleTapButton(page, 'Save delivery');
   await expect(getRow(page, 'Tyre')).toContainText('4 of 10 pcs received');
   await recordMovement(page, 'Tyre', 'output', '1');
   await expectStock(page, { Tyre: 3 });

@@ -1,7 +1,7 @@
 import {
   chooseMenuAction,
+  doubleTapButton,
   fillFields,
-  getButton,
   getField,
   getHeading,
   getRow,
@@ -79,13 +79,19 @@ test('keeps a draft in progress when the app is killed', async ({ page }) => {
   await expect(getField(page, 'Notes')).toHaveValue('Deliver before 10:00');
 });
 
-test('takes a double tap on Confirm as one tap', async ({ page }) => {
+test('takes a double tap as one tap where Complete appears under the finger', async ({ page }) => {
   await recordMovement(page, 'Blue Mug', 'input', '9');
   await createDraft(page, MUG_SALE);
-  await getButton(page, 'Confirm').dblclick({ delay: 60 });
+  await getRow(page, 'Order date').click();
+  await doubleTapButton(page, 'Cancel');
+  await getRow(page, 'Corner Café').click();
+  await getRow(page, 'New customer').click();
+  await fillFields(page, { Name: 'Quay Bakery' });
+  await doubleTapButton(page, 'Save');
+  await doubleTapButton(page, 'Confirm');
   await expect(getHeading(page, 'SO-00001')).toBeVisible();
   await returnToHome(page);
-  await expect(getRow(page, 'Corner Café')).toHaveText([/Confirmed/]);
+  await expect(getRow(page, 'Quay Bakery')).toHaveText([/Confirmed/]);
 });
 
 test('cancels a confirmed order, deletes a draft and filters the list', async ({ page }) => {

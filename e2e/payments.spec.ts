@@ -1,4 +1,5 @@
 import {
+  doubleTapButton,
   fillFields,
   getButton,
   getField,
@@ -77,7 +78,7 @@ test('workflow: a wholesaler sells on credit for a month', async ({ page }) => {
 
   await startDay(page, '2026-03-02');
   await tradeFlour(page, 'purchase', 'North Mill', 100);
-  await pressButton(page, 'Record payment');
+  await doubleTapButton(page, 'Record payment');
   await expect(getField(page, 'Amount')).toHaveValue('1232.00');
   await fillFields(page, { Amount: '0' });
   await pressButton(page, 'Save');

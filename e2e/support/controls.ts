@@ -32,6 +32,14 @@ export async function pressButton(scope, name) {
   await getButton(scope, name).click();
 }
 
+/** Taps the end of the button, where a footer has its primary action, and then whatever has taken its position. */
+export async function doubleTapButton(page, name) {
+  const button = getButton(page, name);
+  await button.hover();
+  const { x, y, width, height } = await button.boundingBox();
+  await page.mouse.dblclick(x + width - 20, y + height / 2, { delay: 60 });
+}
+
 export async function pressDialogButton(page, name) {
   await pressButton(page.getByRole('dialog'), name);
 }

@@ -48,4 +48,23 @@ export const FIRST_LAUNCH_STOPS = [
       await app.getControl('button', 'importing.chooseAnotherFile').waitFor();
     },
   },
+  {
+    name: 'first-product',
+    route: 'Home',
+    async open(app) {
+      await app.openTile('home.setUpAction');
+      await app.fillField('settings.companyName', 'Harbour Goods');
+      await app.pressButton('common.save');
+      await app.getControl('button', 'products.newProduct').waitFor();
+    },
+  },
+  {
+    name: 'order-without-lines',
+    route: 'OrderEdit',
+    async open(app) {
+      await app.pressButton('orders.newOrder.sale');
+      await app.pressButton('orders.complete');
+      await app.getControl('heading', 'orders.addProducts').waitFor();
+    },
+  },
 ];

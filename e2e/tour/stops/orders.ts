@@ -68,10 +68,7 @@ export const ISSUED_ORDER_STOPS = [
   {
     name: 'order-detail',
     route: 'OrderDetail',
-    async open(app) {
-      await app.openRecentOrder('The Salt Kitchen');
-      await waitForOrderButtons(app);
-    },
+    open: (app) => app.openRecentOrder('The Salt Kitchen'),
   },
   {
     name: 'order-pdf',
@@ -84,19 +81,13 @@ export const ISSUED_ORDER_STOPS = [
   {
     name: 'order-part-paid',
     route: 'OrderDetail',
-    async open(app) {
-      await app.openRecentOrder('Maple & Co');
-      await waitForOrderButtons(app);
-    },
+    open: (app) => app.openRecentOrder('Maple & Co'),
   },
   { name: 'return', route: 'Return', open: (app) => app.chooseMenuAction('fulfilment.return.action') },
   {
     name: 'order-part-delivered',
     route: 'OrderDetail',
-    async open(app) {
-      await app.openRecentOrder('Lighthouse Hotel');
-      await waitForOrderButtons(app);
-    },
+    open: (app) => app.openRecentOrder('Lighthouse Hotel'),
   },
   {
     name: 'cancel-dialog',
@@ -125,11 +116,6 @@ export const ISSUED_ORDER_STOPS = [
     },
   },
 ];
-
-/** The buttons are disabled for a moment after the screen opens. */
-function waitForOrderButtons(app) {
-  return app.getControl('button', 'documents.pdf').click({ trial: true });
-}
 
 async function drawStrokes(pad, strokes) {
   const { mouse } = pad.page();

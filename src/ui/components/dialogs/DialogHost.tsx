@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useCallback, useLayoutEffect, useId
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '../../hooks';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Adds a dialog to the top of the stack, and returns the function that removes it. */
 const PushDialogContext = createContext<((dialogId: string) => () => void) | null>(null);
@@ -21,6 +22,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
         <Portal.Host>
           <Layer>{children}</Layer>
         </Portal.Host>
+        <DoubleTapGuard key={dialogIds.at(-1)} />
       </TopDialogContext>
     </PushDialogContext>
   );

@@ -1,3 +1,4 @@
 export * from './Dialog';
 export * from './DialogHost';
 export * from './FeedbackProvider';
+export * from './DoubleTapGuard';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { Button } from '../base';
+import { DoubleTapGuard } from '../dialogs';
 import { Screen, type ScreenLayoutProps, ScrollContent } from '../screen';
 import { type FieldView, FieldViewsContext } from './useFormField';
 import { type ScreenFormOptions, useScreenForm } from './useScreenForm';
@@ -37,7 +38,12 @@ export function FormScreen<Values extends FormikValues, Result>({
   return (
     <Screen
       {...screenProps}
-      footer={<Button label={t('common.save')} isDisabled={isSaved} onPress={saveForm} />}
+      footer={
+        <>
+          <Button label={t('common.save')} isDisabled={isSaved} onPress={saveForm} />
+          {!formik.dirty && <DoubleTapGuard />}
+        </>
+      }
     >
       <ScrollContent ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={{ gap: SPACING.md }}>

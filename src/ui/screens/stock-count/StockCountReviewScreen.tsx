@@ -7,7 +7,17 @@ import {
   findStockCountSummary,
   listCountItems,
 } from '../../../core/counting';
-import { Button, Card, ListRow, PagedList, Screen, Text, ValueRow, joinDetails } from '../../components';
+import {
+  Button,
+  Card,
+  DoubleTapGuard,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+  ValueRow,
+  joinDetails,
+} from '../../components';
 import {
   useDatabaseQuery,
   useFeedback,
@@ -39,11 +49,14 @@ export function StockCountReviewScreen({ navigation }: ScreenProps<'StockCountRe
     <Screen
       title={t('stockCount.reviewTitle')}
       footer={
-        <Button
-          label={t('stockCount.apply')}
-          isDisabled={!summary || !differences.isSuccess}
-          onPress={applyCount}
-        />
+        <>
+          <Button
+            label={t('stockCount.apply')}
+            isDisabled={!summary || !differences.isSuccess}
+            onPress={applyCount}
+          />
+          <DoubleTapGuard />
+        </>
       }
     >
       <PagedList

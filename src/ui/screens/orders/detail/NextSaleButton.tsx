@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../hooks';
 import type { ScreenProps } from '../../../routes';
 
 /** Follows a quick sale. It replaces the screen, so that a day of sales does not grow the navigation stack. */
-export function NextSaleButton({ isDisabled }: { isDisabled: boolean }): ReactNode {
+export function NextSaleButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { params } = useRoute<ScreenProps<'OrderDetail'>['route']>();
@@ -16,7 +16,7 @@ export function NextSaleButton({ isDisabled }: { isDisabled: boolean }): ReactNo
       grow={6}
       icon="plus"
       label={t('orders.newOrder.sale')}
-      isDisabled={isDisabled}
+
       onPress={() => navigation.replace('OrderEdit', { kind: 'sale' })}
     />
   );

@@ -5,7 +5,7 @@ import { Button } from '../../../components';
 import { useAppNavigation, useFeedback, useFormatters, useStore } from '../../../hooks';
 
 /** Opens the signature pad, after asking where the order is already signed. */
-export function SignButton({ orderId, isDisabled }: { orderId: string; isDisabled: boolean }): ReactNode {
+export function SignButton({ orderId }: { orderId: string }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
@@ -31,7 +31,7 @@ export function SignButton({ orderId, isDisabled }: { orderId: string; isDisable
       grow={1}
       icon="draw"
       label={t('documents.signature.sign')}
-      isDisabled={isDisabled}
+
       onPress={openSignaturePad}
     />
   );

@@ -2,10 +2,11 @@ import { FormikProvider } from 'formik';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Draft, PARTY_ROLES, createDraftCalculator } from '../../../../core/orders';
-import { Button, ButtonRow, Screen, Text } from '../../../components';
+import { Button, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
 import { useOpenForResult } from '../../../hooks';
 import { translateError } from '../../../i18n';
+import { OrderButtonRow } from '../OrderButtonRow';
 import { OrderTotalsView } from '../OrderTotalsView';
 import { DraftContent } from './DraftContent';
 import { DraftProductPicker } from './DraftProductPicker';
@@ -60,11 +61,11 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
       ) : (
         <Text color="danger">{error.field ? t('orders.fixLines') : translateError(t, error)}</Text>
       )}
-      <ButtonRow>
+      <OrderButtonRow status="draft">
         <Button {...saveAction} variant="tonal" grow={1} isDisabled={isBlocked} />
         <Button {...confirmOrderAction} variant="tonal" grow={1} isDisabled={isBlocked} />
         <Button {...primaryAction} grow={6} isDisabled={isBlocked} />
-      </ButtonRow>
+      </OrderButtonRow>
     </>
   );
 
