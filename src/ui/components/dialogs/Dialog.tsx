@@ -70,7 +70,7 @@ function focusView(view: ComponentRef<typeof View> | null): void {
 
 const useStyles = createStyleHook((colors) => ({
   container: { flex: 1, pointerEvents: 'box-none' },
-  alert: { justifyContent: 'center', margin: SPACING.xl },
+  alert: { justifyContent: 'center', margin: SPACING.lg },
   sheet: { justifyContent: 'flex-end', margin: SPACING.sm },
   alertCompact: { marginHorizontal: SPACING.sm },
   sheetCompact: { marginHorizontal: 0 },

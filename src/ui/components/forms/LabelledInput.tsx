@@ -42,7 +42,11 @@ export function LabelledInput({
               setIsFocused(false);
               onBlur?.();
             }}
-            style={[styles.input, inputProps.multiline && styles.multilineInput]}
+            style={[
+              styles.input,
+              inputProps.multiline && styles.multilineInput,
+              Boolean(suffix) && styles.suffixedInput,
+            ]}
           />
           {suffix ? (
             <Text variant="caption" color="neutral" numberOfLines={1} style={styles.suffix}>
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   multilineInput: { minHeight: 50, marginTop: LABEL_OVERLAP, paddingTop: SPACING.xxs, verticalAlign: 'top' },
+  suffixedInput: { paddingEnd: SPACING.xs },
   suffix: { maxWidth: '40%', paddingEnd: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -21,10 +21,11 @@ function OrderPaymentRows({ order }: { order: OrderSummary }): ReactNode {
   const { id: orderId, currency, dueDate } = order;
   const { account, settledBy, entries, payableAmount, paidOnAccountAmount, refundableAmount } = payments;
   const isCompleted = order.status === 'completed';
+  const hasDeposit = order.status === 'confirmed' && entries.length > 0;
 
   return (
     <RowGroup>
-      {isCompleted && (
+      {(isCompleted || hasDeposit) && (
         <ListRow
           title={
             payableAmount > 0

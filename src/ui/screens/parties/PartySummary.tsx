@@ -2,19 +2,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Party, hasRole } from '../../../core/parties';
-import { Badge, Card, Icon, Row, Text } from '../../components';
+import { Avatar, Badge, Card, Column, Icon, Row, Text } from '../../components';
 import { useSettings } from '../../hooks';
-import type { IconName } from '../../theme';
+import { type IconName, SIZES } from '../../theme';
 
 export function PartySummary({ party }: { party: Party }): ReactNode {
   const { t } = useTranslation();
   const termDayCount = useSettings().hasPaymentTracking ? party.paymentTermDays : null;
   return (
     <Card gap="md">
-      <Row>
-        {hasRole(party.kind, 'customer') && <Badge tone="primary" label={t('parties.kind.customer')} />}
-        {hasRole(party.kind, 'supplier') && <Badge tone="primary" label={t('parties.kind.supplier')} />}
-        {party.isArchived && <Badge tone="neutral" label={t('common.archived')} />}
+      <Row gap="md">
+        <Avatar name={party.name} />
+        <Column gap="xs" style={styles.texts}>
+          <Text variant="title" selectable>
+            {party.name}
+          </Text>
+          <Row style={styles.badges}>
+            {hasRole(party.kind, 'customer') && <Badge tone="primary" label={t('parties.kind.customer')} />}
+            {hasRole(party.kind, 'supplier') && <Badge tone="primary" label={t('parties.kind.supplier')} />}
+            {party.isArchived && <Badge tone="neutral" label={t('common.archived')} />}
+          </Row>
+        </Column>
       </Row>
       <DetailRow icon="domain" label={t('parties.company')} value={party.company} />
       <DetailRow icon="phone-outline" label={t('parties.phone')} value={party.phone} />
@@ -40,8 +48,10 @@ interface DetailRowProps {
 function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
   if (!value) return null;
   return (
-    <Row role="group" aria-label={label} gap="lg">
-      <Icon name={icon} color="primary" />
+    <Row role="group" aria-label={label} gap="md">
+      <View style={styles.icon}>
+        <Icon name={icon} color="primary" />
+      </View>
       <View style={styles.texts}>
         <Text variant="caption" color="neutral">
           {label}
@@ -52,4 +62,8 @@ function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1 } });
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  badges: { flexWrap: 'wrap' },
+  icon: { width: SIZES.avatar, alignItems: 'center' },
+});

@@ -11,6 +11,9 @@ import { ProductCostRows } from './ProductCostRows';
 import { ProductPhoto } from './ProductPhoto';
 import { ProductPriceRows } from './ProductPriceRows';
 
+/** The screen's header can truncate a longer name. */
+const MAX_HEADER_NAME_LENGTH = 28;
+
 export function ProductSummary({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatQuantity } = useFormatters();
@@ -18,6 +21,11 @@ export function ProductSummary({ product }: { product: Product }): ReactNode {
   const preferredSupplier = useRecord(getParty, product.preferredSupplierId);
   return (
     <Card>
+      {product.name.length > MAX_HEADER_NAME_LENGTH && (
+        <Text variant="title" selectable>
+          {product.name}
+        </Text>
+      )}
       <Row gap="lg">
         <ProductPhoto product={product} />
         <View role="group" aria-label={t('products.inStock')} style={styles.stock}>
