@@ -78,7 +78,7 @@ test('workflow: a wholesaler sells on credit for a month', async ({ page }) => {
 
   await startDay(page, '2026-03-02');
   await tradeFlour(page, 'purchase', 'North Mill', 100);
-  await doubleTapButton(page, 'Record payment');
+  await pressButton(page, 'Record payment');
   await expect(getField(page, 'Amount')).toHaveValue('1232.00');
   await fillFields(page, { Amount: '0' });
   await pressButton(page, 'Save');
@@ -101,7 +101,7 @@ test('workflow: a wholesaler sells on credit for a month', async ({ page }) => {
   await tradeFlour(page, 'sale', 'Quay Bakery', 30);
   await recordReturn(page, { Flour: 2 });
   await openCustomerAccount(page, 'Quay Bakery');
-  await pressButton(page, 'Record payment');
+  await doubleTapButton(page, 'Record payment');
   await getRow(page, 'Method').click();
   await pressDialogButton(page, 'Bank transfer');
   await submitForm(page, { Amount: '700', Reference: 'March <b>1' });
