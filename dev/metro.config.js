@@ -1,6 +1,6 @@
 const { dirname } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 const { register } = require('tsx/cjs/api');
+const { createMetroConfig } = require('../scripts/create-metro-config');
 
 const unregisterTypeScript = register();
 const { buildSqliteWorker } = require('./server/build-sqlite-worker.ts');
@@ -9,7 +9,7 @@ unregisterTypeScript();
 
 buildSqliteWorker();
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The default omits src/, so Fast Refresh would ignore it.
 config.watchFolders = [dirname(__dirname)];
 config.resolver.assetExts.push('wasm');

@@ -1,40 +1,33 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { type ReactNode, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Platform } from '../platform';
+import { FeedbackProvider, loadIconFont } from './components';
+import { PlatformContext } from './hooks';
 import { ErrorBoundary } from './shell/ErrorBoundary';
 import { LocaleProvider } from './shell/LocaleProvider';
 import { RootNavigator } from './shell/RootNavigator';
 import { StoreProvider } from './shell/StoreProvider';
-import { FeedbackProvider } from './components';
-import { PlatformContext } from './hooks';
-import { DARK_THEME, DarkModeContext, LIGHT_THEME } from './theme';
+import { ThemedRoot } from './shell/ThemedRoot';
 
 export function App({ platform }: { platform: Platform }): ReactNode {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  useEffect(() => void loadIconFont(), []);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+    <ThemedRoot>
       <StatusBar />
       <PlatformContext value={platform}>
-        <DarkModeContext value={theme.dark}>
-          <SafeAreaProvider>
-            <PaperProvider theme={theme}>
-              <LocaleProvider>
-                <FeedbackProvider>
-                  <StoreProvider>
-                    <ErrorBoundary>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                  </StoreProvider>
-                </FeedbackProvider>
-              </LocaleProvider>
-            </PaperProvider>
-          </SafeAreaProvider>
-        </DarkModeContext>
+        <SafeAreaProvider>
+          <LocaleProvider>
+            <FeedbackProvider>
+              <StoreProvider>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </StoreProvider>
+            </FeedbackProvider>
+          </LocaleProvider>
+        </SafeAreaProvider>
       </PlatformContext>
-    </GestureHandlerRootView>
+    </ThemedRoot>
   );
 }

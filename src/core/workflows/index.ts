@@ -1,5 +1,6 @@
 export { eraseAllData, listTableNames } from './erase-all-data';
 export * from './launch';
+export * from './overviews';
 export * from './product-entry';
 export * from './quick-sale';
 export * from './sample-data/commands';

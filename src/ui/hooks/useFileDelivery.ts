@@ -49,12 +49,16 @@ export function useFileDelivery(): FileDelivery {
     return 'share';
   }
 
-  function offerFile(file: CachedFile, text: MailText = { subject: file.name }): void {
+  function offerFile(file: CachedFile, text?: MailText): void {
     showActions({
       title: file.name,
       actions: [
         { label: t('devices.share'), icon: 'share-variant-outline', onPress: () => sharing.shareFile(file) },
-        { label: t('devices.email'), icon: 'email-outline', onPress: () => emailFile(file, text) },
+        {
+          label: t('devices.email'),
+          icon: 'email-outline',
+          onPress: () => emailFile(file, text ?? { subject: file.name }),
+        },
       ],
     });
   }

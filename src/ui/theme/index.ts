@@ -1,5 +1,4 @@
 export * from './colors';
 export * from './layout-mode';
-export * from './paper-theme';
 export * from './styles';
 export * from './tokens';

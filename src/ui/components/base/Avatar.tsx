@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { detectDirection } from '../../../core/lib';
-import { type IconName, SIZES, type Tone, useColors } from '../../theme';
+import { type IconName, SIZES, type Tone, mapTokens, useBackgroundStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type AvatarProps = ({ name: string } | { icon: IconName }) & { tone?: Tone; size?: number };
+const AVATAR_SIZES = { small: SIZES.avatar, medium: SIZES.touchTarget, large: SIZES.largeAvatar };
+
+type AvatarProps = ({ name: string } | { icon: IconName }) & {
+  tone?: Tone;
+  size?: keyof typeof AVATAR_SIZES;
+};
 
 /** A rounded square with an icon or the initials of `name`. */
-export function Avatar({ tone = 'primary', size = SIZES.avatar, ...content }: AvatarProps): ReactNode {
-  const backgroundColor = useColors()[`${tone}Container`];
+export function Avatar({ tone = 'primary', size = 'small', ...content }: AvatarProps): ReactNode {
+  const backgroundStyle = useBackgroundStyles()[`${tone}Container`];
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.3,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View aria-hidden style={[styles[size], backgroundStyle]}>
       {'icon' in content ? (
-        <Icon name={content.icon} color={tone} size={size * 0.52} />
+        <Icon name={content.icon} color={tone} size={AVATAR_SIZES[size] * 0.52} />
       ) : (
         <Text variant="label" color={tone} allowFontScaling={false}>
           {getInitials(content.name)}
@@ -43,3 +38,13 @@ function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+const styles = StyleSheet.create(
+  mapTokens(AVATAR_SIZES, (size) => ({
+    width: size,
+    height: size,
+    borderRadius: size * 0.3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  })),
+);

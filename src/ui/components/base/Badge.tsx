@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type Tone, useColors } from '../../theme';
+import { RADIUS, SPACING, type Tone, useBackgroundStyles } from '../../theme';
 import { Text } from './Text';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
-  const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View style={[styles.badge, backgroundStyles[`${tone}Container`]]}>
       <Text variant="small" color={tone}>
         {label}
       </Text>

@@ -11,6 +11,11 @@ interface IconProps {
   size?: number;
 }
 
+/** Without this, the first icons would appear after the screen around them. */
+export function loadIconFont(): Promise<void> {
+  return MaterialCommunityIcons.loadFont();
+}
+
 /** Decorative: the control around it carries the accessible name. */
 export function Icon({ name, color = 'text', size = SIZES.icon }: IconProps): ReactNode {
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON_PATTERN.test(name);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { DETAIL_SEPARATOR, markParagraph } from '../../../core/lib';
-import { type ColorName, TYPOGRAPHY, type TextVariant, useColors } from '../../theme';
+import { type ColorName, TYPOGRAPHY, type TextVariant, useTextColorStyles } from '../../theme';
 import { useDirection } from './DirectionView';
 
 /** Text that is already large grows less with the phone's text size, as in the system's own screens. */
@@ -13,13 +13,13 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, children, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   const direction = useDirection();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
-      style={[styles.text, styles[variant], { color: colors[color] }, style]}
+      style={[styles.text, styles[variant], colorStyles[color], style]}
     >
       {typeof children === 'string' ? markParagraph(children, direction) : children}
     </NativeText>

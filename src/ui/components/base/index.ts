@@ -6,6 +6,7 @@ export * from './DirectionView';
 export * from './Icon';
 export * from './layout';
 export * from './ListRow';
+export * from './LoadingIndicator';
 export * from './Notice';
 export * from './options';
 export * from './ProgressBar';

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactNode, isValidElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { RADIUS, SPACING, createStyleHook } from '../../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { RADIUS, SPACING, createStyleHook, mapTokens } from '../../theme';
 import { Text } from './Text';
 
 interface StackProps extends ViewProps {
@@ -8,11 +8,11 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap: SPACING[gap] }, style]} />;
+  return <View {...props} style={[gapStyles[gap], style]} />;
 }
 
 export function Row({ gap = 'sm', style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[useStyles().row, { gap: SPACING[gap] }, style]} />;
+  return <View {...props} style={[useStyles().row, gapStyles[gap], style]} />;
 }
 
 /** A row that wraps where long labels or large text leave no room. */
@@ -54,6 +54,8 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
     </Text>
   );
 }
+
+const gapStyles = StyleSheet.create(mapTokens(SPACING, (gap) => ({ gap })));
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Action } from '../../hooks';
 import { translateError } from '../../i18n';
-import { type IconName, SIZES, SPACING, type Tone, useColors } from '../../theme';
+import { type IconName, SPACING, type Tone } from '../../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
 import { Column } from './layout';
+import { LoadingIndicator } from './LoadingIndicator';
 import { Text } from './Text';
 
 export interface EmptyStateProps {
@@ -20,7 +21,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
   return (
     <Column style={styles.state}>
-      <Avatar icon={icon} tone={tone} size={SIZES.largeAvatar} />
+      <Avatar icon={icon} tone={tone} size="large" />
       <Text variant="title" style={styles.text}>
         {title}
       </Text>
@@ -35,15 +36,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 }
 
 export function LoadingState(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={useColors().primary}
-      style={styles.state}
-    />
-  );
+  return <LoadingIndicator size="large" style={styles.state} />;
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {

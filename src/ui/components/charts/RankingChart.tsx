@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Amount } from '../../../core/lib';
-import { useFormatters, useLayoutWidth } from '../../hooks';
+import { useFormatters } from '../../hooks';
 import { useColors } from '../../theme';
 import { Column, Row, Text } from '../base';
 import { createValueScale } from './geometry';
@@ -20,13 +20,15 @@ const MIN_BAR_LENGTH = 2;
 export function RankingChart({ label, currency, entries }: RankingChartProps): ReactNode {
   const colors = useColors();
   const { formatAmount } = useFormatters();
-  const [width, onLayout] = useLayoutWidth();
-  const valueScale = createValueScale(entries.map((entry) => entry.value)).range([0, width]);
+  const toPercent = createValueScale(entries.map((entry) => entry.value)).range([0, 100]);
   return (
-    <Column role="group" aria-label={label} gap="sm" onLayout={onLayout}>
+    <Column role="group" aria-label={label} gap="sm">
       {entries.map(({ label: entryLabel, value }, entryIndex) => {
-        const length =
-          value === 0 ? 0 : Math.max(MIN_BAR_LENGTH, Math.abs(valueScale(value) - valueScale(0)));
+        const barStyle: ViewStyle = {
+          marginStart: `${toPercent(Math.min(0, value))}%`,
+          width: `${Math.abs(toPercent(value) - toPercent(0))}%`,
+          minWidth: value === 0 ? 0 : MIN_BAR_LENGTH,
+        };
         return (
           <Column key={entryIndex} gap="xxs">
             <Row>
@@ -35,10 +37,10 @@ export function RankingChart({ label, currency, entries }: RankingChartProps): R
               </Text>
               <Text variant="label">{formatAmount(value, currency)}</Text>
             </Row>
-            <View style={{ marginStart: valueScale(Math.min(0, value)) }}>
-              <Svg width={length} height={BAR_THICKNESS}>
+            <View style={barStyle}>
+              <Svg width="100%" height={BAR_THICKNESS}>
                 <Rect
-                  width={length}
+                  width="100%"
                   height={BAR_THICKNESS}
                   rx={3}
                   fill={value < 0 ? colors.danger : colors.primary}

@@ -84,12 +84,16 @@ const useStyles = createStyleHook((colors) => ({
   header: { paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.md },
   row: {
-    overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  firstRow: { borderTopWidth: 1, borderTopStartRadius: RADIUS.lg, borderTopEndRadius: RADIUS.lg },
-  lastRow: { borderBottomStartRadius: RADIUS.lg, borderBottomEndRadius: RADIUS.lg },
+  firstRow: {
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopStartRadius: RADIUS.lg,
+    borderTopEndRadius: RADIUS.lg,
+  },
+  lastRow: { overflow: 'hidden', borderBottomStartRadius: RADIUS.lg, borderBottomEndRadius: RADIUS.lg },
 }));

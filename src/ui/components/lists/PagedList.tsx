@@ -29,7 +29,6 @@ export function PagedList<Row extends { id: string }>({
 
   function renderPlaceholder(): ReactElement {
     if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    if (query.isPending) return <LoadingState />;
     if (!onClearFilter) return hasFilterChanged ? <LoadingState /> : <EmptyState {...emptyState} />;
     const action = { label: t('common.clearFilters'), onPress: onClearFilter };
     return (
@@ -43,6 +42,7 @@ export function PagedList<Row extends { id: string }>({
     );
   }
 
+  if (query.isPending) return <LoadingState />;
   return (
     <CardList
       {...listProps}

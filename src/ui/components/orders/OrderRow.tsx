@@ -20,12 +20,10 @@ export function OrderRow({ order, isPartyHidden }: OrderRowProps): ReactNode {
   const { formatAmount, formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const today = useToday();
-  const relativeDates = {
-    [today]: t('common.period.today'),
-    [addToDate(today, -1, 'day')]: t('common.period.yesterday'),
-  };
+  const yesterday = addToDate(today, -1, 'day');
+  const dayName = ({ [today]: 'today', [yesterday]: 'yesterday' } as const)[order.date];
   const numberText = order.number ?? t(`orders.kind.${order.kind}`);
-  const dateText = relativeDates[order.date] ?? formatDate(order.date);
+  const dateText = dayName ? t(`common.period.${dayName}`) : formatDate(order.date);
 
   return (
     <ListRow

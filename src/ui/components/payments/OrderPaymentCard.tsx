@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '../../../core/orders';
-import { findOrderPayments } from '../../../core/payments';
-import { useAppNavigation, useDatabaseQuery, useFormatters, useSettings } from '../../hooks';
+import type { OrderPayments } from '../../../core/payments';
+import { useAppNavigation, useFormatters } from '../../hooks';
 import { Button, ListRow, RowGroup, Text } from '../base';
 import { EntryRow } from './EntryRow';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 
-/** Shows what is paid and owed on an order, or nothing unless payments are tracked. */
-export function OrderPaymentCard({ order }: { order: OrderSummary }): ReactNode {
-  return useSettings().hasPaymentTracking && <OrderPaymentRows order={order} />;
-}
-
-function OrderPaymentRows({ order }: { order: OrderSummary }): ReactNode {
+/** Shows what is paid and owed on an order. */
+export function OrderPaymentCard({
+  order,
+  payments,
+}: {
+  order: OrderSummary;
+  payments: OrderPayments;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const { data: payments } = useDatabaseQuery(findOrderPayments, order.id);
-  if (!payments) return null;
   const { id: orderId, currency, dueDate } = order;
   const { account, settledBy, entries, payableAmount, paidOnAccountAmount, refundableAmount } = payments;
   const isCompleted = order.status === 'completed';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useAsyncHandler, usePlatform } from '../../hooks';
-import { DARK_COLORS, DarkModeContext, RADIUS, SPACING, createStyleHook } from '../../theme';
+import { ColorsContext, DARK_COLORS, RADIUS, SPACING, createStyleHook } from '../../theme';
 import { BarcodeEntry } from './BarcodeEntry';
 import { createScanLatch } from './scan-latch';
 import { useCameraStatus } from './useCameraStatus';
@@ -48,7 +48,7 @@ export function BarcodeScanner({ onScan, isCompact, isPaused, caption }: Barcode
   return (
     <View style={[styles.frame, isCompact && styles.compactFrame]}>
       {isFocused && cameraStatus === 'granted' && (
-        <DarkModeContext value>
+        <ColorsContext value={DARK_COLORS}>
           <Viewfinder
             caption={caption}
             scanCount={scanCount}
@@ -57,7 +57,7 @@ export function BarcodeScanner({ onScan, isCompact, isPaused, caption }: Barcode
             onError={markUnavailable}
             onStartTyping={() => setIsTyping(true)}
           />
-        </DarkModeContext>
+        </ColorsContext>
       )}
     </View>
   );

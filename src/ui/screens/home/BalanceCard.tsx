@@ -1,14 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderKind } from '../../../core/orders';
-import { type BalanceTotal, sumBalances } from '../../../core/payments';
+import type { BalanceTotal } from '../../../core/payments';
 import { Avatar, Badge, ListRow, RowGroup, Text } from '../../components';
-import { useAppNavigation, useDatabaseQuery, useFormatters, useSettings, useToday } from '../../hooks';
+import { useAppNavigation, useFormatters, useSettings } from '../../hooks';
 import { useLayoutMode } from '../../theme';
 
 /** What customers owe the trader and what the trader owes suppliers. */
-export function BalanceCard(): ReactNode {
-  const { data: totals } = useDatabaseQuery(sumBalances, { today: useToday() });
+export function BalanceCard({ totals }: { totals: BalanceTotal[] }): ReactNode {
   return (
     <RowGroup>
       <TotalRow kind="sale" totals={totals} />
@@ -17,19 +16,19 @@ export function BalanceCard(): ReactNode {
   );
 }
 
-function TotalRow({ kind, totals }: { kind: OrderKind; totals: BalanceTotal[] | undefined }): ReactNode {
+function TotalRow({ kind, totals }: { kind: OrderKind; totals: BalanceTotal[] }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const settings = useSettings();
   const navigation = useAppNavigation();
   const layoutMode = useLayoutMode();
-  const owedTotals = totals?.filter((total) => total.kind === kind && total.owedAmount > 0);
+  const owedTotals = totals.filter((total) => total.kind === kind && total.owedAmount > 0);
   const zeroTotal = { currency: settings.currency, owedAmount: 0, overdueAmount: 0 };
   return (
     <ListRow
       title={t(`payments.owed.${kind}`)}
       leading={layoutMode === 'regular' && <Avatar icon={kind === 'sale' ? 'cash-plus' : 'cash-minus'} />}
-      trailing={(owedTotals?.length === 0 ? [zeroTotal] : owedTotals)?.map(
+      trailing={(owedTotals.length === 0 ? [zeroTotal] : owedTotals).map(
         ({ currency, owedAmount, overdueAmount }) => (
           <Fragment key={currency}>
             <Text variant="strong">{formatAmount(owedAmount, currency)}</Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Card, type IconAction, Text, Touchable } from '../../components';
 import { useAppNavigation, useLayoutWidth } from '../../hooks';
-import { SIZES, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
 const MIN_TILE_WIDTH = 88;
 const MIN_COLUMN_COUNT = 2;
@@ -78,7 +78,7 @@ export function FeatureTiles(): ReactNode {
           onPress={onPress}
           style={[styles.tile, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
         >
-          <Avatar icon={icon} size={SIZES.touchTarget} />
+          <Avatar icon={icon} size="medium" />
           <Text variant="small" style={styles.label}>
             {label}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCompanySetUp } from '../../../core/settings';
-import { getDashboard } from '../../../core/statistics';
+import { getBusinessOverview } from '../../../core/workflows';
 import {
   Button,
   ButtonRow,
@@ -29,7 +29,7 @@ import { useWalkInTranslation } from './useWalkInTranslation';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
-  const dashboardQuery = useDatabaseQuery(getDashboard, useToday());
+  const overviewQuery = useDatabaseQuery(getBusinessOverview, useToday());
   const scanAction = useScanAction(() => navigation.navigate('Scanner'));
   useWalkInTranslation();
 
@@ -67,16 +67,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       ]}
       footer={footer}
     >
-      <QueryView query={dashboardQuery}>
-        {(dashboard) => (
+      <QueryView query={overviewQuery}>
+        {({ dashboard, sampleDataStatus, overdueBackup, stockCount, balanceTotals }) => (
           <ScrollContent>
             {isCompanySetUp(settings) ? dashboard.productCount === 0 && <FirstProductCard /> : <SetUpCard />}
-            <SampleDataControls />
-            <BackupReminder />
-            <StockCountNotice />
+            <SampleDataControls status={sampleDataStatus} />
+            {overdueBackup && <BackupReminder state={overdueBackup} />}
+            {stockCount && <StockCountNotice summary={stockCount} />}
             <MonthCard dashboard={dashboard} />
             <CountTiles dashboard={dashboard} />
-            {settings.hasPaymentTracking && <BalanceCard />}
+            {balanceTotals && <BalanceCard totals={balanceTotals} />}
             <FeatureTiles />
             {dashboard.recentOrders.length > 0 && <SectionTitle>{t('home.recentOrders')}</SectionTitle>}
             <RowGroup>

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  type SampleDataStatus,
   countAddedRecords,
-  getSampleDataStatus,
   loadSampleData,
   removeSampleData,
 } from '../../../core/workflows';
 import { Button, Notice } from '../../components';
-import { useDatabaseQuery, useFeedback, useRestorePoint, useStore } from '../../hooks';
+import { useFeedback, useRestorePoint, useStore } from '../../hooks';
 
 /** Offers sample data on an empty database; once it is loaded, marks it and offers to remove it. */
-export function SampleDataControls(): ReactNode {
+export function SampleDataControls({ status }: { status: SampleDataStatus }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const saveRestorePoint = useRestorePoint();
   const { confirmAction, runWithProgress, showMessage } = useFeedback();
-  const { data: status } = useDatabaseQuery(getSampleDataStatus);
 
   function loadWithProgress(): Promise<void> {
     return runWithProgress(t('sampleData.loading'), (reportProgress) =>

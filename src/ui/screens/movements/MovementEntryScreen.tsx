@@ -61,7 +61,6 @@ function ProductQuantityFields(): ReactNode {
     setValues,
   } = useFormikContext<MovementInput>();
   const product = useRecord(getProduct, productId);
-  const scanAction = useScanAction(() => openForResult('ProductScanner', {}, chooseProduct));
 
   function chooseProduct({ productId, pack }: ProductChoice): void {
     void setValues((values) => ({
@@ -71,6 +70,7 @@ function ProductQuantityFields(): ReactNode {
     }));
   }
 
+  const scanAction = useScanAction(() => openForResult('ProductScanner', {}, chooseProduct));
   return (
     <>
       <PickerField

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Order, PARTY_ROLES, listRevisionLinks } from '../../../core/orders';
-import { getParty } from '../../../core/parties';
+import { type Order, PARTY_ROLES, type RevisionLink } from '../../../core/orders';
+import type { Party } from '../../../core/parties';
 import { Avatar, Icon, ListRow, RowGroup, joinDetails } from '../../components';
-import { useDatabaseQuery, useFormatters, useRecord } from '../../hooks';
+import { useFormatters } from '../../hooks';
 import { RevisionLinkRow } from './RevisionLinkRow';
 
 interface OrderHeaderCardProps {
-  order: Pick<Order, 'kind' | 'partyId' | 'date'> & { id?: string };
+  order: Pick<Order, 'kind' | 'partyId' | 'date'>;
+  party: Party | undefined;
+  revisionLinks: RevisionLink[];
   /** The party's name on the issued document. */
   issuedName?: string;
   onPressParty?: () => void;
@@ -16,14 +18,14 @@ interface OrderHeaderCardProps {
 
 export function OrderHeaderCard({
   order,
+  party,
+  revisionLinks,
   issuedName,
   onPressParty,
   onPressDate,
 }: OrderHeaderCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const party = useRecord(getParty, order.partyId);
-  const { data: revisionLinks = [] } = useDatabaseQuery(listRevisionLinks, order.id);
   const isWalkIn = order.partyId ? party?.isWalkIn : order.kind === 'sale';
   const placeholder = t(onPressParty ? 'orders.chooseSupplier' : 'orders.noParty.purchase');
   const partyName = order.partyId ? (issuedName ?? party?.name ?? '') : placeholder;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Product } from '../../../core/products';
 import { Avatar, Button, Dialog, Touchable } from '../../components';
 import { AttachmentImage } from '../../components/attachments/AttachmentImage';
-import { RADIUS, SIZES } from '../../theme';
+import { RADIUS } from '../../theme';
 
 /** The product's thumbnail, which opens the full photo. */
 export function ProductPhoto({ product: { name, photoId } }: { product: Product }): ReactNode {
@@ -15,7 +15,7 @@ export function ProductPhoto({ product: { name, photoId } }: { product: Product 
     setIsOpen(false);
   }
 
-  if (!photoId) return <Avatar icon="package-variant-closed" size={SIZES.largeAvatar} />;
+  if (!photoId) return <Avatar icon="package-variant-closed" size="large" />;
   return (
     <>
       <Touchable aria-label={t('devices.photo.view')} onPress={() => setIsOpen(true)}>

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Amount } from '../../../core/lib';
-import { Card, EmptyState, ErrorState, LoadingState, Text } from '../../components';
+import { Card, EmptyState, ErrorState, LoadingIndicator, LoadingState, Text } from '../../components';
 import { RankingChart } from '../../components/charts';
-import { SPACING, useColors } from '../../theme';
+import { SPACING } from '../../theme';
 
 const TOP_ENTRY_COUNT = 5;
 
@@ -15,14 +15,10 @@ export function FilterChips({ children }: { children: ReactNode }): ReactNode {
 
 /** `isLoading` marks `children` as the answer to earlier choices. */
 export function SummaryCard({ isLoading, children }: { isLoading: boolean; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
   return (
     <Card gap="md">
       {children}
-      {isLoading && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.indicator} />
-      )}
+      {isLoading && <LoadingIndicator style={styles.indicator} />}
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type OrderWithFulfilment, getOrderWithFulfilment } from '../../../../core/fulfilment';
 import { createSearchKey } from '../../../../core/lib';
-import { calculateStoredTotals, canApplyAction, getOrderSnapshot } from '../../../../core/orders';
-import { cancelOrderAndSettle } from '../../../../core/workflows';
+import { calculateStoredTotals, canApplyAction } from '../../../../core/orders';
+import { type OrderOverview, cancelOrderAndSettle, getOrderOverview } from '../../../../core/workflows';
 import { Button, ButtonRow, Card, QueryScreen, Screen, Text } from '../../../components';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
 import { OrderPaymentCard } from '../../../components/payments/OrderPaymentCard';
@@ -24,21 +23,27 @@ import { useReviseAction } from './useReviseAction';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
-  const orderQuery = useDatabaseQuery(getOrderWithFulfilment, route.params.orderId);
+  const overviewQuery = useDatabaseQuery(getOrderOverview, route.params.orderId);
   return (
-    <QueryScreen title={t('orders.order')} query={orderQuery}>
-      {(order) => <OrderDetail order={order} />}
+    <QueryScreen title={t('orders.order')} query={overviewQuery}>
+      {(overview) => <OrderDetail {...overview} />}
     </QueryScreen>
   );
 }
 
-function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
+function OrderDetail({
+  order,
+  party,
+  issuedName,
+  revisionLinks,
+  signature,
+  payments,
+}: OrderOverview): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
   const totals = useMemo(() => calculateStoredTotals(order), [order]);
-  const { data: snapshot } = useDatabaseQuery(getOrderSnapshot, { id: order.id, partyId });
   const fulfilmentActions = useFulfilmentActions(order);
   const repeatAction = useRepeatAction(() => order.id);
   const reviseAction = useReviseAction(order);
@@ -71,10 +76,12 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
           <>
             <OrderHeaderCard
               order={order}
-              issuedName={snapshot?.party?.name}
+              party={party}
+              issuedName={issuedName}
+              revisionLinks={revisionLinks}
               onPressParty={partyId ? () => navigation.navigate('PartyDetail', { partyId }) : undefined}
             />
-            <OrderPaymentCard order={order} />
+            {payments && <OrderPaymentCard order={order} payments={payments} />}
             {order.isPartlyDelivered && (
               <ButtonRow>
                 {fulfilmentActions.map((action) => (
@@ -99,7 +106,7 @@ function OrderDetail({ order }: { order: OrderWithFulfilment }): ReactNode {
             )}
             <DeliverySection order={order} />
             <CreditNoteSection order={order} />
-            <OrderDocumentCard order={order} />
+            <OrderDocumentCard order={order} signature={signature} />
           </>
         }
       />

@@ -2,17 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { type Order, findSignature } from '../../../../core/orders';
+import type { Order, Signature } from '../../../../core/orders';
 import { Avatar, ListRow, RowGroup } from '../../../components';
-import { useDatabaseQuery, useFormatters } from '../../../hooks';
+import { useFormatters } from '../../../hooks';
 import { SIZES, useColors } from '../../../theme';
 
 /** Shows the order's signature and when it was handed to the mail app, or nothing before either. */
-export function OrderDocumentCard({ order }: { order: Order }): ReactNode {
+export function OrderDocumentCard({
+  order,
+  signature,
+}: {
+  order: Order;
+  signature: Signature | null;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const colors = useColors();
-  const { data: signature } = useDatabaseQuery(findSignature, order.id);
   return (
     <RowGroup>
       {signature && (

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH } from '../../../../core/lib';
-import type { Draft, DraftLine } from '../../../../core/orders';
+import { type Draft, type DraftLine, listRevisionLinks } from '../../../../core/orders';
+import { getParty } from '../../../../core/parties';
 import { Button, ButtonRow, DateCalendar, Notice, TextField } from '../../../components';
 import { useScanAction } from '../../../components/scanner';
-import { useSettings } from '../../../hooks';
+import { useDatabaseQuery, useRecord, useSettings } from '../../../hooks';
 import { OrderHeaderCard } from '../OrderHeaderCard';
 import { OrderLineList } from '../OrderLineList';
 import { DraftLineDialog } from './DraftLineDialog';
@@ -28,6 +29,8 @@ export function DraftContent({
 }: DraftContentProps): ReactNode {
   const { t } = useTranslation();
   const priceCurrency = useSettings().currency;
+  const party = useRecord(getParty, draft.partyId);
+  const { data: revisionLinks = [] } = useDatabaseQuery(listRevisionLinks, draft.id);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const scanAction = useScanAction(onOpenScanner);
@@ -47,6 +50,8 @@ export function DraftContent({
             )}
             <OrderHeaderCard
               order={draft}
+              party={party}
+              revisionLinks={revisionLinks}
               onPressParty={onChooseParty}
               onPressDate={() => setIsCalendarOpen(true)}
             />
