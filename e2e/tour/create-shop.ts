@@ -91,7 +91,7 @@ async function createRecentOrders(context) {
   const signedOrder = await createConfirmedSale(context, 'The Salt Kitchen');
   await signOrder(context, signedOrder.id, createSignatureDrawing(SIGNATURE_STROKES));
 
-  await createDraftSale(context, 'Corner Café');
+  await createDraftSale(context, 'Corner Café', today, 'Deliver before 10:00');
 }
 
 async function createConfirmedSale(context, customerName, date) {
@@ -100,7 +100,7 @@ async function createConfirmedSale(context, customerName, date) {
   return getOrder(context.transaction, orderId);
 }
 
-async function createDraftSale(context, customerName, date = today) {
+async function createDraftSale(context, customerName, date = today, notes = '') {
   const partyId = await findRecordId(context, 'parties', 'name', customerName);
   await saveParty(context, {
     ...toPartyInput(await getParty(context.transaction, partyId)),
@@ -114,7 +114,7 @@ async function createDraftSale(context, customerName, date = today) {
       ...price,
       taxPct: '20',
     });
-  return saveDraft(context, { kind: 'sale', partyId, date, notes: 'Deliver before 10:00', lines });
+  return saveDraft(context, { kind: 'sale', partyId, date, notes, lines });
 }
 
 async function findRecordId({ transaction }, tableName, column, value) {
