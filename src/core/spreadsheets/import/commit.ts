@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../database';
 import { AppError, type ProgressReporter } from '../../lib';
-import { NO_HEADER_ROW } from './columns/locate-table';
+import { NO_HEADER_ROW } from './columns/header-rows';
 import { listCellTexts } from './columns/mapping';
 import { rememberMapping } from './columns/remembered-mappings';
 import { commitParties, loadPartyState } from './parties/plan-parties';

@@ -1,5 +1,6 @@
 export { createHeaderKey } from './columns/header-keys';
-export { type ImportTable, NO_HEADER_ROW } from './columns/locate-table';
+export { NO_HEADER_ROW } from './columns/header-rows';
+export type { ImportTable } from './columns/locate-table';
 export {
   type ColumnMapping,
   type ColumnTarget,

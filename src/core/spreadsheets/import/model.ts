@@ -25,6 +25,7 @@ declare module '../../lib/errors' {
     rowTooLong: NoParameters;
     rowTruncated: NoParameters;
     rowIsSubtotal: NoParameters;
+    rowInOtherTable: { headerRowNumber: number };
     rowRepeated: { text: string; firstRowNumber: number };
     matchAmbiguous: { text: string };
     productUnknown: { text: string };

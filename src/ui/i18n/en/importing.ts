@@ -113,6 +113,8 @@ export const importErrors = {
   rowTooLong:
     'The row has more cells than there are columns. Put quotes around values that contain the separator.',
   rowTruncated: 'The file is cut off in the middle of this row.',
+  rowInOtherTable:
+    'A table with other columns starts in row {{headerRowNumber}}. To import it, choose that row under Columns.',
   rowIsSubtotal: 'This row looks like a subtotal.',
   rowRepeated: '“{{text}}” is already in row {{firstRowNumber}}.',
   matchAmbiguous: 'You have several records called “{{text}}”, and the row does not say which one it means.',

@@ -4,7 +4,7 @@ import { createWorkbook } from '../../../../../test/spreadsheets';
 import { PARTY_ALIASES } from '../aliases/parties';
 import { PRODUCT_ALIASES } from '../aliases/products';
 import { splitPhrases } from '../aliases/types';
-import { NO_HEADER_ROW } from './locate-table';
+import { NO_HEADER_ROW } from './header-rows';
 import { assignColumn } from './mapping';
 import { createColumnMatcher } from './match-columns';
 
@@ -248,4 +248,34 @@ test.each([
 ])('imports the first row of %j, which has no headers', async (text, headerRowNumber) => {
   const preview = await previewFile(store, text, { headerRowNumber, mapping: { name: [0] } });
   expect(listValues(preview)).toMatchObject([{ name: 'Mug' }, { name: 'Cup' }]);
+});
+
+test.each([
+  ['Name;Price;;Stock\n;Purchase;Sale;\nMug;2;5;7', { purchasePrice: '2', salePrice: '5', stockQty: '7' }],
+  [
+    'Name;Price;;Stock\nName;Purchase;Sale;Stock\nMug;2;5;7',
+    { purchasePrice: '2', salePrice: '5', stockQty: '7' },
+  ],
+  [
+    'Désignation;Prix;;Stock;\n;Achat;Vente;Mini;Actuel\nMug;2;5;1;7',
+    { purchasePrice: '2', salePrice: '5', minStock: '1', stockQty: '7' },
+  ],
+  ['Name;Stock;;\n;In;Out;Balance\nMug;9;2;7', { stockQty: '7' }],
+])('joins the two header rows of %j', async (text, expectedValues) => {
+  for (const options of [{}, { headerRowNumber: 2 }]) {
+    const preview = await previewFile(store, text, options);
+    expect(listValues(preview)).toMatchObject([{ name: 'Mug', ...expectedValues }]);
+    expect(preview.errors).toEqual([]);
+  }
+});
+
+test('skips the rows of a second table with other columns, unless its header is chosen', async () => {
+  const text =
+    'Name;Price;Stock\nMug;5;7\nNAME;PRICE;STOCK\nJar;4;6\n\nName;Stock;Price\nBowl;3;9\nName;Price;Stock\nTray;8;1\n';
+  const preview = await previewFile(store, text);
+  expect(listValues(preview).map(({ name }) => name)).toEqual(['Mug', 'Jar', 'Tray']);
+  expect(formatIssues(preview.errors)).toEqual(['6 null rowInOtherTable', '7 null rowInOtherTable']);
+  expect(listValues(await previewFile(store, text, { headerRowNumber: 6 }))).toMatchObject([
+    { name: 'Bowl', salePrice: '9', stockQty: '3' },
+  ]);
 });

@@ -3,16 +3,9 @@ import type { SpreadsheetEntity } from '../../entities';
 import { SHEET_NAMES } from '../aliases/vocabulary';
 import type { ImportIssue } from '../model';
 import { findBest } from '../ranking';
-import {
-  HEADER_SEARCH_ROW_COUNT,
-  type Sheet,
-  type SheetRow,
-  type Spreadsheet,
-  countFilledCells,
-  getCellText,
-  getRowWidth,
-} from '../reading/sheet';
+import { type Sheet, type SheetRow, type Spreadsheet, getRowWidth } from '../reading/sheet';
 import { analyzeHeader, createHeaderKey, createPhraseKeys } from './header-keys';
+import { detectHeader, getHeaderAt } from './header-rows';
 import type { ColumnMapping } from './mapping';
 import { createColumnMatcher } from './match-columns';
 import type { MappingFinder } from './remembered-mappings';
@@ -39,13 +32,7 @@ export interface ImportTable {
   warnings: ImportIssue[];
 }
 
-export const NO_HEADER_ROW = 0;
-
-/** One known word can also be a title or a value. */
-const MIN_CERTAIN_SCORE = 2;
 const REMEMBERED_SCORE = 100;
-/** A number or an email address, which shows a row of unknown words to be data. */
-const VALUE_PATTERN = /^(?=\D*\d)\P{L}+$|\w@\w/u;
 
 /** Finds the sheet, the header row and the meaning of each column. */
 export function locateTable(
@@ -58,8 +45,7 @@ export function locateTable(
   const matchColumns = createColumnMatcher(entity, hasTaxInclusivePrices);
   const sheetNameKeys = createPhraseKeys(SHEET_NAMES[entity]);
 
-  function scoreHeader({ cells }: SheetRow): number {
-    const texts = Array.from(cells, getCellText);
+  function scoreHeader(texts: string[]): number {
     return findRememberedMapping(texts) ? REMEMBERED_SCORE : Object.keys(matchColumns(texts).mapping).length;
   }
 
@@ -74,16 +60,11 @@ export function locateTable(
   if (!best) throw new AppError('importFileEmpty', {});
 
   const { sheet } = best;
-  const headerRowNumber = options.headerRowNumber ?? best.rowNumber;
-  const headerRow = sheet.rows.find(({ rowNumber }) => rowNumber === headerRowNumber);
+  const { rowNumber: headerRowNumber, texts } =
+    options.headerRowNumber === undefined ? best : getHeaderAt(sheet, options.headerRowNumber, scoreHeader);
   const bodyRows = sheet.rows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
-  const columnCount = bodyRows.reduce(
-    (count, row) => Math.max(count, getRowWidth(row)),
-    headerRow ? getRowWidth(headerRow) : 0,
-  );
-  const headers = Array.from({ length: columnCount }, (_, columnIndex) =>
-    getCellText(headerRow?.cells[columnIndex]),
-  );
+  const columnCount = bodyRows.reduce((count, row) => Math.max(count, getRowWidth(row)), texts.length);
+  const headers = Array.from({ length: columnCount }, (_, columnIndex) => texts[columnIndex] ?? '');
 
   const match = matchColumns(headers, bodyRows);
   const mapping = options.mapping ?? findRememberedMapping(headers) ?? match.mapping;
@@ -106,25 +87,4 @@ export function locateTable(
     bodyRows,
     warnings: warnings.map((warning) => ({ ...warning, rowNumber: headerRowNumber })),
   };
-}
-
-function detectHeader(
-  { rows }: Sheet,
-  scoreHeader: (row: SheetRow) => number,
-): { rowNumber: number; score: number } {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => ({
-    rowNumber: row.rowNumber,
-    score: scoreHeader(row),
-    cellCount: countFilledCells(row),
-    hasValue: row.cells.some((cell) => VALUE_PATTERN.test(getCellText(cell))),
-  }));
-  const bestMatch = findBest(candidates, ({ score }) => [score]);
-  if (bestMatch && bestMatch.score >= MIN_CERTAIN_SCORE) return bestMatch;
-
-  // The header is then the first row that spans most of the table; in a single column, the first known word.
-  const maxCellCount = Math.max(...candidates.map(({ cellCount }) => cellCount));
-  const firstWideRow =
-    maxCellCount > 1 ? candidates.find(({ cellCount }) => cellCount * 2 > maxCellCount) : bestMatch;
-  const isHeader = firstWideRow && (firstWideRow.score > 0 || (maxCellCount > 1 && !firstWideRow.hasValue));
-  return isHeader ? firstWideRow : { rowNumber: NO_HEADER_ROW, score: 0 };
 }

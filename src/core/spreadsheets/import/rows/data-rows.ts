@@ -13,6 +13,7 @@ import {
   isFilled,
 } from '../reading/sheet';
 import { estimateNumber, parseNumberText } from './number-text';
+import { selectTableRows } from './table-rows';
 
 /** `errors` has the rows whose cells cannot be trusted to lie under their headers or to describe a record. */
 interface DataRows extends ImportIssues {
@@ -23,7 +24,6 @@ interface DataRows extends ImportIssues {
 /** A label such as "Total drinks" is `partial`, since it can also name a product. */
 type TotalLabelMatch = 'exact' | 'partial' | undefined;
 
-const RULE_PATTERN = /^[-=_*~`:\s]*$/;
 const WORDS_PATTERN = /^\P{Nd}+$/u;
 /** A total can be followed by lines such as "Printed on 7 January". */
 const MAX_FOOTER_ROW_COUNT = 3;
@@ -34,11 +34,7 @@ export function selectDataRows(
   table: ImportTable,
   entity: SpreadsheetEntity,
 ): DataRows {
-  const rows = table.bodyRows.filter(
-    ({ cells }) =>
-      !cells.every((cell) => typeof cell === 'string' && RULE_PATTERN.test(cell)) &&
-      !table.headers.every((header, columnIndex) => header === (cells[columnIndex] ?? '')),
-  );
+  const { rows, errors } = selectTableRows(table, spreadsheet.exportId !== null);
   const matchTotalLabel = createTotalLabelMatcher(table, entity);
   const lastRow = rows
     .slice(1)
@@ -53,7 +49,7 @@ export function selectDataRows(
   const singleCellRows = new Set(rows.filter((row) => countFilledCells(row) === 1));
   const result: DataRows = {
     rows: [],
-    errors: [],
+    errors,
     warnings: [],
     totalRowNumber: totalRow?.rowNumber ?? null,
   };
