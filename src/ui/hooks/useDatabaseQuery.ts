@@ -9,10 +9,11 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import type { Cursor, Page, PageRequest, Query } from '../../core/database';
-import { AppError } from '../../core/lib';
+import { AppError, filterBySearch } from '../../core/lib';
 import { useStore } from './contexts';
 
 export type PagedQueryResult<Row> = UseInfiniteQueryResult<Row[]>;
+type PagedData<Row> = InfiniteData<Page<Row>, Cursor | null>;
 
 /** Identifies query functions, whose names do not survive minification. */
 const queryIds = new Map<unknown, number>();
@@ -47,6 +48,7 @@ export function useInitialDatabaseQuery<Arguments extends unknown[], Result>(
 export function useInfiniteDatabaseQuery<Filter, Row>(
   query: Query<[filter: Filter, page: PageRequest], Page<Row>>,
   filter: NoInfer<Filter>,
+  getPlaceholder: (previousData?: PagedData<Row>) => PagedData<Row> | undefined = keepPreviousData,
 ): PagedQueryResult<Row> {
   const store = useStore();
   return useInfiniteQuery({
@@ -56,7 +58,24 @@ export function useInfiniteDatabaseQuery<Filter, Row>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Row>,
-    placeholderData: keepPreviousData,
+    placeholderData: getPlaceholder,
+  });
+}
+
+/**
+ * Like `useInfiniteDatabaseQuery` for a query that searches only its rows' `searchKey`. The loaded rows that still
+ * match are shown with the keystroke itself, however long the query takes to scan the rest.
+ */
+export function useSearchQuery<Filter extends { searchText?: string }, Row extends { searchKey: string }>(
+  query: Query<[filter: Filter, page: PageRequest], Page<Row>>,
+  filter: NoInfer<Filter>,
+): PagedQueryResult<Row> {
+  return useInfiniteDatabaseQuery(query, filter, (previousData) => {
+    if (!previousData) return undefined;
+    const rows = filterBySearch(flattenPages(previousData), filter.searchText ?? '', (row) => row.searchKey);
+    return rows.length > 0
+      ? { pages: [{ rows: [...rows], nextCursor: null }], pageParams: [null] }
+      : previousData;
   });
 }
 

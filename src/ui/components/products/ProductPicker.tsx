@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Product, type ProductFilter, getProduct, listProducts } from '../../../core/products';
-import { useFilter, useInfiniteDatabaseQuery, useOpenForResult, useStore } from '../../hooks';
+import { useFilter, useSearchQuery, useOpenForResult, useStore } from '../../hooks';
 import { ArchivedChip, CreateRow, PagedList } from '../lists';
 import { type ProductListener, ProductToolbar } from '../scanner';
 import { ProductRow, type ProductRowProps } from './ProductRow';
@@ -26,7 +26,7 @@ export function ProductPicker({
   const store = useStore();
   const openForResult = useOpenForResult();
   const { filter, updateFilter, clearFilter } = useFilter<ProductFilter>();
-  const products = useInfiniteDatabaseQuery(listProducts, filter);
+  const products = useSearchQuery(listProducts, filter);
 
   function createProduct(name: string): void {
     openForResult('ProductEdit', { initialValues: { name } }, async (productId) => {

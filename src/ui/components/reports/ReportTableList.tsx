@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ReportRow, ReportTable } from '../../../core/statistics';
 import { useAppNavigation, useFormatters, useLayoutWidth } from '../../hooks';
@@ -26,6 +26,8 @@ interface ReportTableListProps extends Pick<
 
 /** The list's padding and the card's border, on both sides. */
 const TABLE_INSET = 2 * (SPACING.lg + 1);
+/** Fills a phone's screen below the chart. */
+const FIRST_ITEM_COUNT = 7;
 
 /** A screen's scrolling body: `header`, then a virtualized table whose rows open their orders or product. */
 export function ReportTableList({ table, ...listProps }: ReportTableListProps): ReactNode {
@@ -34,7 +36,12 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
   const openOrders = useOpenOrders();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, onLayout] = useLayoutWidth(windowWidth);
-  const items = useMemo(() => (table ? listItems(table) : []), [table]);
+  // After a change of grouping, the rows below the screen are rendered once the first ones are shown.
+  const isRegrouped = useDeferredValue(table?.labelTitle) !== table?.labelTitle;
+  const items = useMemo(
+    () => (table ? listItems(table, isRegrouped ? FIRST_ITEM_COUNT : Infinity) : []),
+    [table, isRegrouped],
+  );
   const layout = useMemo(
     () => table && calculateTableLayout(table, formatters, width - TABLE_INSET, fontScale),
     [table, formatters, width, fontScale],
@@ -78,8 +85,8 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
   );
 }
 
-function listItems({ rowCount, totalRow }: ReportTable): ListItem[] {
-  return Array.from({ length: rowCount + (totalRow ? 2 : 1) }, (_, index) => ({
+function listItems({ rowCount, totalRow }: ReportTable, maxItemCount: number): ListItem[] {
+  return Array.from({ length: Math.min(rowCount + (totalRow ? 2 : 1), maxItemCount) }, (_, index) => ({
     id: String(index),
     rowIndex: index - 1,
   }));

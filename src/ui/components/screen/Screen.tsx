@@ -21,7 +21,6 @@ export function Screen({ footer, floatingAction, children, ...headerProps }: Scr
   return (
     <View
       testID={`screen-${useRoute().name}`}
-
       style={[styles.screen, { paddingTop: top, paddingHorizontal: horizontal }]}
     >
       <View style={[styles.body, styles.centered]}>

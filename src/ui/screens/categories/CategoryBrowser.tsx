@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Category, listCategories } from '../../../core/products';
 import { Avatar, ListRow, ListToolbar, PagedList, SearchField } from '../../components';
-import { useFilter, useInfiniteDatabaseQuery } from '../../hooks';
+import { useFilter, useSearchQuery } from '../../hooks';
 
 interface CategoryBrowserProps {
   renderHeader?: (searchText: string | undefined) => ReactNode;
@@ -13,7 +13,7 @@ interface CategoryBrowserProps {
 export function CategoryBrowser({ renderHeader, onPress }: CategoryBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { filter, updateFilter, clearFilter } = useFilter<{ searchText: string }>();
-  const categories = useInfiniteDatabaseQuery(listCategories, filter);
+  const categories = useSearchQuery(listCategories, filter);
   return (
     <>
       <ListToolbar

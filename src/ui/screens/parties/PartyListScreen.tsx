@@ -12,7 +12,7 @@ import {
   SearchField,
 } from '../../components';
 import { PartyRow } from '../../components/parties/PartyRow';
-import { useFilter, useInfiniteDatabaseQuery } from '../../hooks';
+import { useFilter, useSearchQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { useAddFromContactsAction } from './useAddFromContactsAction';
 
@@ -23,7 +23,7 @@ export function PartyListScreen({ navigation, route }: ScreenProps<'PartyList'>)
   const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>({
     searchText: route.params.searchText,
   });
-  const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+  const parties = useSearchQuery(listParties, { ...filter, role });
   const contactsAction = useAddFromContactsAction(kind, (params) => navigation.navigate('PartyEdit', params));
 
   function addParty(): void {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type PartyFilter, listParties } from '../../../core/parties';
 import { ArchivedChip, CreateRow, ListToolbar, PagedList, Screen, SearchField } from '../../components';
 import { PartyRow } from '../../components/parties/PartyRow';
-import { useCloseWithResult, useFilter, useInfiniteDatabaseQuery, useOpenForResult } from '../../hooks';
+import { useCloseWithResult, useFilter, useSearchQuery, useOpenForResult } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { useAddFromContactsAction } from './useAddFromContactsAction';
 import { WalkInRow } from './WalkInRow';
@@ -15,7 +15,7 @@ export function PartyPickerScreen({ route }: ScreenProps<'PartyPicker'>): ReactN
   const openForResult = useOpenForResult();
   const closeWithResult = useCloseWithResult<'PartyPicker'>();
   const { filter, updateFilter, clearFilter } = useFilter<PartyFilter>();
-  const parties = useInfiniteDatabaseQuery(listParties, { ...filter, role });
+  const parties = useSearchQuery(listParties, { ...filter, role });
   const contactsAction = useAddFromContactsAction(kind, (params) =>
     openForResult('PartyEdit', params, closeWithResult),
   );

@@ -6,14 +6,14 @@ import { CategoryChip } from '../../components/products/CategoryChip';
 import { ProductRow } from '../../components/products/ProductRow';
 import { useStockCountAction } from '../../components/products/useStockCountAction';
 import { ProductToolbar } from '../../components/scanner';
-import { useDatabaseQuery, useFilter, useInfiniteDatabaseQuery, useSettings } from '../../hooks';
+import { useDatabaseQuery, useFilter, useSearchQuery, useSettings } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 
 export function ProductListScreen({ navigation, route }: ScreenProps<'ProductList'>): ReactNode {
   const { t } = useTranslation();
   const { hasStockAlerts } = useSettings();
   const { filter, updateFilter, clearFilter } = useFilter<ProductFilter>(route.params.filter);
-  const products = useInfiniteDatabaseQuery(listProducts, filter);
+  const products = useSearchQuery(listProducts, filter);
   const { data: productCount = 0 } = useDatabaseQuery(countProducts, filter);
   const stockCountAction = useStockCountAction();
 
@@ -71,7 +71,6 @@ export function ProductListScreen({ navigation, route }: ScreenProps<'ProductLis
         onChange={updateFilter}
         onOpenScanner={() => navigation.navigate('Scanner')}
         onProduct={openProduct}
-
         summary={productCount > 0 && t('products.count', { count: productCount })}
       >
         <CategoryChip categoryId={filter.categoryId} onChange={updateFilter} />

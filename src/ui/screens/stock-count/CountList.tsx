@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type CountItemFilter, type CountStatus, listCountItems } from '../../../core/counting';
 import { Chip, PagedList } from '../../components';
 import { ProductToolbar } from '../../components/scanner';
-import { useFeedback, useFilter, useInfiniteDatabaseQuery, usePlatform } from '../../hooks';
+import { useFeedback, useFilter, useSearchQuery, usePlatform } from '../../hooks';
 import { renderCountRow } from './CountRow';
 import { useScanRecorder } from './useScanRecorder';
 
@@ -13,7 +13,7 @@ export function CountList({ onOpenScanner }: { onOpenScanner: () => void }): Rea
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const { filter, updateFilter, clearFilter } = useFilter<CountItemFilter>();
-  const items = useInfiniteDatabaseQuery(listCountItems, filter);
+  const items = useSearchQuery(listCountItems, filter);
   const recordScan = useScanRecorder(useFeedback().showMessage);
 
   function selectStatus(status: CountStatus | undefined): void {

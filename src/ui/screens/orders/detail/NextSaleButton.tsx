@@ -16,7 +16,6 @@ export function NextSaleButton(): ReactNode {
       grow={6}
       icon="plus"
       label={t('orders.newOrder.sale')}
-
       onPress={() => navigation.replace('OrderEdit', { kind: 'sale' })}
     />
   );

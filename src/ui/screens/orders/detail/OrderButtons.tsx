@@ -30,7 +30,6 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
         grow={1}
         icon="file-document-outline"
         label={t('documents.pdf')}
-
         onPress={() => previewOrder(order.id)}
       />
       {canApplyAction(order, 'sign') && <SignButton orderId={order.id} />}

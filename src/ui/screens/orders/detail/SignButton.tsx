@@ -31,7 +31,6 @@ export function SignButton({ orderId }: { orderId: string }): ReactNode {
       grow={1}
       icon="draw"
       label={t('documents.signature.sign')}
-
       onPress={openSignaturePad}
     />
   );
