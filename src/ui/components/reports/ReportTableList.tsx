@@ -37,7 +37,8 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, onLayout] = useLayoutWidth(windowWidth);
   // After a change of grouping, the rows below the screen are rendered once the first ones are shown.
-  const isRegrouped = useDeferredValue(table?.labelTitle) !== table?.labelTitle;
+  const shownTitle = useDeferredValue(table?.labelTitle);
+  const isRegrouped = shownTitle !== undefined && shownTitle !== table?.labelTitle;
   const items = useMemo(
     () => (table ? listItems(table, isRegrouped ? FIRST_ITEM_COUNT : Infinity) : []),
     [table, isRegrouped],
