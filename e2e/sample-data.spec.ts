@@ -1,4 +1,13 @@
-import { getButton, getHeading, getRow, getText, openTile, pressDialogButton } from './support/controls';
+import {
+  getButton,
+  getHeading,
+  getRow,
+  getText,
+  openTile,
+  pressButton,
+  pressDialogButton,
+  submitForm,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProduct } from './support/records';
 import { loadSampleData } from './support/sample-data';
@@ -13,6 +22,17 @@ test('loads sample data, and removes it after counting the added records', async
   await getRow(page, 'Stock alerts').click();
   await expect(getRow(page, 'Blue Mug')).toContainText('Low');
   await expect(getRow(page, 'Cotton Rope')).toContainText('Over');
+
+  await test.step('a list keeps its scroll position while one of its records is edited', async () => {
+    await openTile(page, 'Products');
+    await getRow(page, 'Blue Mug').hover();
+    await page.mouse.wheel(0, 1500);
+    await getRow(page, 'Striped Apron').click();
+    await pressButton(page, 'Edit');
+    await submitForm(page, { 'Sale price': '21' });
+    await pressButton(page, 'Back');
+    await expect(getRow(page, /Striped Apron.*€21\.00/)).toBeInViewport();
+  });
 
   await createProduct(page, { Name: 'Red Mug' });
   await openTile(page, 'Remove');

@@ -42,6 +42,15 @@
 .dev-app textarea {
   field-sizing: content;
 }
+/*
+ * A covered screen keeps its layout, as it does on a phone. Under the navigator's `display: none`, a virtualized list
+ * measures its rows as 0 high, so it mounts them all and loses its scroll position.
+ */
+.dev-app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
 .dev-panel {
   display: none;
 }
