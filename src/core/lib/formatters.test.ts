@@ -20,6 +20,16 @@ test('takes the decimal separator from the locale', () => {
   expect(createFormatters('de-DE').decimalSeparator).toBe(',');
 });
 
+test.each(['en-DE', 'en-NL', 'en-SE', 'fr-CH'])(
+  'gives money the separators of other numbers in %s',
+  (locale) => {
+    const { formatAmount, formatPlainAmount, formatPrice } = createFormatters(locale);
+    const amountText = formatAmount(-123_450, 'EUR');
+    for (const part of ['−', '€', formatPlainAmount(123_450, 'EUR')]) expect(amountText).toContain(part);
+    expect(formatPrice(3492, 'EUR')).toContain('0,3492');
+  },
+);
+
 test('signs a variation, and shows a dash for none', () => {
   expect([10_000, -4800, 0, -0, null].map(english.formatVariation)).toEqual([
     '+10.0%',

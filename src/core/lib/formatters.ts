@@ -41,6 +41,7 @@ const MONTH_OPTIONS: Intl.DateTimeFormatOptions = { month: 'short', year: 'numer
 const YEAR_OPTIONS: Intl.DateTimeFormatOptions = { year: 'numeric' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
+const NUMBER_PATTERN = /\d(?:.*\d)?/;
 
 export function createFormatters(dateLocale: string, numberLocale = dateLocale): Formatters {
   const getNumberFormat = memoizeByOptions(
@@ -49,6 +50,9 @@ export function createFormatters(dateLocale: string, numberLocale = dateLocale):
   const getDateFormat = memoizeByOptions(
     (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(dateLocale, { ...options, calendar: 'gregory' }),
+  );
+  const hasPlainSeparator = memoizeByOptions((options: Intl.NumberFormatOptions) =>
+    formatScaled(15, 1, { ...options, minimumFractionDigits: 1 }).includes(formatScaled(15, 1)),
   );
   const direction = detectDirection(formatDate('2000-01-01'));
 
@@ -66,12 +70,16 @@ export function createFormatters(dateLocale: string, numberLocale = dateLocale):
       : formatScaled(value, scale, options);
   }
 
+  /** Some locales give money separators of its own: `en-DE` would write 1250 × 1.25 as `1.250 × TND 1.250`. */
+  function formatCurrency(value: number, scale: number, currency: string): string {
+    const minimumFractionDigits = getCurrencyScale(currency);
+    const text = formatScaled(value, scale, { style: 'currency', currency, minimumFractionDigits });
+    if (hasPlainSeparator({ style: 'currency', currency })) return text;
+    return text.replace(NUMBER_PATTERN, formatScaled(Math.abs(value), scale, { minimumFractionDigits }));
+  }
+
   function formatMoney(value: number, scale: number, currency: string): string {
-    const text = formatScaled(value, scale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: getCurrencyScale(currency),
-    });
+    const text = formatCurrency(value, scale, currency);
     if (direction === 'ltr') return text;
     // Without the marks, a Latin symbol changes sides on a negative amount, and `US$` is shown as `$US`.
     return text
