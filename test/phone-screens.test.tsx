@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { PhoneApp, fillField, pressButton } from './phone-app';
 
 const BARCODE = '4006381333931';
@@ -50,6 +50,12 @@ async function scanBarcode(data) {
   await screen.findByLabelText('Camera view');
   const { onBarcodeScanned } = jest.requireMock('expo-camera').CameraView.mock.lastCall[0];
   await act(() => onBarcodeScanned({ type: 'ean13', data }));
+}
+
+function getNativeScreen(routeName) {
+  let element = screen.getByTestId(`screen-${routeName}`);
+  while (element.type !== 'RNSScreen') element = element.parent;
+  return element;
 }
 
 test('creates, stocks and sells a product, and shows the result on the main screens', async () => {
@@ -103,6 +109,31 @@ test('keeps the footer and a dialog above a keyboard that was open before them',
   expect(footer).toHaveStyle({ paddingBottom: 0 });
 });
 
+test('closes the keyboard when a calendar or a question covers its field', async () => {
+  await pressButton('In');
+  await fillField('Quantity', '3');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton('Date');
+  await screen.findByText('Cancel');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+
+  await pressButtons('Cancel', 'Back');
+  await screen.findByText('Keep editing');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(2);
+});
+
+test("gives the height of an order's footer to the product search while the keyboard is open", async () => {
+  await pressButtons('New sale', 'Add line');
+  await emitDeviceEvent('keyboardDidShow', { endCoordinates: { height: 300 } });
+  expect(screen.queryByText('Complete')).toBeNull();
+
+  // The shortcut bar of an external keyboard or scanner.
+  await emitDeviceEvent('keyboardDidShow', { endCoordinates: { height: 69 } });
+  expect(screen.getByText('Complete')).toBeOnTheScreen();
+  await emitDeviceEvent('keyboardDidHide');
+});
+
 test('stops selecting a number once its input has the focus', async () => {
   await pressButton('In');
   const input = await screen.findByLabelText('Quantity');
@@ -114,11 +145,32 @@ test('stops selecting a number once its input has the focus', async () => {
 
 if (Platform.OS === 'android') {
   test('Back closes the dialog, then the product picker, then the order', async () => {
-    await pressButtons('New sale', 'Add line', 'Complete');
-    await screen.findByText('OK');
+    await pressButtons('New sale', 'Add line');
+    await fireEvent(screen.getByLabelText('Name, SKU or barcode'), 'submitEditing', {
+      nativeEvent: { text: BARCODE },
+    });
+    await screen.findByText('Unknown barcode');
     for (const expectedText of ['Add products', 'Add line', 'Open orders']) {
       await emitDeviceEvent('hardwareBackPress');
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     }
+  });
+}
+
+if (Platform.OS === 'ios') {
+  test('a swipe does not leave the order from its product picker', async () => {
+    await pressButtons('New sale', 'Add line');
+    expect(getNativeScreen('OrderEdit')).toHaveProp('gestureEnabled', false);
+
+    await pressButton('Done');
+    expect(getNativeScreen('OrderEdit')).not.toHaveProp('gestureEnabled', false);
+  });
+
+  test("only a swipe from the edge goes back from a chart, because a slide shows the chart's values", async () => {
+    await pressButton(/sample data/);
+    await screen.findByText('Recent orders');
+    await pressButton('Statistics');
+    await screen.findByRole('img');
+    expect(getNativeScreen('Statistics')).toHaveProp('fullScreenSwipeEnabled', 'false');
   });
 }

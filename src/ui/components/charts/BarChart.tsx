@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { type Amount, getCurrencyScale } from '../../../core/lib';
-import { useFormatters, useLayoutWidth } from '../../hooks';
+import { useDisabledSwipeBack, useFormatters, useLayoutWidth } from '../../hooks';
 import { type ColorName, SPACING, useColors } from '../../theme';
 import { Column, DirectionView } from '../base';
 import { BandAxis, GridLines, ValueAxis, measureLabels } from './axes';
@@ -41,6 +41,7 @@ export function BarChart({ label, currency, series, getAxisLabel, getTitle }: Ba
   const { formatAmount } = useFormatters();
   const [width, onLayout] = useLayoutWidth();
   const [touchX, setTouchX] = useState<number | null>(null);
+  useDisabledSwipeBack('content');
 
   const bandCount = series[0]?.values.length ?? 0;
   const valueScale = createValueScale(series.flatMap(({ values }) => values))

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useCallback, useLayoutEffect, useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '../../hooks';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -12,6 +12,8 @@ const TopDialogContext = createContext<string | undefined>(undefined);
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const [dialogIds, setDialogIds] = useState<string[]>([]);
   const pushDialog = useCallback((dialogId: string) => {
+    // On a phone, a covered field would keep the focus, and its keyboard would go on editing it.
+    Keyboard.dismiss();
     setDialogIds((ids) => [...ids, dialogId]);
     return () => setDialogIds((ids) => ids.filter((id) => id !== dialogId));
   }, []);

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { isAppError } from '../../../core/lib';
 import { type ActionMenu, type Feedback, FeedbackContext, MessageContext, type Question } from '../../hooks';
 import { translateError } from '../../i18n';
@@ -57,10 +57,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
         if (isAppError(error, 'cancelled')) return;
         void askQuestion({ title: t('common.actionFailed'), message: translateError(t, error), choices: [] });
       },
-      showActions(nextMenu) {
-        Keyboard.dismiss();
-        setMenu(nextMenu);
-      },
+      showActions: setMenu,
       runWithProgress: (title, task) => runWithProgress(title, task, setProgress),
     };
   }, [t]);

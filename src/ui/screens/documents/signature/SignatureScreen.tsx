@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { type Stroke, createSignatureDrawing, getOrderSummary, signOrder } from '../../../../core/orders';
 import { Button, ButtonRow, Column, ListRow, RowGroup, Screen, Text } from '../../../components';
 import {
+  useDisabledSwipeBack,
   useDiscardGuard,
   useFeedback,
   useFormatters,
@@ -29,7 +30,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
 
   useDiscardGuard(!isDisabled);
   // On iOS, the swipe that goes back would take over a stroke.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  useDisabledSwipeBack('screen');
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
