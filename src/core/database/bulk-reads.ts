@@ -1,5 +1,5 @@
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
-import { type Page, type PageOrder, type PageRequest, restrictToPage, toPage } from './pagination';
+import { type Page, type PageOrder, type PageRequest, seekCursor } from './pagination';
 import type { Database } from './schema';
 
 /** A column's name, or any other SQL expression that yields no BLOB. */
@@ -23,18 +23,19 @@ export async function selectTuples<Schema, Table extends keyof Schema>(
   return JSON.parse(`[${rows[0]?.json ?? ''}]`) as Tuple[];
 }
 
-/** Like `selectTuples` for one page. Each tuple ends with the values of the columns of `order`. */
+/** Like `selectTuples` for one page. */
 export async function selectTuplePage<Schema, Table extends keyof Schema>(
   database: Database,
   query: SelectQueryBuilder<Schema, Table, object>,
   elements: readonly TupleElement[],
   order: PageOrder,
-  page: PageRequest,
+  { cursor, pageSize }: Required<PageRequest>,
 ): Promise<Page<Tuple>> {
+  const remainingRows = seekCursor(query, order, cursor);
+  const rows = await selectTuples(database, remainingRows.limit(sql.lit(pageSize)), elements);
+  if (rows.length < pageSize) return { rows, nextCursor: null };
+  const lastRow = remainingRows.limit(sql.lit(1)).offset(sql.lit(pageSize - 1));
   const keyElements = order.columns.map((column) => `${order.table}.${column}`);
-  const tuples = await selectTuples(database, restrictToPage(query, order, page), [
-    ...elements,
-    ...keyElements,
-  ]);
-  return toPage(tuples, page, (tuple) => tuple.slice(elements.length));
+  const [nextCursor = null] = await selectTuples(database, lastRow, keyElements);
+  return { rows, nextCursor };
 }

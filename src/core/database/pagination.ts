@@ -26,40 +26,35 @@ export interface PageOrder<Column extends string = string> {
 export async function selectPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: PageOrder<keyof Row & string>,
-  page: PageRequest = {},
+  { cursor, pageSize = DEFAULT_PAGE_SIZE }: PageRequest = {},
 ): Promise<Page<Row>> {
-  const rows = (await restrictToPage(query, order, page).execute()) as Row[];
-  return toPage(rows, page, (row) => order.columns.map((column) => row[column]));
+  const rows = (await seekCursor(query, order, cursor)
+    .limit(sql.lit(pageSize + 1))
+    .execute()) as Row[];
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return {
+    rows: rows.slice(0, pageSize),
+    nextCursor: lastRow ? order.columns.map((column) => lastRow[column]) : null,
+  };
 }
 
-/** Leaves the rows of one page, and one more where a next page exists. */
-export function restrictToPage<Schema, Table extends keyof Schema, Row>(
+/** Sorts `query`, and leaves the rows after `cursor`. */
+export function seekCursor<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { table, columns, direction }: PageOrder,
-  { cursor, pageSize = DEFAULT_PAGE_SIZE }: PageRequest,
+  cursor: PageRequest['cursor'],
 ): SelectQueryBuilder<Schema, Table, Row> {
   const references = columns.map((column) => sql.ref(`${table}.${column}`));
-  let pageQuery = references.reduce((ordered, reference) => ordered.orderBy(reference, direction), query);
-  if (cursor) {
-    const operator = sql.raw(direction === 'asc' ? '>' : '<');
-    pageQuery = pageQuery.where(sql<SqlBool>`(${sql.join(references)}) ${operator} (${sql.join(cursor)})`);
-  }
-  return pageQuery.limit(sql.lit(pageSize + 1));
-}
-
-/** `rows` are the result of `restrictToPage`. */
-export function toPage<Row>(
-  rows: Row[],
-  { pageSize = DEFAULT_PAGE_SIZE }: PageRequest,
-  getCursor: (row: Row) => Cursor,
-): Page<Row> {
-  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
-  return { rows: rows.slice(0, pageSize), nextCursor: lastRow ? getCursor(lastRow) : null };
+  const sortedQuery = references.reduce((sorted, reference) => sorted.orderBy(reference, direction), query);
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  return cursor
+    ? sortedQuery.where(sql<SqlBool>`(${sql.join(references)}) ${operator} (${sql.join(cursor)})`)
+    : sortedQuery;
 }
 
 /** Yields the rows of every page, and reads a page only when it is requested. */
 export async function* iteratePages<Row>(
-  readPage: (page: PageRequest) => Promise<Page<Row>>,
+  readPage: (page: Required<PageRequest>) => Promise<Page<Row>>,
   pageSize: number,
 ): AsyncGenerator<Row[]> {
   let cursor: Cursor | null = null;

@@ -27,7 +27,7 @@ export function listEntityTuples(
   database: Database,
   entity: SpreadsheetEntity,
   elements: readonly TupleElement[],
-  page: PageRequest,
+  page: Required<PageRequest>,
 ): Promise<Page<Tuple>> {
   const query = database.selectFrom(selectRecords(database, entity).as('records'));
   return selectTuplePage(

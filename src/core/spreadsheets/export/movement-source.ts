@@ -67,10 +67,11 @@ function listMovementTuples(
   database: Database,
   filter: MovementFilter,
   elements: readonly TupleElement[],
-  page: PageRequest,
+  page: Required<PageRequest>,
 ): Promise<Page<Tuple>> {
+  // SQLite skips a left join whose columns are not read, as when it reads the cursor.
   const query = filterMovements(database, filter, page)
-    .innerJoin('products', 'products.id', 'movements.productId')
+    .leftJoin('products', 'products.id', 'movements.productId')
     .leftJoin('orders', 'orders.id', 'movements.orderId');
   return selectTuplePage(
     database,
