@@ -7,9 +7,10 @@ export type CellRow = readonly CellValue[];
 
 /**
  * A `code` is text that can look like a number, such as a SKU or a phone number. `money` is a number that
- * shows its decimals. A `date` holds a `CalendarDate`, and an `instant` an `Instant`.
+ * shows its decimals: those of its `scale`, or else of the row's `currency`. A `date` holds a `CalendarDate`, and an
+ * `instant` an `Instant`.
  */
-export type ColumnType = 'text' | 'code' | 'number' | 'money' | 'date' | 'instant';
+export type ColumnType = 'text' | 'code' | 'currency' | 'number' | 'money' | 'date' | 'instant';
 
 export interface TableColumn {
   header: string;

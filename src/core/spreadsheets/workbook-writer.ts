@@ -1,4 +1,5 @@
 import type { CellObject, Properties, WorkSheet } from 'xlsx';
+import { getCurrencyScale } from '../lib';
 import { applySheetLayout } from './sheet-layout';
 import { type SheetJs, loadSheetJs } from './sheetjs';
 import {
@@ -17,7 +18,8 @@ export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spr
 export const MAX_WORKBOOK_ROW_COUNT = 50_000;
 
 const TEXT_FORMAT = '@';
-const MONEY_FORMAT = '0.00##';
+/** By scale. A price has 4 decimals, of which the last two are rarely used. */
+const MONEY_FORMATS = ['0', '0.0', '0.00', '0.000', '0.00##'];
 const DATE_FORMAT = 'yyyy-mm-dd';
 const INSTANT_FORMAT = 'yyyy-mm-dd hh:mm';
 const MS_PER_DAY = 86_400_000;
@@ -27,6 +29,7 @@ const MAX_DECIMAL_COUNT = 4;
 const MIN_WIDTHS: Record<ColumnType, number> = {
   text: 8,
   code: 14,
+  currency: 8,
   number: 8,
   money: 8,
   date: DATE_FORMAT.length,
@@ -65,14 +68,15 @@ function isEscapeLike(value: CellValue): boolean {
 
 function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
-  const cellFactories = columns.map(createCellFactory);
+  const currencyIndex = columns.findIndex(({ type }) => type === 'currency');
+  const cellFactories = columns.map((column) => createCellFactory(column, currencyIndex));
   return {
     '!data': [
       columns.map(({ header }) => createTextCell(header, TEXT_FORMAT)),
       ...rows.map((row) =>
         cellFactories.map((createCell, columnIndex) => {
           const value = row[columnIndex] ?? '';
-          return value === '' ? undefined : createCell(value);
+          return value === '' ? undefined : createCell(value, row);
         }),
       ),
     ] as CellObject[][],
@@ -82,18 +86,22 @@ function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   };
 }
 
-function createCellFactory(column: TableColumn): (value: string | number) => CellObject {
+function createCellFactory(
+  column: TableColumn,
+  currencyIndex: number,
+): (value: string | number, row: CellRow) => CellObject {
   const { type, scale } = column;
   if (type === 'date') return (date) => createDateCell(Date.parse(String(date)), DATE_FORMAT);
   if (type === 'instant')
     return (instant) => createDateCell(shiftToLocalTime(Number(instant)), INSTANT_FORMAT);
   const removeScale = createScaleRemover(column);
   const textFormat = type === 'code' ? TEXT_FORMAT : undefined;
-  const numberFormat = type === 'money' && scale !== 0 ? MONEY_FORMAT : undefined;
-  return (value) =>
+  const getNumberFormat = (row: CellRow): string | undefined =>
+    type === 'money' ? MONEY_FORMATS[scale ?? getCurrencyScale(String(row[currencyIndex]))] : undefined;
+  return (value, row) =>
     typeof value === 'string'
       ? createTextCell(value, textFormat)
-      : { t: 'n', v: removeScale(value), z: numberFormat };
+      : { t: 'n', v: removeScale(value), z: getNumberFormat(row) };
 }
 
 function createTextCell(text: string, format?: string): CellObject {

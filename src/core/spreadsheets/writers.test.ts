@@ -67,6 +67,16 @@ describe('writeWorkbook', () => {
     expect(sheet['!cols'][1].wch).toBeGreaterThan(ROWS[0][1].length);
   });
 
+  test.each([
+    [0, '4500'],
+    [2, '45.00'],
+    [3, '4.500'],
+  ])('shows every decimal of an amount of scale %i', async (scale, expected) => {
+    const columns = [{ header: 'Total', type: 'money', scale }];
+    const { Sheets } = readWorkbook(await writeWorkbook([{ name: 'Sales', columns, rows: [[4500]] }]));
+    expect(Sheets.Sales.A2.w).toBe(expected);
+  });
+
   test('compresses, freezes the header and formats whole code columns, on every sheet', async () => {
     const rows = Array.from({ length: 500 }, () => ROWS[0]);
     const bytes = await writeWorkbook([

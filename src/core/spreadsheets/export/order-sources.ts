@@ -100,7 +100,7 @@ function addOrderColumns(
 /** The amounts have no `scale`, because each row has its own currency. */
 function createAmountColumns({ headers }: OrderExportLabels, net: string, tax: string): SourceColumn[] {
   return [
-    { header: headers.currency, type: 'text', element: CURRENCY_ELEMENT },
+    { header: headers.currency, type: 'currency', element: CURRENCY_ELEMENT },
     { header: headers.subtotal, type: 'money', element: net },
     { header: headers.tax, type: 'money', element: tax },
     { header: headers.total, type: 'money', element: sql`${sql.ref(net)} + ${sql.ref(tax)}` },

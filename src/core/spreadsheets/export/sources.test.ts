@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { TEST_DATE, createOrder, createProduct, createTestStore, moveStock } from '../../../../test/core';
-import { decodeChunks, parseCsvRows, readSheetRecords } from '../../../../test/spreadsheets';
+import { decodeChunks, parseCsvRows, readSheetRecords, readWorkbook } from '../../../../test/spreadsheets';
 import { createI18n } from '../../../ui/i18n';
 import { getMovementExportLabels, getOrderExportLabels } from '../../../ui/i18n/export-labels';
 import { applyStockCount, setCountedQuantity, startStockCount } from '../../counting';
@@ -136,6 +136,20 @@ describe('orders', () => {
       { Number: 'SO-00001', 'Tax %': 20, Subtotal: 1.01, Tax: 0.2, Total: 1.21 },
       { Number: 'SO-00001', 'Tax %': 20, Subtotal: 1, Tax: 0.2, Total: 1.2 },
     ]);
+  });
+
+  test("shows each order's amounts with the decimals of its currency", async () => {
+    for (const currency of ['JPY', 'EUR', 'TND']) {
+      await store.runCommand(({ transaction }) =>
+        transaction.updateTable('settings').set({ currency }).execute(),
+      );
+      await createOrder(store, { lines: [{ productId, qty: '1', unitPrice: '120', taxPct: '0' }] });
+    }
+    const { Sheets } = readWorkbook(await exportWorkbook(await loadOrdersAndLines({ kind: 'sale' })));
+    const [orders, lines] = Object.values(Sheets);
+    const expectedTotals = ['120.000', '120.00', '120'];
+    expect([orders.K2.w, orders.K3.w, orders.K4.w]).toEqual(expectedTotals);
+    expect([lines.P2.w, lines.P3.w, lines.P4.w]).toEqual(expectedTotals);
   });
 
   test('keeps every line, in order, across batches', async () => {
