@@ -77,15 +77,6 @@ export function listReportPeriods(
   );
 }
 
-/** Reverses the chronological `periods`, and leaves out the empty ones that start after `today`. */
-export function listNewestPeriodsFirst<Row extends Period>(
-  periods: readonly Row[],
-  today: CalendarDate,
-  isEmpty: (period: Row) => boolean,
-): Row[] {
-  return periods.filter((period) => period.dateRange.from <= today || !isEmpty(period)).reverse();
-}
-
 export function getPeriodId(date: CalendarDate, unit: CalendarUnit): string {
   return date.slice(0, PERIOD_ID_LENGTHS[unit]);
 }

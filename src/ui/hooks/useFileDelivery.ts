@@ -5,9 +5,9 @@ import { usePlatform } from './contexts';
 import { useFeedback } from './useFeedback';
 
 /** Where the file was handed over. Whether it then left the phone is unknown. */
-export type DeliveryOutcome = 'mail' | 'share' | 'cancelled';
+type DeliveryOutcome = 'mail' | 'share' | 'cancelled';
 
-export interface FileDelivery {
+interface FileDelivery {
   shareFile: (file: CachedFile) => Promise<void>;
   /** Opens the mail app. Where there is none or it rejects, offers Share and shows the recipient. */
   emailFile: (file: CachedFile, text: MailText) => Promise<DeliveryOutcome>;

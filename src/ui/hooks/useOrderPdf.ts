@@ -4,7 +4,7 @@ import { createOrderLabels } from '../i18n/document-labels';
 import { useFormatters, useStore } from './contexts';
 import { type PdfRequest, usePdfDocuments } from './usePdfDocuments';
 
-export interface OrderPdfActions {
+interface OrderPdfActions {
   previewOrder: (orderId: string) => Promise<void>;
   /** Opens the mail app with the order's PDF, addressed to its party. It continues if the screen closes. */
   emailOrder: (orderId: string) => Promise<void>;

@@ -15,7 +15,7 @@ export interface PdfRequest extends Omit<PdfDocument, 'file'> {
   renderHtml: (options: DocumentOptions) => PrintableDocument | Promise<PrintableDocument>;
 }
 
-export interface PdfDocuments {
+interface PdfDocuments {
   /** Renders and prints behind a progress dialog that can be cancelled. */
   createPdf: (request: PdfRequest) => Promise<PdfDocument>;
   /** Creates the PDF and opens its preview, from which the trader shares or emails it. */

@@ -18,7 +18,7 @@ import { useFileDelivery } from './useFileDelivery';
 type Loader<Value> = (reportProgress: ProgressReporter) => Value | Promise<Value>;
 
 /** Each function shows progress, names the file after `title` and today's date, then offers Share or Email. */
-export interface SpreadsheetExport {
+interface SpreadsheetExport {
   /** Writes a workbook with one sheet per table, or offers CSV where they have too many rows. */
   exportTables: (title: string, loadTables: Loader<readonly Table[]>) => Promise<void>;
   /** Like `exportTables` for rows that are read in batches. */

@@ -1,5 +1,5 @@
 import type { i18n } from 'i18next';
-import { type ReactNode, createContext, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, createContext, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { type Formatters, createFormatters } from '../../core/lib';
 import { DirectionView } from '../components';
@@ -26,7 +26,7 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactNode
   const [{ i18n, formatters, isLoaded }, setLocalization] = useState(() =>
     createLocalization(resolveLocale('en', languageTags)),
   );
-  const control = useMemo(() => ({ isLoaded, setLocalization }), [isLoaded]);
+  const control = { isLoaded, setLocalization };
   return (
     <LanguageControlContext value={control}>
       <I18nextProvider i18n={i18n}>

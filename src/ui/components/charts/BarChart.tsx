@@ -10,7 +10,7 @@ import { ChartLegend } from './ChartLegend';
 import { buildSeriesPath, createValueScale, findBandIndex } from './geometry';
 import { useTicks } from './useTicks';
 
-export interface ChartSeries {
+interface ChartSeries {
   /** Needed where there are several series. */
   label?: string;
   values: readonly Amount[];

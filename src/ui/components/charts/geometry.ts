@@ -1,6 +1,6 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
-export type ValueScale = ScaleLinear<number, number>;
+type ValueScale = ScaleLinear<number, number>;
 
 export interface BarLayout {
   /** The start of the first band. Each band holds one bar of every series. */

@@ -10,7 +10,7 @@ export const FieldViewsContext = createContext<Map<string, FieldView | null> | n
 /** Set in a form that the return key of a field submits. */
 export const SubmitOnEnterContext = createContext<(() => void) | undefined>(undefined);
 
-export interface FormField<Value> {
+interface FormField<Value> {
   value: Value;
   setValue: (value: Value) => void;
   markTouched: () => void;

@@ -5,10 +5,7 @@ import { MAX_TEXT_LENGTH } from '../../../core/lib';
 import { type IconName, RADIUS, SPACING, createStyleHook } from '../../theme';
 import { Icon, type IconAction, IconButton, Row, TextInput } from '../base';
 
-export interface SearchFieldProps extends Pick<
-  TextInputProps,
-  'autoFocus' | 'onSubmitEditing' | 'submitBehavior'
-> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'> {
   label: string;
   value: string | undefined;
   onChange: (text: string) => void;

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ReportRow, ReportTable } from '../../../core/statistics';
 import { useAppNavigation, useFormatters, useLayoutWidth } from '../../hooks';
@@ -39,14 +39,8 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
   // After a change of grouping, the rows below the screen are rendered once the first ones are shown.
   const shownTitle = useDeferredValue(table?.labelTitle);
   const isRegrouped = shownTitle !== undefined && shownTitle !== table?.labelTitle;
-  const items = useMemo(
-    () => (table ? listItems(table, isRegrouped ? FIRST_ITEM_COUNT : Infinity) : []),
-    [table, isRegrouped],
-  );
-  const layout = useMemo(
-    () => table && calculateTableLayout(table, formatters, width - TABLE_INSET, fontScale),
-    [table, formatters, width, fontScale],
-  );
+  const items = table ? listItems(table, isRegrouped ? FIRST_ITEM_COUNT : Infinity) : [];
+  const layout = table && calculateTableLayout(table, formatters, width - TABLE_INSET, fontScale);
 
   function getPressHandler({ links, productId }: ReportRow): (() => void) | undefined {
     if (productId) return () => navigation.navigate('ProductDetail', { productId });

@@ -2,7 +2,7 @@ import type { Formatters, Percent } from '../../../core/lib';
 import type { ReportColumn, ReportTable, ReportValue } from '../../../core/statistics';
 import type { Tone } from '../../theme';
 
-export interface CellLine {
+interface CellLine {
   title: string;
   text: string;
   tone?: Tone;

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportLocale } from '../../../core/statistics';
 import { useFormatters } from '../../hooks';
@@ -6,8 +5,5 @@ import { useFormatters } from '../../hooks';
 export function useReportLocale(): ReportLocale {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  return useMemo(
-    () => ({ formatters, labels: t('statistics.table', { returnObjects: true }) }),
-    [formatters, t],
-  );
+  return { formatters, labels: t('statistics.table', { returnObjects: true }) };
 }

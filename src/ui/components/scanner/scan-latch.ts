@@ -5,7 +5,7 @@ const RELEASE_TICK_COUNT = 6;
 /** At least 600 ms, which is just over that interval. */
 const EMPTY_FRAME_TICK_COUNT = 4;
 
-export interface ScanLatch {
+interface ScanLatch {
   isLatched: (barcode: string) => boolean;
   recordDetection: (barcode: string) => void;
   advanceTick: () => void;

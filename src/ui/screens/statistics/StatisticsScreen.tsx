@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type Report,
@@ -7,13 +7,13 @@ import {
   getReport,
   hasOrders,
   isTruncated,
-  listNewestPeriodsFirst,
 } from '../../../core/statistics';
 import { Screen } from '../../components';
 import { ReportTableList, useReportLocale } from '../../components/reports';
 import { useDatabaseQuery } from '../../hooks';
 import type { ScreenProps } from '../../routes';
 import { ReportNote, ReportPlaceholder } from './report-parts';
+import { orderRowsForScreen } from './row-order';
 import { ReportCard } from './ReportCard';
 import { ReportControls } from './ReportControls';
 import { useExportAction } from './useExportAction';
@@ -28,10 +28,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
   const request: ReportRequest = { kind: 'sale', ...choices };
   const query = useDatabaseQuery(getReport, request);
   const report = query.isSuccess && hasOrders(query.data) ? query.data : undefined;
-  const table = useMemo(
-    () => report && buildReportTable(orderRowsForScreen(report), locale),
-    [report, locale],
-  );
+  const table = report && buildReportTable(orderRowsForScreen(report), locale);
   const exportAction = useExportAction(report, table);
   const showAllDates = {
     label: t('statistics.showAllDates'),
@@ -81,15 +78,4 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
       />
     </Screen>
   );
-}
-
-/** The table starts with the current period, whereas the chart and the export are chronological. */
-function orderRowsForScreen(report: Report): Report {
-  if (report.type !== 'period') return report;
-  const rows = listNewestPeriodsFirst(
-    report.rows,
-    report.request.today,
-    (row) => row.orderCount === 0 && !row.credit,
-  );
-  return { ...report, rows };
 }

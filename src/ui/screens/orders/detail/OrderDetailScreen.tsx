@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchKey } from '../../../../core/lib';
 import { calculateStoredTotals, canApplyAction } from '../../../../core/orders';
@@ -43,7 +43,7 @@ function OrderDetail({
   const store = useStore();
   const navigation = useAppNavigation();
   const { partyId, lines, currency } = order;
-  const totals = useMemo(() => calculateStoredTotals(order), [order]);
+  const totals = calculateStoredTotals(order);
   const fulfilmentActions = useFulfilmentActions(order);
   const repeatAction = useRepeatAction(() => order.id);
   const reviseAction = useReviseAction(order);

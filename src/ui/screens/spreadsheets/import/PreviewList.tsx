@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ImportPreview, createRejectedRowTable } from '../../../../core/spreadsheets';
 import { CardList, EmptyState, Icon, ListRow, StatTile, StatTileRow, Text } from '../../../components';
@@ -17,7 +17,7 @@ export function PreviewList({ preview, children }: PreviewListProps): ReactNode 
   const { t } = useTranslation();
   const { exportTables } = useSpreadsheetExport();
   const [expandedSections, setExpandedSections] = useState<readonly PreviewSection[]>([]);
-  const items = useMemo(() => listPreviewItems(preview, expandedSections), [preview, expandedSections]);
+  const items = listPreviewItems(preview, expandedSections);
   const {
     table,
     errors,

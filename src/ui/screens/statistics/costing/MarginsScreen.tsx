@@ -1,20 +1,19 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   MARGIN_GROUPINGS,
-  type MarginReport,
   type MarginRequest,
   type ReportTable,
   buildMarginTable,
   getMarginReport,
-  listNewestPeriodsFirst,
 } from '../../../../core/statistics';
 import { Column, DateRangeChip, Screen } from '../../../components';
 import { CurrencyChip, ReportTableList, toSpreadsheetTable } from '../../../components/reports';
 import { useDatabaseQuery, useSpreadsheetExport, useStore } from '../../../hooks';
 import { GroupingChips } from '../GroupingChips';
 import { FilterChips, ReportNote, ReportPlaceholder } from '../report-parts';
+import { orderRowsForScreen } from '../row-order';
 import { usePeriodFormatter } from '../usePeriodFormatter';
 import { useReportRequest } from '../useReportRequest';
 import { MarginCard } from './MarginCard';
@@ -29,10 +28,7 @@ export function MarginsScreen(): ReactNode {
   const [request, updateRequest] = useReportRequest<MarginRequest>();
   const query = useDatabaseQuery(getMarginReport, request);
   const report = query.isSuccess && query.data.currencies.length > 0 ? query.data : undefined;
-  const table = useMemo(
-    () => report && buildMarginTable(orderRowsForScreen(report), locale),
-    [report, locale],
-  );
+  const table = report && buildMarginTable(orderRowsForScreen(report), locale);
   const title = t('costing.margins.title');
 
   function exportReport({ labelTitle }: ReportTable): Promise<void> {
@@ -109,14 +105,4 @@ export function MarginsScreen(): ReactNode {
       />
     </Screen>
   );
-}
-
-function orderRowsForScreen(report: MarginReport): MarginReport {
-  if (report.type !== 'period') return report;
-  const rows = listNewestPeriodsFirst(
-    report.rows,
-    report.request.today,
-    (row) => row.netSales === 0 && row.cost === 0,
-  );
-  return { ...report, rows };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCategory } from '../../../../core/products';
 import {
@@ -45,7 +45,7 @@ export function StockValueScreen({ route }: ScreenProps<'StockValue'>): ReactNod
   const category = useRecord(getCategory, request.categoryId);
   const query = useDatabaseQuery(getStockValuation, request);
   const valuation = query.isSuccess && query.data.productCount > 0 ? query.data : undefined;
-  const table = useMemo(() => valuation && buildValuationTable(valuation, locale), [valuation, locale]);
+  const table = valuation && buildValuationTable(valuation, locale);
 
   function updateRequest(changes: Partial<ValuationRequest>): void {
     setRequest((current) => ({ ...current, rowLimit: INITIAL_ROW_LIMIT, ...changes }));
