@@ -68,6 +68,27 @@ test('Back removes an emptied draft, and says that any other is kept', async ({ 
   await expect(getRow(page, 'Open orders')).toHaveText('1Open orders');
 });
 
+test('a sale left open overnight takes the new day until it has a line', async ({ page }) => {
+  await page.clock.install({ time: '2026-12-30T18:00Z' });
+  await page.reload();
+  await createProduct(page, { Name: 'Blue Mug' });
+  await openTile(page, 'New sale');
+  await expect(getRow(page, 'Order date')).toContainText('30 Dec 2026');
+  await page.clock.fastForward('24:00:00');
+  await expect(getRow(page, 'Order date')).toContainText('31 Dec 2026');
+  await page.clock.fastForward('24:00:00');
+  await pressButton(page, 'Add line');
+  await expect(getRow(page, 'Blue Mug')).toBeVisible();
+  await page.reload();
+  await expect(getRow(page, 'Open orders')).toHaveText('0Open orders');
+
+  await createDraft(page, { lines: { 'Blue Mug': {} } });
+  await page.clock.fastForward('24:00:00');
+  await pressButton(page, 'Confirm');
+  await expect(getText(page, 'Confirmed')).toBeVisible();
+  await expect(getText(page, '1 Jan 2027')).toBeVisible();
+});
+
 test('confirming a purchase without a supplier opens the supplier picker', async ({ page }) => {
   await createProduct(page, { Name: 'Blue Mug' });
   await createParty(page, 'Suppliers', { Name: 'Clay Works' });

@@ -3,13 +3,19 @@ import { AppState } from 'react-native';
 import { type CalendarDate, toCalendarDate } from '../../core/lib';
 import { usePlatform } from './contexts';
 
-/** Returns the local day, read again on each render and when the app returns to the foreground. */
+const POLL_INTERVAL_MS = 60_000;
+
+/** Returns the local day, read again on each render, every minute and when the app returns to the foreground. */
 export function useToday(): CalendarDate {
   const { clock } = usePlatform();
-  return useSyncExternalStore(subscribeToAppState, () => toCalendarDate(clock.getTime()));
+  return useSyncExternalStore(subscribeToClock, () => toCalendarDate(clock.getTime()));
 }
 
-function subscribeToAppState(listener: () => void): () => void {
+function subscribeToClock(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+  const timer = setInterval(listener, POLL_INTERVAL_MS);
+  return () => {
+    subscription.remove();
+    clearInterval(timer);
+  };
 }

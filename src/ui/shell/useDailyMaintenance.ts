@@ -10,7 +10,7 @@ import { translateError } from '../i18n';
 /** Leaves the disk to Home and to the trader's first taps. */
 const START_DELAY_MS = 5_000;
 
-/** Makes the daily restore point and automatic backup after launch, and when the app returns on a new day. */
+/** Makes the daily restore point and automatic backup after launch, and on each new day. */
 export function useDailyMaintenance(store: Store): void {
   const { t } = useTranslation();
   const { backupDirectories } = usePlatform();

@@ -12,6 +12,7 @@ import { DraftContent } from './DraftContent';
 import { DraftProductPicker } from './DraftProductPicker';
 import { DraftScanner } from './DraftScanner';
 import { ProductEntryLayout } from './ProductEntryLayout';
+import { useDateRollover } from './useDateRollover';
 import { useDraftActions } from './useDraftActions';
 import { useDraftForm } from './useDraftForm';
 
@@ -20,6 +21,7 @@ export function OrderEditor({ initialDraft }: { initialDraft: Draft }): ReactNod
   const { t } = useTranslation();
   const openForResult = useOpenForResult();
   const { draft, formik, updateDraft } = useDraftForm(initialDraft);
+  useDateRollover(draft, updateDraft);
   const { kind, lines, currency, isTaxInclusive } = draft;
   const calculateTotals = useMemo(
     () => createDraftCalculator({ currency, isTaxInclusive }),

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { type Draft, restoreInvalidQuantities, saveDraft } from '../../../../core/orders';
+import { type Draft, isDraftEmpty, restoreInvalidQuantities, saveDraft } from '../../../../core/orders';
 import { useFeedback, useStore } from '../../../hooks';
 
 const AUTOSAVE_DELAY_MS = 300;
@@ -17,7 +17,7 @@ export interface DraftAutosave {
 
 /**
  * Stores `draft` shortly after each change, when the app leaves the foreground, and on unmount. A line whose
- * quantity is invalid keeps its stored one.
+ * quantity is invalid keeps its stored one, and a draft that stays empty is not stored.
  */
 export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave {
   const store = useStore();
@@ -56,7 +56,8 @@ export function useDraftAutosave(draft: Draft, isValid: boolean): DraftAutosave 
   }
 
   const saveChanges = useEffectEvent(() => {
-    if (savedDraftRef.current === draft) return;
+    const savedDraft = savedDraftRef.current;
+    if (savedDraft === draft || (savedDraft && [savedDraft, draft].every(isDraftEmpty))) return;
     const values = isValid ? draft : restoreInvalidQuantities(draft, lastValidDraftRef.current);
     // The editor already shows why an invalid draft has no total.
     storeDraft(values).catch((error: unknown) => isValid && !hasSaveFailed && showError(error));
