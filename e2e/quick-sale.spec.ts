@@ -102,4 +102,16 @@ test('searches from Home, opens a result and shows all matches in a list', async
     await expect(searchBox).toHaveValue('e');
     await pressButton(page, 'Back');
   }
+
+  await test.step('a new search of a scrolled list starts at its first match', async () => {
+    await searchBox.fill('co');
+    await expect(getRow(page, 'Coffee Beans')).toBeInViewport();
+    await openTile(page, 'Settings');
+    await getRow(page, 'Currency').click();
+    await getRow(page, 'AED').hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(getRow(page, 'AED')).not.toBeInViewport();
+    await searchBox.fill('dollar');
+    await expect(getRow(page, 'Australian Dollar')).toBeInViewport();
+  });
 });

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewInstance } from 'react-native';
 import { searchOrders, searchRecords } from '../../../../core/search';
 import { EmptyState, ListToolbar, QueryView, Screen, ScrollContent, SearchField } from '../../../components';
 import { useScanAction } from '../../../components/scanner';
@@ -13,6 +14,13 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const recordsQuery = useDatabaseQuery(searchRecords, searchText);
   const ordersQuery = useDatabaseQuery(searchOrders, searchText);
   const scanAction = useScanAction(() => navigation.navigate('Scanner'));
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
     <Screen title={t('common.search')}>
       <ListToolbar
@@ -21,12 +29,12 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
             autoFocus
             label={t('home.search.label')}
             value={searchText}
-            onChange={setSearchText}
+            onChange={changeSearchText}
             action={scanAction}
           />
         }
       />
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <QueryView query={recordsQuery}>
           {(records) =>
             records ? (
