@@ -1,4 +1,4 @@
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { type Page, type PageOrder, type PageRequest, seekCursor } from './pagination';
 import type { Database } from './schema';
 
@@ -6,21 +6,26 @@ import type { Database } from './schema';
 export type TupleElement = string | Expression<unknown>;
 export type Tuple = (string | number | null)[];
 
-/**
- * Returns the values of `elements` for each row of `query`, which must select no column. They are transferred as one
- * JSON value, because a driver converts each cell separately.
- */
+/** Yields a JSON array with the values of `elements` for each row of `query`, which must select no column. */
+export function aggregateTuples<Schema, Table extends keyof Schema>(
+  query: SelectQueryBuilder<Schema, Table, object>,
+  elements: readonly TupleElement[],
+): RawBuilder<string> {
+  const expressions = elements.map((element) => (typeof element === 'string' ? sql.ref(element) : element));
+  const tuples = query.select(sql`json_array(${sql.join(expressions)})`.as('tuple'));
+  return sql<string>`(select concat('[', group_concat(tuple), ']') from ${tuples})`;
+}
+
+/** Reads `aggregateTuples`, which is faster than reading rows, because a driver converts each cell separately. */
 export async function selectTuples<Schema, Table extends keyof Schema>(
   database: Database,
   query: SelectQueryBuilder<Schema, Table, object>,
   elements: readonly TupleElement[],
 ): Promise<Tuple[]> {
-  const expressions = elements.map((element) => (typeof element === 'string' ? sql.ref(element) : element));
-  const tuples = query.select(sql`json_array(${sql.join(expressions)})`.as('tuple'));
-  const { rows } = await sql<{
-    json: string | null;
-  }>`select group_concat(tuple) as json from ${tuples}`.execute(database);
-  return JSON.parse(`[${rows[0]?.json ?? ''}]`) as Tuple[];
+  const { json } = await database
+    .selectNoFrom(aggregateTuples(query, elements).as('json'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(json) as Tuple[];
 }
 
 /** Like `selectTuples` for one page. */

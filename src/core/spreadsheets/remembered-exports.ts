@@ -20,13 +20,13 @@ export interface RememberedExport {
 }
 
 /**
- * Stores the result of `recordQuery`, which selects `id`, `searchKey` and the entity's fields, and deletes the oldest
- * exports past the limit. Returns the rows in order of `searchKey`: the entity's columns, followed by the record's ID.
+ * Stores the JSON rows of `aggregateRows`, deletes the oldest exports past the limit, and returns the rows. Each has
+ * the entity's columns, followed by the record's ID.
  */
 export async function rememberExport(
   { transaction, clock, generateId }: CommandContext,
   entity: SpreadsheetEntity,
-  recordQuery: Expression<unknown>,
+  aggregateRows: (fields: string[]) => Expression<string>,
 ): Promise<{ exportId: string; rows: CellRow[] }> {
   const exportId = generateId();
   const fields = [...ENTITY_COLUMNS[entity].map(({ field }) => field), 'id'];
@@ -37,7 +37,7 @@ export async function rememberExport(
       entity,
       createdAt: clock.getTime(),
       fieldsJson: JSON.stringify(fields),
-      rowsJson: sql`(select json_group_array(json_array(${sql.raw(fields.join())}) order by searchKey) from ${recordQuery})`,
+      rowsJson: aggregateRows(fields),
     })
     .returning('rowsJson')
     .executeTakeFirstOrThrow();

@@ -3,7 +3,7 @@ import type { ProgressReporter } from '../../lib';
 import { ENTITY_COLUMNS, MAX_IMPORT_ROW_COUNT, type SpreadsheetEntity } from '../entities';
 import { createExportProperties, rememberExport } from '../remembered-exports';
 import { writeWorkbook } from '../workbook-writer';
-import { countEntityRecords, listEntityTuples, selectPartRecords } from './entity-queries';
+import { aggregatePart, countEntityRecords, listEntityTuples } from './entity-queries';
 import { BATCH_ROW_COUNT, READ_PROGRESS_FRACTION, type TableSource, createSqlSource } from './table-source';
 
 export interface EntitySheet {
@@ -44,7 +44,9 @@ export function rememberPart(
   entity: SpreadsheetEntity,
   partIndex: number,
 ): ReturnType<typeof rememberExport> {
-  return rememberExport(context, entity, selectPartRecords(context.transaction, entity, partIndex));
+  return rememberExport(context, entity, (fields) =>
+    aggregatePart(context.transaction, entity, partIndex, fields),
+  );
 }
 
 export function writeTemplate({ entity, sheetName }: EntitySheet): Promise<Uint8Array<ArrayBuffer>> {

@@ -5,6 +5,7 @@ import {
   type PageRequest,
   type Tuple,
   type TupleElement,
+  aggregateTuples,
   countRows,
   selectTuplePage,
 } from '../../database';
@@ -40,19 +41,21 @@ export function listEntityTuples(
 }
 
 /**
- * Parts are cut in order of creation, so importing an edited part, which can rename and add records, moves no record
- * out of a part that is still to be exported.
+ * Sorts one part by name. Parts are cut in order of creation, so importing an edited part, which can rename and add
+ * records, moves no record out of a part that is still to be exported.
  */
-export function selectPartRecords(
+export function aggregatePart(
   database: Database,
   entity: SpreadsheetEntity,
   partIndex: number,
-): Expression<unknown> {
+  fields: readonly string[],
+): Expression<string> {
   // The unary plus makes SQLite read in the order of the IDs, instead of sorting every product.
   const products = database.selectFrom('products').where(sql`+isArchived`, '=', 0);
-  return selectRecords(database, entity, products).modifyEnd(
+  const part = selectRecords(database, entity, products).modifyEnd(
     sql`order by id limit ${sql.lit(MAX_IMPORT_ROW_COUNT)} offset ${sql.lit(partIndex * MAX_IMPORT_ROW_COUNT)}`,
   );
+  return aggregateTuples(database.selectFrom(part.as('part')).orderBy(sql`searchKey`), fields);
 }
 
 function selectRecords(
