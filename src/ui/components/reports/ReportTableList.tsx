@@ -30,7 +30,7 @@ const TABLE_INSET = 2 * (SPACING.lg + 1);
 const FIRST_ITEM_COUNT = 7;
 
 /** A screen's scrolling body: `header`, then a virtualized table whose rows open their orders or product. */
-export function ReportTableList({ table, ...listProps }: ReportTableListProps): ReactNode {
+export function ReportTableList({ table, onEndReached, ...listProps }: ReportTableListProps): ReactNode {
   const formatters = useFormatters();
   const navigation = useAppNavigation();
   const openOrders = useOpenOrders();
@@ -75,7 +75,12 @@ export function ReportTableList({ table, ...listProps }: ReportTableListProps): 
 
   return (
     <View style={styles.list} onLayout={onLayout}>
-      <CardList {...listProps} rows={items} renderRow={renderRow} />
+      <CardList
+        {...listProps}
+        rows={items}
+        renderRow={renderRow}
+        onEndReached={isRegrouped ? undefined : onEndReached}
+      />
     </View>
   );
 }
