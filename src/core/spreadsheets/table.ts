@@ -28,6 +28,10 @@ export interface Table {
 
 const MS_PER_MINUTE = 60_000;
 
+export function findCurrencyIndex(columns: readonly TableColumn[]): number {
+  return columns.findIndex(({ type }) => type === 'currency');
+}
+
 /** Each result prints as the exact decimal, because a stored integer has at most 15 digits. */
 export function createScaleRemover({ scale = 0 }: TableColumn): (value: number) => number {
   const divisor = 10 ** scale;

@@ -1,5 +1,5 @@
 import type { CellObject, Properties, WorkSheet } from 'xlsx';
-import { getCurrencyScale } from '../lib';
+import { PRICE_SCALE, getCurrencyScale } from '../lib';
 import { applySheetLayout } from './sheet-layout';
 import { type SheetJs, loadSheetJs } from './sheetjs';
 import {
@@ -9,6 +9,7 @@ import {
   type Table,
   type TableColumn,
   createScaleRemover,
+  findCurrencyIndex,
   shiftToLocalTime,
 } from './table';
 
@@ -25,7 +26,6 @@ const INSTANT_FORMAT = 'yyyy-mm-dd hh:mm';
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_DATE_SERIAL = 25_569;
 const MAX_SHEET_NAME_LENGTH = 31;
-const MAX_DECIMAL_COUNT = 4;
 const MIN_WIDTHS: Record<ColumnType, number> = {
   text: 8,
   code: 14,
@@ -68,7 +68,7 @@ function isEscapeLike(value: CellValue): boolean {
 
 function createSheet({ utils }: SheetJs, { columns, rows }: Table): WorkSheet {
   const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
-  const currencyIndex = columns.findIndex(({ type }) => type === 'currency');
+  const currencyIndex = findCurrencyIndex(columns);
   const cellFactories = columns.map((column) => createCellFactory(column, currencyIndex));
   return {
     '!data': [
@@ -126,9 +126,7 @@ function calculateColumnWidth(column: TableColumn, columnIndex: number, rows: re
     else if (value) maxMagnitude = Math.max(maxMagnitude, Math.abs(value));
   }
   const numberWidth =
-    column.type === 'instant'
-      ? 0
-      : createScaleRemover(column)(-maxMagnitude).toFixed(MAX_DECIMAL_COUNT).length;
+    column.type === 'instant' ? 0 : createScaleRemover(column)(-maxMagnitude).toFixed(PRICE_SCALE).length;
   return Math.min(Math.max(width, numberWidth), MAX_CONTENT_WIDTH) + COLUMN_PADDING;
 }
 

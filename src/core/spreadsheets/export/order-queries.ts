@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilderWithLeftJoin, sql } from 'kysely';
 import {
   type Database,
   type Store,
@@ -39,11 +39,7 @@ export function listOrderTuples(
   orderIds: string[],
   elements: readonly TupleElement[],
 ): Promise<Tuple[]> {
-  return selectTuples(
-    database,
-    selectNewestFirst(database, orderIds).leftJoin('parties', 'parties.id', 'orders.partyId'),
-    elements,
-  );
+  return selectTuples(database, selectNewestFirst(database, orderIds), elements);
 }
 
 /** `elements` can refer to `orders`, `parties` and `orderLines`. */
@@ -53,7 +49,6 @@ export function listOrderLineTuples(
   elements: readonly TupleElement[],
 ): Promise<Tuple[]> {
   const query = selectNewestFirst(database, orderIds)
-    .leftJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
     .orderBy('lineIndex');
   return selectTuples(database, query, elements);
@@ -87,9 +82,10 @@ function listLineCounts(
 function selectNewestFirst(
   database: Database,
   orderIds: string[],
-): SelectQueryBuilder<Tables, 'orders', object> {
+): SelectQueryBuilderWithLeftJoin<Tables, 'orders', object, 'parties'> {
   return database
     .selectFrom('orders')
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
     .where('orders.id', 'in', selectValues(orderIds))
     .orderBy('orders.date', 'desc')
     .orderBy('orders.id', 'desc');

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { type Store, type Tuple, type TupleElement, mapValue } from '../../database';
+import { type Store, type Tuple, mapValue } from '../../database';
 import { PERCENT_SCALE, PRICE_SCALE, QUANTITY_SCALE, getCurrencyScale } from '../../lib';
 import { type OrderFilter, type OrderKind, type OrderStatus, countOrders } from '../../orders';
+import { findCurrencyIndex } from '../table';
 import {
   iterateOrderBatches,
   listOrderLineTuples,
@@ -9,8 +10,6 @@ import {
   summarizeExportedOrderLines,
 } from './order-queries';
 import { type SourceColumn, type TableSource, createSqlSource } from './table-source';
-
-const CURRENCY_ELEMENT = 'orders.currency';
 
 type OrderHeaderKey = 'number' | 'type' | 'date' | 'status' | 'party' | 'company' | 'taxId' | 'notes';
 type LineHeaderKey = 'sku' | 'product' | 'quantity' | 'unit' | 'unitPrice' | 'discountPct' | 'taxPct';
@@ -40,7 +39,7 @@ export async function createOrderSource(
   ]);
   const rowCount = await store.runQuery(countOrders, filter);
   return createSqlSource({ name: sheetNames.orders, rowCount, columns }, (elements) =>
-    removeAmountScales(iterateOrderBatches(store, filter, listOrderTuples, elements), elements),
+    removeAmountScales(iterateOrderBatches(store, filter, listOrderTuples, elements), columns),
   );
 }
 
@@ -77,7 +76,7 @@ export async function createOrderLineSource(
     columns.push({ header: pricingHeaders.taxMode, type: 'text', element });
   }
   return createSqlSource({ name: sheetNames.orderLines, rowCount, columns }, (elements) =>
-    removeAmountScales(iterateOrderBatches(store, filter, listOrderLineTuples, elements), elements),
+    removeAmountScales(iterateOrderBatches(store, filter, listOrderLineTuples, elements), columns),
   );
 }
 
@@ -100,7 +99,7 @@ function addOrderColumns(
 /** The amounts have no `scale`, because each row has its own currency. */
 function createAmountColumns({ headers }: OrderExportLabels, net: string, tax: string): SourceColumn[] {
   return [
-    { header: headers.currency, type: 'currency', element: CURRENCY_ELEMENT },
+    { header: headers.currency, type: 'currency', element: 'orders.currency' },
     { header: headers.subtotal, type: 'money', element: net },
     { header: headers.tax, type: 'money', element: tax },
     { header: headers.total, type: 'money', element: sql`${sql.ref(net)} + ${sql.ref(tax)}` },
@@ -110,10 +109,12 @@ function createAmountColumns({ headers }: OrderExportLabels, net: string, tax: s
 /** Converts the cells of `createAmountColumns` from minor units. */
 async function* removeAmountScales(
   batches: AsyncIterable<Tuple[]>,
-  elements: TupleElement[],
+  columns: readonly SourceColumn[],
 ): AsyncGenerator<Tuple[]> {
-  const currencyIndex = elements.indexOf(CURRENCY_ELEMENT);
-  const amountIndexes = [1, 2, 3].map((offset) => currencyIndex + offset);
+  const currencyIndex = findCurrencyIndex(columns);
+  const amountIndexes = columns.flatMap(({ type, scale }, index) =>
+    type === 'money' && scale === undefined ? index : [],
+  );
   for await (const tuples of batches) {
     for (const tuple of tuples) {
       const divisor = 10 ** getCurrencyScale(String(tuple[currencyIndex]));
