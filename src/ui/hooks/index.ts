@@ -10,6 +10,7 @@ export * from './useFeedback';
 export * from './useFileDelivery';
 export * from './useFilter';
 export * from './useHardwareBack';
+export * from './useHasElapsed';
 export * from './useKeyboardHeight';
 export * from './useLayoutWidth';
 export * from './useNumberText';

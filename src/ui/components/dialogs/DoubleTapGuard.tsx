@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasElapsed } from '../../hooks';
 
 /** Android's longest interval between the taps of a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -9,10 +10,6 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  * receive the second tap of a double tap. A new `key` starts it again.
  */
 export function DoubleTapGuard(): ReactNode {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isActive = !useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
   return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
